@@ -1,0 +1,70 @@
+from datetime import datetime
+from enum import StrEnum
+
+from sqlalchemy import CheckConstraint, func
+from sqlalchemy.orm import Mapped, mapped_column
+
+from shirube.database import Base, PrimaryKey
+
+
+class HostBody(StrEnum):
+    CAREER_CENTER = "career_center"
+    COOP = "coop"
+    FACULTY_OFFICE = "faculty_office"
+    OTHER = "other"
+
+
+RESERVABLE_HOSTS = frozenset({HostBody.CAREER_CENTER, HostBody.COOP})
+
+
+class EventStatus(StrEnum):
+    DRAFT = "draft"
+    PUBLISHED = "published"
+    CANCELLED = "cancelled"
+
+
+class Event(Base):
+    __tablename__ = "events"
+    __table_args__ = (
+        CheckConstraint("occupied_count >= 0 AND waitlist_count >= 0", name="counts_not_negative"),
+        CheckConstraint("occupied_count <= capacity", name="within_capacity"),
+        CheckConstraint(
+            "NOT reservable OR host_body IN ('career_center', 'coop')", name="reservable_host"
+        ),
+    )
+
+    id: Mapped[PrimaryKey]
+    title: Mapped[str]
+    description: Mapped[str]
+    host_body: Mapped[HostBody]
+    venue: Mapped[str]
+    online_url: Mapped[str | None]
+    source_url: Mapped[str | None]
+    starts_at: Mapped[datetime]
+    # Exclusive: an all-day event ends at the next midnight in the campus time zone.
+    ends_at: Mapped[datetime] = mapped_column(index=True)
+    all_day: Mapped[bool]
+    app_only: Mapped[bool]
+    reservable: Mapped[bool]
+    # Null is unlimited.
+    capacity: Mapped[int | None]
+    reserve_deadline: Mapped[datetime]
+    # False while reserve_deadline is the default, which follows starts_at.
+    has_custom_deadline: Mapped[bool] = mapped_column(server_default="false")
+    status: Mapped[EventStatus]
+    cancel_reason: Mapped[str | None]
+    # Null until students could first see the event.
+    published_at: Mapped[datetime | None]
+    # Reservations that are confirmed, attended or no_show. Written under the row lock.
+    occupied_count: Mapped[int] = mapped_column(server_default="0")
+    waitlist_count: Mapped[int] = mapped_column(server_default="0")
+    # Counts edits, not reservations; a PATCH that names an older version is refused.
+    version: Mapped[int] = mapped_column(server_default="1")
+    # The database clock, which the sync cursor is compared with.
+    updated_at: Mapped[datetime] = mapped_column(
+        server_default=func.clock_timestamp(), onupdate=func.clock_timestamp()
+    )
+
+    @property
+    def remaining_capacity(self) -> int | None:
+        return None if self.capacity is None else self.capacity - self.occupied_count

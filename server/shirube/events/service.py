@@ -1,0 +1,72 @@
+"""Creating and editing events."""
+
+from datetime import UTC, datetime, timedelta
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shirube.errors import ConflictError
+from shirube.events.audience import EventSnapshot, notify_audience
+from shirube.events.models import Event, EventStatus
+from shirube.events.queries import lock_event
+from shirube.events.rules import validate_event, validate_status_change
+from shirube.events.schemas import EventCreate, EventUpdate
+from shirube.reservations.waitlist import promote_waitlist
+
+DEFAULT_DEADLINE_OFFSET = timedelta(hours=24)
+
+
+class EventVersionConflictError(ConflictError):
+    code = "version_conflict"
+
+
+def assign_fields(event: Event, values: dict[str, Any]) -> None:
+    """Set `values` on `event`, derive the dependent columns and validate the result."""
+    previous_status = event.status
+    for field_name, value in values.items():
+        setattr(event, field_name, value)
+    if "reserve_deadline" in values:
+        event.has_custom_deadline = values["reserve_deadline"] is not None
+    if not event.has_custom_deadline:
+        event.reserve_deadline = event.starts_at - DEFAULT_DEADLINE_OFFSET
+    if event.status is EventStatus.PUBLISHED and event.published_at is None:
+        event.published_at = datetime.now(UTC)
+    if event.status is not EventStatus.CANCELLED:
+        event.cancel_reason = None
+    validate_status_change(previous_status, event.status)
+    validate_event(event)
+
+
+def build_event(fields: EventCreate) -> Event:
+    event = Event(status=EventStatus.DRAFT, occupied_count=0, waitlist_count=0)
+    assign_fields(event, fields.model_dump())
+    return event
+
+
+async def create_event(session: AsyncSession, fields: EventCreate) -> Event:
+    event = build_event(fields)
+    session.add(event)
+    await session.commit()
+    return event
+
+
+async def apply_event_changes(session: AsyncSession, event: Event, changes: EventUpdate) -> None:
+    """Edit a locked event in the open transaction, with its notifications and promotions."""
+    if changes.version is not None and changes.version != event.version:
+        raise EventVersionConflictError(
+            f"version={changes.version} is not the current version={event.version}"
+        )
+    before = EventSnapshot.from_event(event)
+    assign_fields(event, changes.model_dump(exclude_unset=True, exclude={"version"}))
+    if session.is_modified(event):
+        event.version += 1
+    await notify_audience(session, event, before)
+    await promote_waitlist(session, event)
+
+
+async def update_event(session: AsyncSession, event_id: UUID, changes: EventUpdate) -> Event:
+    event = await lock_event(session, event_id)
+    await apply_event_changes(session, event, changes)
+    await session.commit()
+    return event

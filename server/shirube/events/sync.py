@@ -1,0 +1,35 @@
+"""Full and incremental listing of the events that students can see."""
+
+from datetime import UTC, datetime
+
+from sqlalchemy import select, text
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shirube.events.models import Event, EventStatus
+from shirube.events.schemas import EventRead, EventSync
+
+# A transaction can commit after a later updated_at was read. Nothing still uncommitted is older
+# than the oldest open transaction, so its start is a cursor that skips no change.
+SELECT_SYNC_CURSOR = text("""
+    SELECT least(now(), min(xact_start)) FROM pg_stat_activity
+    WHERE datname = current_database() AND backend_type = 'client backend'
+""")
+
+
+async def sync_events(session: AsyncSession, updated_since: datetime | None) -> EventSync:
+    synced_at = (await session.scalars(SELECT_SYNC_CURSOR)).one()  # Must precede the rows.
+    if updated_since is None:
+        condition = (Event.ends_at > datetime.now(UTC)) & (Event.status != EventStatus.DRAFT)
+    else:
+        condition = (Event.updated_at >= updated_since) & Event.published_at.is_not(None)
+    statement = select(Event).where(condition).order_by(Event.starts_at, Event.id)
+    events = (await session.scalars(statement)).all()
+    return EventSync(
+        items=[
+            EventRead.model_validate(event)
+            for event in events
+            if event.status is not EventStatus.DRAFT
+        ],
+        removed_ids=[event.id for event in events if event.status is EventStatus.DRAFT],
+        synced_at=synced_at,
+    )

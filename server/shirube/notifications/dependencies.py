@@ -1,0 +1,12 @@
+from fastapi import BackgroundTasks, Depends
+
+from shirube.context import Context
+from shirube.notifications.delivery import deliver_due_notifications
+
+
+async def schedule_delivery(background_tasks: BackgroundTasks, context: Context) -> None:
+    background_tasks.add_task(deliver_due_notifications, context)
+
+
+# For a route whose service creates notifications: delivers them after the response.
+DELIVER_NOTIFICATIONS = Depends(schedule_delivery)

@@ -1,0 +1,44 @@
+"""User-facing text of notifications, shared by the inbox and by delivery."""
+
+from typing import NamedTuple
+from zoneinfo import ZoneInfo
+
+from shirube.localization import Locale, format_date, format_instant
+from shirube.notifications.models import Notification, NotificationKind
+
+TITLES = {
+    Locale.EN: {
+        NotificationKind.WAITLIST_PROMOTED: "You have a place",
+        NotificationKind.EVENT_CHANGED: "Event updated",
+        NotificationKind.EVENT_CANCELLED: "Event cancelled",
+        NotificationKind.RESERVATION_CANCELLED: "Staff cancelled your reservation",
+        NotificationKind.ANNOUNCEMENT: "Message from the host",
+        NotificationKind.REPORT_APPROVED: "Your report is published",
+        NotificationKind.REPORT_REJECTED: "Your report needs changes",
+    },
+    Locale.JA: {
+        NotificationKind.WAITLIST_PROMOTED: "繰り上がりで予約が確定しました",
+        NotificationKind.EVENT_CHANGED: "イベントの内容が変更されました",
+        NotificationKind.EVENT_CANCELLED: "イベントが中止になりました",
+        NotificationKind.RESERVATION_CANCELLED: "担当者が予約をキャンセルしました",
+        NotificationKind.ANNOUNCEMENT: "主催者からのお知らせ",
+        NotificationKind.REPORT_APPROVED: "体験記が公開されました",
+        NotificationKind.REPORT_REJECTED: "体験記の修正をお願いします",
+    },
+}
+
+
+class NotificationText(NamedTuple):
+    title: str
+    body: str
+
+
+def render_notification(
+    notification: Notification, locale: Locale, time_zone: ZoneInfo
+) -> NotificationText:
+    format_start = format_date if notification.all_day else format_instant
+    starts_at = notification.starts_at
+    start = format_start(starts_at, locale, time_zone) if starts_at else None
+    time_and_venue = " · ".join(filter(None, [start, notification.venue]))
+    lines = [notification.subject_title, time_and_venue, notification.message]
+    return NotificationText(TITLES[locale][notification.kind], "\n".join(filter(None, lines)))
