@@ -1,0 +1,18 @@
+from datetime import datetime
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from shirube.database import Base, PrimaryKey
+from shirube.events.models import HostBody
+
+
+class Article(Base):
+    __tablename__ = "articles"
+
+    id: Mapped[PrimaryKey]
+    title: Mapped[str]
+    # Markdown.
+    body: Mapped[str]
+    source_url: Mapped[str | None]
+    host_body: Mapped[HostBody]
+    published_at: Mapped[datetime] = mapped_column(index=True)
