@@ -5,7 +5,7 @@ from datetime import UTC, datetime
 from typing import Self
 from uuid import UUID
 
-from sqlalchemy import select, union
+from sqlalchemy import ColumnElement, Select, func, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shirube.events.models import Event, EventStatus
@@ -13,6 +13,7 @@ from shirube.favorites.models import Favorite
 from shirube.notifications.models import NotificationKind
 from shirube.notifications.service import notify_about_event
 from shirube.reservations.models import Reservation, ReservationStatus
+from shirube.users.models import User
 
 
 @dataclass(frozen=True)
@@ -30,19 +31,35 @@ class EventSnapshot:
         return cls(event.status, event.starts_at, event.ends_at, event.venue, event.online_url)
 
 
-async def list_audience_ids(session: AsyncSession, event_id: UUID) -> list[UUID]:
-    """List the users who favourited the event or hold a reservation for it."""
-    user_ids = await session.scalars(
-        union(
-            select(Favorite.user_id).where(Favorite.event_id == event_id),
-            select(Reservation.user_id).where(
-                Reservation.event_id == event_id,
-                Reservation.status != ReservationStatus.CANCELLED,
-                Reservation.user_id.is_not(None),
-            ),
-        )
+def is_reservation_holder(event_id: UUID) -> ColumnElement[bool]:
+    return User.id.in_(select_holder_ids(event_id))
+
+
+def is_audience_member(event_id: UUID) -> ColumnElement[bool]:
+    """Match the users who favourited the event or hold a reservation for it."""
+    favoriting_user_ids = select(Favorite.user_id).where(Favorite.event_id == event_id)
+    return User.id.in_(union(favoriting_user_ids, select_holder_ids(event_id)))
+
+
+def select_holder_ids(event_id: UUID) -> Select[UUID | None]:
+    return select(Reservation.user_id).where(
+        Reservation.event_id == event_id, Reservation.status != ReservationStatus.CANCELLED
     )
-    return list(user_ids)
+
+
+async def notify_matching_users(
+    session: AsyncSession,
+    condition: ColumnElement[bool],
+    kind: NotificationKind,
+    event: Event,
+    message: str | None,
+) -> int:
+    """Notify the users who match `condition` and return their count."""
+    # FOR KEY SHARE skips an account that is being deleted, which would violate the foreign key.
+    statement = select(User.id).where(condition).with_for_update(read=True, key_share=True)
+    user_ids = (await session.scalars(statement)).all()
+    await notify_about_event(session, user_ids, kind, event, message)
+    return len(user_ids)
 
 
 def get_notification_kind(before: EventSnapshot, after: EventSnapshot) -> NotificationKind | None:
@@ -57,5 +74,13 @@ def get_notification_kind(before: EventSnapshot, after: EventSnapshot) -> Notifi
 async def notify_audience(session: AsyncSession, event: Event, before: EventSnapshot) -> None:
     kind = get_notification_kind(before, EventSnapshot.from_event(event))
     if kind is not None:
-        user_ids = await list_audience_ids(session, event.id)
-        await notify_about_event(session, user_ids, kind, event, event.cancel_reason)
+        audience = is_audience_member(event.id)
+        await notify_matching_users(session, audience, kind, event, event.cancel_reason)
+
+
+async def count_notified_users(session: AsyncSession, event: Event, before: EventSnapshot) -> int:
+    """Count the users whom `notify_audience` would notify."""
+    if get_notification_kind(before, EventSnapshot.from_event(event)) is None:
+        return 0
+    statement = select(func.count(User.id)).where(is_audience_member(event.id))
+    return (await session.scalars(statement)).one()

@@ -16,9 +16,16 @@ class EventNotFoundError(NotFoundError):
         super().__init__(f"event_id={event_id} does not exist")
 
 
-async def get_visible_event(session: AsyncSession, event_id: UUID, role: Role) -> Event:
+async def get_event(session: AsyncSession, event_id: UUID) -> Event:
     event = await session.get(Event, event_id)
-    if event is None or (event.status is EventStatus.DRAFT and role not in CONSOLE_ROLES):
+    if event is None:
+        raise EventNotFoundError(event_id)
+    return event
+
+
+async def get_visible_event(session: AsyncSession, event_id: UUID, role: Role) -> Event:
+    event = await get_event(session, event_id)
+    if event.status is EventStatus.DRAFT and role not in CONSOLE_ROLES:
         raise EventNotFoundError(event_id)
     return event
 

@@ -40,3 +40,8 @@ def validate_status_change(previous_status: EventStatus, status: EventStatus) ->
     # Students see cancelled events, so cancelling a draft would disclose it.
     if previous_status is EventStatus.DRAFT and status is EventStatus.CANCELLED:
         raise DraftCancellationError("status=draft cannot change to status=cancelled")
+
+
+def is_deletable(event: Event) -> bool:
+    # A device that has cached an event learns of its withdrawal from its row.
+    return event.published_at is None

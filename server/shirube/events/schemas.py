@@ -32,6 +32,10 @@ class EventCreate(ApiModel):
     status: EventStatus = EventStatus.DRAFT
 
 
+class EventCreateRequest(EventCreate):
+    id: UUID | None = Field(None, description="Made by the client, so that a retry is idempotent.")
+
+
 class EventUpdate(ApiModel):
     title: Omittable[Title] = None
     description: Omittable[Description] = None
@@ -74,6 +78,11 @@ class EventRead(ApiModel):
     cancel_reason: str | None
     version: int
     updated_at: datetime
+
+
+class EventChangePreview(ApiModel):
+    notified_count: int = Field(description="Users notified of the change or the cancellation.")
+    promoted_count: int = Field(description="Waitlisted users who are promoted and notified.")
 
 
 class EventSync(ApiModel):

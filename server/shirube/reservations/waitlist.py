@@ -22,13 +22,17 @@ async def close_waitlist_gap(
     event.waitlist_count -= removed_count
 
 
+def get_promotion_count(event: Event) -> int:
+    if event.status is not EventStatus.PUBLISHED or event.starts_at <= datetime.now(UTC):
+        return 0
+    if event.remaining_capacity is None:
+        return event.waitlist_count
+    return min(event.waitlist_count, event.remaining_capacity)
+
+
 async def promote_waitlist(session: AsyncSession, event: Event) -> None:
     """Confirm waitlisted reservations in order while capacity remains, and notify their users."""
-    if event.status is not EventStatus.PUBLISHED or event.starts_at <= datetime.now(UTC):
-        return
-    promotion_count = event.waitlist_count
-    if event.remaining_capacity is not None:
-        promotion_count = min(promotion_count, event.remaining_capacity)
+    promotion_count = get_promotion_count(event)
     if promotion_count == 0:
         return
 
@@ -51,6 +55,7 @@ async def release_reservation(
     position = reservation.position
     reservation.status = ReservationStatus.CANCELLED
     reservation.position = None
+    reservation.checked_in_at = None
     if position is None:
         event.occupied_count -= 1
     else:

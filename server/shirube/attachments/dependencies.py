@@ -1,0 +1,12 @@
+from fastapi import BackgroundTasks, Depends
+
+from shirube.attachments.storage import purge_orphaned_attachments
+from shirube.context import Context
+
+
+async def schedule_purge(background_tasks: BackgroundTasks, context: Context) -> None:
+    background_tasks.add_task(purge_orphaned_attachments, context)
+
+
+# For a route that orphans attachments: removes their files after the response.
+PURGE_ATTACHMENTS = Depends(schedule_purge)

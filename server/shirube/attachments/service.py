@@ -1,0 +1,92 @@
+"""Adding, reading and deleting the attachments of a parent."""
+
+from uuid import UUID, uuid4
+
+from sqlalchemy import func, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shirube.attachments.models import Attachment
+from shirube.attachments.parents import Parent
+from shirube.attachments.schemas import MAX_ATTACHMENT_COUNT, AttachmentList, AttachmentRead
+from shirube.attachments.storage import get_file_path, remove_file, write_file
+from shirube.attachments.uploads import ValidUpload
+from shirube.errors import ConflictError, NotFoundError
+from shirube.settings import Settings
+from shirube.users.schemas import UserRead
+
+
+class AttachmentNotFoundError(NotFoundError):
+    code = "attachment_not_found"
+
+    def __init__(self, attachment_id: UUID) -> None:
+        super().__init__(f"attachment_id={attachment_id} does not exist")
+
+
+class AttachmentLimitError(ConflictError):
+    code = "attachment_limit_reached"
+
+
+async def insert_attachment(session: AsyncSession, parent: Parent, attachment: Attachment) -> None:
+    await parent.lock_row(session)
+    attachment_count = await session.scalars(select(func.count()).where(parent.build_condition()))
+    if attachment_count.one() >= MAX_ATTACHMENT_COUNT:
+        raise AttachmentLimitError(
+            f"parent already has max_attachment_count={MAX_ATTACHMENT_COUNT} attachments",
+            {"maxAttachmentCount": MAX_ATTACHMENT_COUNT},
+        )
+    parent.link_attachment(attachment)
+    session.add(attachment)
+    await session.commit()
+
+
+async def create_attachment(
+    session: AsyncSession, settings: Settings, parent: Parent, upload: ValidUpload
+) -> AttachmentRead:
+    attachment = Attachment(
+        id=uuid4(),
+        file_name=upload.file_name,
+        media_type=upload.media_type,
+        byte_count=len(upload.content),
+    )
+    path = get_file_path(settings, attachment.id)
+    try:
+        # Written before the parent is locked, because reservations wait for an event's lock.
+        await write_file(path, upload.content)
+        await insert_attachment(session, parent, attachment)
+    except BaseException:
+        await remove_file(path)
+        raise
+    return AttachmentRead.model_validate(attachment)
+
+
+async def list_attachments(session: AsyncSession, parent: Parent, user: UserRead) -> AttachmentList:
+    await parent.check_visibility(session, user)
+    attachments = await session.scalars(
+        select(Attachment).where(parent.build_condition()).order_by(Attachment.created_at)
+    )
+    return AttachmentList(items=[AttachmentRead.model_validate(item) for item in attachments])
+
+
+async def get_attachment(
+    session: AsyncSession, parent: Parent, attachment_id: UUID, user: UserRead
+) -> Attachment:
+    await parent.check_visibility(session, user)
+    attachment = await session.scalar(
+        select(Attachment).where(Attachment.id == attachment_id, parent.build_condition())
+    )
+    if attachment is None:
+        raise AttachmentNotFoundError(attachment_id)
+    return attachment
+
+
+async def orphan_attachment(session: AsyncSession, parent: Parent, attachment_id: UUID) -> None:
+    """Unlink the attachment from `parent`; the next purge deletes its row and its file."""
+    orphaned_id = await session.scalar(
+        update(Attachment)
+        .where(Attachment.id == attachment_id, parent.build_condition())
+        .values(event_id=None, advisor_message_id=None)
+        .returning(Attachment.id)
+    )
+    if orphaned_id is None:
+        raise AttachmentNotFoundError(attachment_id)
+    await session.commit()
