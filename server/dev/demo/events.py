@@ -2,6 +2,7 @@
 
 import random
 import tomllib
+from datetime import timedelta
 from pathlib import Path
 from typing import Any
 
@@ -35,7 +36,9 @@ def build_reservation(event: Event, user: User, generator: random.Random) -> Res
     reservation.status = ReservationStatus.CONFIRMED
     if event.starts_at < get_relative_instant(1, "00:00") and generator.random() < 0.7:
         reservation.status = ReservationStatus.ATTENDED
-        reservation.checked_in_at = event.starts_at
+        reservation.checked_in_at = event.starts_at - timedelta(minutes=generator.randrange(15))
+    elif event.starts_at < get_relative_instant(0, "00:00"):
+        reservation.status = ReservationStatus.NO_SHOW
     return reservation
 
 
@@ -58,6 +61,11 @@ async def load_event(session: AsyncSession, accounts: DemoAccounts, row: dict[st
     if row.get("demo_student") == "favorite":
         session.add(Favorite(user_id=accounts.student.id, event_id=event.id))
     session.add_all([build_reservation(event, user, generator) for user in users])
+    remaining_students = [user for user in accounts.other_students if user not in users]
+    session.add_all(
+        Reservation(event_id=event.id, user_id=user.id, note="", status=ReservationStatus.CANCELLED)
+        for user in generator.sample(remaining_students, row.get("cancellation_count", 0))
+    )
 
     if row.get("status") == "cancelled":
         cancellation = EventUpdate(status=EventStatus.CANCELLED, cancel_reason=row["cancel_reason"])
