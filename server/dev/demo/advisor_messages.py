@@ -30,7 +30,9 @@ async def load_messages(session: AsyncSession, file_name: str, author: User, rea
 
 
 async def load_advisor_messages(session: AsyncSession, accounts: DemoAccounts) -> None:
-    second_advisor = User(email="naoki.hirano@example.ac.jp", display_name="平野 直樹", role=Role.ADVISOR)
+    second_advisor = User(
+        email="naoki.hirano@example.ac.jp", display_name="平野 直樹", role=Role.ADVISOR
+    )
     session.add(second_advisor)
     await session.flush()
     for file_name, author in [

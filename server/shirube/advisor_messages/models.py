@@ -6,6 +6,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from shirube.database import Base, PrimaryKey
+from shirube.search.columns import create_search_column
 
 
 class AdvisorMessageTopic(StrEnum):
@@ -44,6 +45,7 @@ class AdvisorMessage(Base):
     updated_at: Mapped[datetime] = mapped_column(
         server_default=func.clock_timestamp(), onupdate=func.clock_timestamp()
     )
+    search_text: Mapped[str] = create_search_column("title", "strip_markdown(body)")
 
 
 class AdvisorMessageReceipt(Base):

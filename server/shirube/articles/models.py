@@ -4,6 +4,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from shirube.database import Base, PrimaryKey
 from shirube.events.models import HostBody
+from shirube.search.columns import create_search_column
 
 
 class Article(Base):
@@ -16,3 +17,4 @@ class Article(Base):
     source_url: Mapped[str | None]
     host_body: Mapped[HostBody]
     published_at: Mapped[datetime] = mapped_column(index=True)
+    search_text: Mapped[str] = create_search_column("title", "strip_markdown(body)")

@@ -5,6 +5,7 @@ from sqlalchemy import CheckConstraint, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from shirube.database import Base, PrimaryKey
+from shirube.search.columns import create_search_column
 
 
 class HostBody(StrEnum):
@@ -64,6 +65,7 @@ class Event(Base):
     updated_at: Mapped[datetime] = mapped_column(
         server_default=func.clock_timestamp(), onupdate=func.clock_timestamp()
     )
+    search_text: Mapped[str] = create_search_column("title", "venue", "description")
 
     @property
     def remaining_capacity(self) -> int | None:

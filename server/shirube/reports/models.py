@@ -6,6 +6,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, fun
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from shirube.database import Base, CreatedAt, PrimaryKey
+from shirube.search.columns import create_search_column
 from shirube.step_kind import StepKind
 
 IS_PUBLISHED = text("status = 'published'")
@@ -50,6 +51,7 @@ class ReportStep(Base):
     date: Mapped[dt.date | None]
     place: Mapped[str]
     action: Mapped[str]
+    search_text: Mapped[str] = create_search_column("place", "action")
 
 
 class Report(Base):
@@ -86,6 +88,7 @@ class Report(Base):
     updated_at: Mapped[dt.datetime] = mapped_column(
         server_default=func.clock_timestamp(), onupdate=func.clock_timestamp()
     )
+    search_text: Mapped[str] = create_search_column("company_category", "message")
 
     steps: Mapped[list[ReportStep]] = relationship(
         order_by=ReportStep.order, cascade="all, delete-orphan", passive_deletes=True, lazy="raise"

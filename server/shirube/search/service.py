@@ -1,0 +1,120 @@
+"""Finds the rows that contain every term; those with more terms in their title come first."""
+
+from collections.abc import Iterable
+from datetime import UTC, datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Integer, SQLColumnExpression, cast, func, literal, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shirube.advisor_messages.models import AdvisorMessage
+from shirube.advisor_messages.queries import (
+    IS_MESSAGE_PUBLISHED,
+    NEWEST_MESSAGE_FIRST,
+    fetch_messages,
+    select_messages,
+)
+from shirube.advisor_messages.schemas import AdvisorMessageRead
+from shirube.articles.models import Article
+from shirube.articles.schemas import ArticleRead
+from shirube.articles.service import NEWEST_ARTICLE_FIRST
+from shirube.auth.sessions import Caller
+from shirube.events.models import Event, EventStatus
+from shirube.events.schemas import EventRead
+from shirube.flags.models import Feature
+from shirube.reports.models import Report, ReportStatus, ReportStep
+from shirube.reports.queries import build_status_condition, fetch_reports
+from shirube.reports.schemas import ReportRead
+from shirube.search.schemas import MAX_GROUP_SIZE, SearchResults
+from shirube.search.terms import SearchTerm, parse_terms
+
+
+def match_text(search_text: SQLColumnExpression[str], term: SearchTerm) -> ColumnElement[bool]:
+    # Unlike LIKE, strpos has no wildcard characters.
+    return func.strpos(search_text, term.normalized_text) > 0
+
+
+def match_title(search_text: SQLColumnExpression[str], term: SearchTerm) -> ColumnElement[bool]:
+    return match_text(func.split_part(search_text, "\n", 1), term)
+
+
+def count_matches(conditions: Iterable[ColumnElement[bool]]) -> ColumnElement[int]:
+    return sum((cast(condition, Integer) for condition in conditions), start=literal(0))
+
+
+async def search_events(session: AsyncSession, terms: list[SearchTerm]) -> list[EventRead]:
+    rank = count_matches(match_title(Event.search_text, term) for term in terms)
+    events = await session.scalars(
+        select(Event)
+        .where(Event.ends_at > datetime.now(UTC), Event.status != EventStatus.DRAFT)
+        .where(*(match_text(Event.search_text, term) for term in terms))
+        .order_by(rank.desc(), Event.starts_at, Event.id)
+        .limit(MAX_GROUP_SIZE)
+    )
+    return [EventRead.model_validate(event) for event in events]
+
+
+def match_report(term: SearchTerm) -> ColumnElement[bool]:
+    step_report_ids = select(ReportStep.report_id).where(match_text(ReportStep.search_text, term))
+    return (
+        Report.industry.in_(term.industries)
+        | match_text(Report.search_text, term)
+        | Report.id.in_(step_report_ids)
+    )
+
+
+async def search_reports(session: AsyncSession, terms: list[SearchTerm]) -> list[ReportRead]:
+    # The title that the app shows for a report is its industry and its company category.
+    rank = count_matches(
+        Report.industry.in_(term.industries) | match_title(Report.search_text, term)
+        for term in terms
+    )
+    statement = (
+        select(Report)
+        .where(build_status_condition(ReportStatus.PUBLISHED))
+        .where(*(match_report(term) for term in terms))
+        .order_by(rank.desc(), Report.published_at.desc(), Report.id.desc())
+        .limit(MAX_GROUP_SIZE)
+    )
+    return [ReportRead.model_validate(report) for report in await fetch_reports(session, statement)]
+
+
+async def search_advisor_messages(
+    session: AsyncSession, terms: list[SearchTerm], reader_id: UUID
+) -> list[AdvisorMessageRead]:
+    rank = count_matches(match_title(AdvisorMessage.search_text, term) for term in terms)
+    statement = (
+        select_messages(reader_id)
+        .where(IS_MESSAGE_PUBLISHED)
+        .where(*(match_text(AdvisorMessage.search_text, term) for term in terms))
+        .order_by(rank.desc(), *NEWEST_MESSAGE_FIRST)
+        .limit(MAX_GROUP_SIZE)
+    )
+    return await fetch_messages(session, statement)
+
+
+async def search_articles(session: AsyncSession, terms: list[SearchTerm]) -> list[ArticleRead]:
+    rank = count_matches(match_title(Article.search_text, term) for term in terms)
+    articles = await session.scalars(
+        select(Article)
+        .where(*(match_text(Article.search_text, term) for term in terms))
+        .order_by(rank.desc(), *NEWEST_ARTICLE_FIRST)
+        .limit(MAX_GROUP_SIZE)
+    )
+    return [ArticleRead.model_validate(article) for article in articles]
+
+
+async def search_content(session: AsyncSession, caller: Caller, query: str) -> SearchResults:
+    results = SearchResults(events=[], reports=[], advisor_messages=[], articles=[])
+    terms = await parse_terms(session, query)
+    if not terms:
+        return results
+    if Feature.EVENTS not in caller.disabled_features:
+        results.events = await search_events(session, terms)
+    if Feature.REPORTS not in caller.disabled_features:
+        results.reports = await search_reports(session, terms)
+    if Feature.ADVISOR_MESSAGES not in caller.disabled_features:
+        results.advisor_messages = await search_advisor_messages(session, terms, caller.user.id)
+    if Feature.ARTICLES not in caller.disabled_features:
+        results.articles = await search_articles(session, terms)
+    return results
