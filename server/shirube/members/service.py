@@ -1,0 +1,55 @@
+"""Listing and finding users for the staff console."""
+
+import re
+import unicodedata
+from collections.abc import Sequence
+
+from sqlalchemy import ColumnElement, func, literal_column, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shirube.members.schemas import MAX_SEARCH_RESULTS, MemberRead, MemberSearchResult
+from shirube.users.models import CONSOLE_ROLES, User
+
+EMAIL_TAG = re.compile(r"\+[^@\s]*(?=@)")
+
+
+async def list_console_members(session: AsyncSession) -> Sequence[User]:
+    statement = (
+        select(User).where(User.role.in_(CONSOLE_ROLES)).order_by(User.display_name, User.email)
+    )
+    return (await session.scalars(statement)).all()
+
+
+def split_query(query: str) -> list[str]:
+    """Fold width and case, and drop the `+tag` that stored addresses never have."""
+    return EMAIL_TAG.sub("", unicodedata.normalize("NFKC", query).lower()).split()
+
+
+def build_term_condition(term: str) -> ColumnElement[bool]:
+    # Spaces are removed because a Japanese name is typed with or without one.
+    display_name = func.replace(func.normalize(User.display_name, literal_column("NFKC")), " ", "")
+    return or_(
+        User.email.contains(term, autoescape=True),
+        User.student_no.contains(term.upper(), autoescape=True),
+        display_name.icontains(term, autoescape=True),
+    )
+
+
+async def search_members(session: AsyncSession, query: str) -> MemberSearchResult:
+    """Find the users who match every term of `query`; an exact identifier sorts first."""
+    terms = split_query(query)
+    if not terms:
+        return MemberSearchResult(items=[], has_more=False)
+    identifier = "".join(terms)
+    is_exact_match = or_(User.email == identifier, User.student_no == identifier.upper())
+    result = await session.scalars(
+        select(User)
+        .where(*(build_term_condition(term) for term in terms))
+        .order_by(is_exact_match.is_(True).desc(), User.display_name, User.email)
+        .limit(MAX_SEARCH_RESULTS + 1)
+    )
+    users = result.all()
+    return MemberSearchResult(
+        items=[MemberRead.model_validate(user) for user in users[:MAX_SEARCH_RESULTS]],
+        has_more=len(users) > MAX_SEARCH_RESULTS,
+    )

@@ -1,0 +1,61 @@
+import pytest
+
+from shirube.members.schemas import MAX_SEARCH_RESULTS
+from shirube.users.models import User
+from tests.support.requests import fetch_items, get_invalid_fields
+
+
+@pytest.fixture(autouse=True)
+async def users(session):
+    session.add_all(
+        [
+            User(email="hana@example.ac.jp", display_name="Hana Sato", student_no="24L10582"),
+            User(email="hina@example.ac.jp", display_name="髙橋　陽菜"),
+            User(email="ana@example.ac.jp", display_name="Ｚｅｎ ﾓﾘ"),
+        ]
+    )
+    await session.commit()
+
+
+async def search_mailboxes(staff, query):
+    members = await fetch_items(staff, "/members/search", query=query)
+    return [member["email"].partition("@")[0] for member in members]
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_mailbox"),
+    [
+        ("SATO hana", "hana"),
+        ("２４ｌ１０５８２", "hana"),
+        (" Hana+jobs@Example.ac.jp\n", "hana"),
+        ("髙橋陽菜", "hina"),
+        ("髙橋 陽菜", "hina"),
+        ("zen モリ", "ana"),
+    ],
+)
+async def test_user_is_found_as_people_type(staff, query, expected_mailbox):
+    assert await search_mailboxes(staff, query) == [expected_mailbox]
+
+
+@pytest.mark.parametrize("query", ["%", "_", "\\", "　"])
+async def test_wildcard_or_blank_query_matches_nobody(staff, query):
+    assert await search_mailboxes(staff, query) == []
+
+
+async def test_exact_address_is_listed_first(staff):
+    assert await search_mailboxes(staff, "ana@example.ac.jp") == ["ana", "hana"]
+
+
+async def test_control_character_is_refused(staff):
+    response = await staff.get("/members/search", params={"query": "a\x00"})
+
+    assert get_invalid_fields(response) == ["query"]
+
+
+async def test_results_are_bounded(staff, session):
+    session.add_all(User(email=f"s{index}@example.ac.jp") for index in range(MAX_SEARCH_RESULTS))
+    await session.commit()
+
+    result = (await staff.get("/members/search", params={"query": "example"})).json()
+
+    assert (len(result["items"]), result["hasMore"]) == (MAX_SEARCH_RESULTS, True)
