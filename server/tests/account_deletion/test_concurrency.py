@@ -1,0 +1,83 @@
+import asyncio
+from datetime import UTC, datetime
+
+from sqlalchemy import select, text
+
+from shirube.events.queries import lock_event
+from shirube.notifications.models import NotificationKind
+from shirube.notifications.service import notify_about_event
+from shirube.reservations.models import Reservation
+from shirube.reservations.service import INSERT_RESERVATION
+from tests.support.factories import create_event
+from tests.support.requests import fetch_event, reserve_event
+
+SELECT_HAS_LOCK_WAITER = text("""
+    SELECT count(*) > 0 FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'
+""")
+
+
+async def start_blocked_deletion(client, database):
+    """Start DELETE /me and return its task once it waits for a lock."""
+    deletion = asyncio.create_task(client.delete("/me"))
+    async with asyncio.timeout(10), database.autocommit_engine.connect() as connection:
+        while True:
+            if await connection.scalar(SELECT_HAS_LOCK_WAITER):
+                return deletion
+
+
+async def test_reservation_committed_during_the_deletion_is_released(
+    student, other_student, session, database
+):
+    event = await create_event(session, capacity=1)
+    parameters = {"event_id": event.id, "user_id": student.user.id, "now": datetime.now(UTC)}
+    await session.execute(INSERT_RESERVATION, parameters | {"contact_phone": None, "note": ""})
+    deletion = await start_blocked_deletion(student, database)
+
+    await session.commit()
+
+    assert (await deletion).status_code == 204
+    assert (await fetch_event(other_student, event))["remainingCapacity"] == 1
+
+
+async def test_lock_cycle_fails_neither_transaction(student, session, database):
+    reserved_event, other_event = await create_event(session), await create_event(session)
+    await reserve_event(student, reserved_event)
+    # The foreign key of the notification holds a key-share lock on the user.
+    await notify_about_event(
+        session, [student.user.id], NotificationKind.EVENT_CHANGED, other_event
+    )
+    deletion = await start_blocked_deletion(student, database)
+
+    await lock_event(session, reserved_event.id)
+    await session.commit()
+
+    assert (await deletion).status_code == 204
+
+
+async def test_concurrent_deletions_and_reservations_leak_no_place(create_client, session):
+    events = [await create_event(session, capacity=2) for _ in range(3)]
+    deleted_clients = [await create_client() for _ in range(6)]
+    remaining_clients = [await create_client() for _ in range(3)]
+    for client in deleted_clients + remaining_clients:
+        await reserve_event(client, events[0])
+    requests = []
+    for client in deleted_clients:
+        requests += [reserve_event(client, events[1]), client.delete("/me")]
+        requests += [reserve_event(client, events[2])]
+    requests += [
+        reserve_event(client, event) for client in remaining_clients for event in events[1:]
+    ]
+
+    responses = await asyncio.gather(*requests)
+
+    assert {response.status_code for response in responses} <= {201, 204, 401}
+    for event in events:
+        await session.refresh(event)
+        positions = await session.scalars(
+            select(Reservation.position)
+            .where(Reservation.event_id == event.id)
+            .order_by(Reservation.position)
+        )
+        assert (event.occupied_count, event.waitlist_count) == (2, 1)
+        assert positions.all() == [1, None, None]
