@@ -5,6 +5,7 @@ from sqlalchemy import select
 
 from dev.adapters import ConsoleMailer
 from dev.demo.accounts import DEMO_EMAILS
+from dev.demo.feeds import sample_feed_router
 from shirube.auth.schemas import SignInResult
 from shirube.auth.sessions import create_session_token
 from shirube.context import Context, Session
@@ -23,6 +24,7 @@ class DemoSessionCreate(ApiModel):
 
 def create_dev_router(mailer: ConsoleMailer) -> APIRouter:
     router = APIRouter(prefix="/dev", include_in_schema=False)
+    router.include_router(sample_feed_router)
 
     @router.get("/accounts")
     async def list_demo_accounts(session: Session) -> ItemList[UserRead]:

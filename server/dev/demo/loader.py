@@ -4,6 +4,7 @@ from dev.demo.accounts import load_accounts
 from dev.demo.advisor_messages import load_advisor_messages
 from dev.demo.articles import load_articles
 from dev.demo.events import load_events
+from dev.demo.feeds import load_feeds
 from dev.demo.reports import load_reports
 from dev.demo.schedule import load_schedule
 from shirube.database import Database
@@ -23,6 +24,7 @@ async def load_demo_data_once(settings: Settings) -> None:
             await load_reports(session, accounts)
             await load_advisor_messages(session, accounts)
             await load_articles(session, accounts)
+            await load_feeds(session, settings)
             # Demo notifications belong in the inbox but not in the delivery log.
             await session.execute(update(Notification).values(push_due_at=None))
             await session.commit()
