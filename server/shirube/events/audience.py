@@ -55,9 +55,7 @@ async def notify_matching_users(
     message: str | None,
 ) -> int:
     """Notify the users who match `condition` and return their count."""
-    # FOR KEY SHARE skips an account that is being deleted, which would violate the foreign key.
-    statement = select(User.id).where(condition).with_for_update(read=True, key_share=True)
-    user_ids = (await session.scalars(statement)).all()
+    user_ids = (await session.scalars(select(User.id).where(condition))).all()
     await notify_about_event(session, user_ids, kind, event, message)
     return len(user_ids)
 
