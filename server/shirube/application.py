@@ -7,6 +7,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
+from shirube.body_limit import BodyLimitMiddleware
 from shirube.context import AppContext, get_app_context
 from shirube.error_handlers import register_error_handlers
 from shirube.errors import ErrorResponse
@@ -37,6 +38,7 @@ def create_api() -> FastAPI:
         app.include_router(router)
     register_error_handlers(app)
     app.add_middleware(GZipMiddleware, compresslevel=4)
+    app.add_middleware(BodyLimitMiddleware)
     return app
 
 

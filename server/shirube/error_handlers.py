@@ -10,6 +10,7 @@ from fastapi.responses import JSONResponse
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
+from shirube.body_limit import BodyTooLargeError
 from shirube.errors import (
     AppError,
     ErrorResponse,
@@ -53,9 +54,20 @@ def register_error_handlers(app: FastAPI) -> None:
         body = ErrorResponse(code=code, detail=error.detail)
         return build_response(error.status_code, body, error.headers)
 
+    @app.exception_handler(BodyTooLargeError)
+    async def handle_oversized_body(request: Request, error: BodyTooLargeError) -> JSONResponse:
+        body = ErrorResponse(code="body_too_large", detail=error.detail)
+        return build_response(error.status_code, body)
+
     @app.exception_handler(exc.OperationalError)
     @app.exception_handler(exc.TimeoutError)
     async def handle_database_outage(request: Request, error: Exception) -> JSONResponse:
         """Covers a lost connection, a lock timeout, a deadlock and an exhausted pool."""
         logger.warning("database unavailable: %s", error)
         return await handle_app_error(request, ServiceUnavailableError("database is unavailable"))
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
+        """Starlette raises `error` again after the response, and the ASGI server logs it."""
+        body = ErrorResponse(code="internal_server_error", detail="unexpected server error")
+        return build_response(HTTPStatus.INTERNAL_SERVER_ERROR, body)
