@@ -1,17 +1,24 @@
+from datetime import timedelta
 from typing import Annotated
 
-from fastapi import APIRouter, Header, Query, Request, Response
+from fastapi import APIRouter, Query, Request, Response
 from fastapi.responses import HTMLResponse
 
 from shirube.auth import service
 from shirube.auth.dependencies import CurrentCaller
 from shirube.auth.messages import render_link_page
+from shirube.auth.purge import purge_expired_credentials
 from shirube.auth.schemas import SignInLinkRequest, SignInResult, SignInVerification
 from shirube.auth.sessions import end_session
 from shirube.context import Context, Session
-from shirube.localization import Locale
+from shirube.periodic import create_periodic_lifespan
+from shirube.site.dependencies import PageLocale
 
-router = APIRouter(tags=["auth"])
+PURGE_INTERVAL = timedelta(minutes=15)
+
+router = APIRouter(
+    tags=["auth"], lifespan=create_periodic_lifespan(purge_expired_credentials, PURGE_INTERVAL)
+)
 
 
 @router.post("/auth/link", status_code=202, response_class=Response)
@@ -34,14 +41,13 @@ async def sign_out(caller: CurrentCaller, session: Session) -> None:
     await end_session(session, caller.session_id)
 
 
-@router.get("/sign-in/verify", include_in_schema=False)
+@router.get(service.SIGN_IN_LINK_PATH, include_in_schema=False)
 async def get_link_page(
     context: Context,
+    locale: PageLocale,
     token: Annotated[str, Query(max_length=200)] = "",
-    accept_language: Annotated[str, Header()] = "",
 ) -> HTMLResponse:
     """Consume nothing, because mail scanners open links before the user does."""
-    locale = Locale.JA if accept_language.startswith("ja") else Locale.EN
     return HTMLResponse(
         render_link_page(locale, token, str(context.settings.website_url)),
         headers={"Cache-Control": "no-store", "Referrer-Policy": "no-referrer"},

@@ -19,6 +19,7 @@ from shirube.users.email_address import require_university_domain
 from shirube.users.schemas import UserRead
 from shirube.users.service import get_or_create_user
 
+SIGN_IN_LINK_PATH = "/sign-in/verify"
 CHALLENGE_LIFETIME = timedelta(minutes=15)
 MAX_CODE_ATTEMPTS = 5
 RATE_LIMIT_WINDOW = timedelta(hours=1)
@@ -76,7 +77,7 @@ async def send_sign_in_link(
     session.add(challenge)
     await session.commit()
 
-    link = settings.build_public_url(f"/sign-in/verify?token={token}")
+    link = settings.build_public_url(f"{SIGN_IN_LINK_PATH}?token={token}")
     try:
         await context.mailer.send(build_sign_in_mail(request.email, request.locale, link, code))
     except MailDeliveryError:
