@@ -1,7 +1,7 @@
 """Development adapters that log instead of delivering."""
 
 import logging
-from collections.abc import Mapping
+from collections.abc import Collection, Mapping
 from uuid import UUID
 
 from shirube.mail.mailer import Mail
@@ -23,5 +23,12 @@ class LoggingPushGateway:
     async def register(self, token: DeviceToken) -> None:
         logger.info("device registered: user_id=%s platform=%s", token.user_id, token.platform)
 
-    async def send(self, user_id: UUID, title: str, body: str, data: Mapping[str, str]) -> None:
+    async def send(
+        self,
+        user_id: UUID,
+        title: str,
+        body: str,
+        data: Mapping[str, str],
+        only_tokens: Collection[str] | None = None,
+    ) -> None:
         logger.info("push to user_id=%s: %s %r", user_id, title, body)

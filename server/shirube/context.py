@@ -1,7 +1,8 @@
 """The collaborators that an entry point passes to `create_app`, and their dependencies."""
 
+import asyncio
 from collections.abc import AsyncIterator
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from typing import Annotated
 
 from fastapi import Depends, FastAPI
@@ -20,6 +21,9 @@ class AppContext:
     database: Database
     mailer: Mailer
     push_gateway: PushGateway
+    # One delivery loop per channel runs at a time, which bounds the concurrency of a process.
+    push_delivery_lock: asyncio.Lock = field(default_factory=asyncio.Lock)
+    mail_delivery_lock: asyncio.Lock = field(default_factory=asyncio.Lock)
 
 
 def get_app_context(app: FastAPI) -> AppContext:

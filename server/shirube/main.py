@@ -1,22 +1,36 @@
 """Production entry: `uvicorn shirube.main:app`."""
 
 import logging
+import sys
+
+from uvicorn.config import STARTUP_FAILURE
 
 from shirube.application import create_app
 from shirube.context import AppContext
 from shirube.database import Database
+from shirube.logs import configure_logging
 from shirube.mail.smtp import SmtpMailer
-from shirube.push.gateway import DisabledPushGateway
-from shirube.settings import Settings
+from shirube.push.configuration import create_push_gateway
+from shirube.settings import ConfigurationError, Settings
 
-logging.basicConfig(level=logging.INFO, format="%(levelname)s %(name)s: %(message)s")
+logger = logging.getLogger(__name__)
 
-settings = Settings()
-app = create_app(
-    AppContext(
+
+def create_production_context() -> AppContext:
+    settings = Settings()
+    database = Database(str(settings.database_url))
+    return AppContext(
         settings=settings,
-        database=Database(str(settings.database_url)),
+        database=database,
         mailer=SmtpMailer(settings.smtp_url, settings.mail_from),
-        push_gateway=DisabledPushGateway(),
+        push_gateway=create_push_gateway(settings, database),
     )
-)
+
+
+configure_logging()
+try:
+    app = create_app(create_production_context())
+except ConfigurationError as error:
+    logger.critical("invalid configuration:\n%s", error)
+    # With any other exit status, `uvicorn --workers` restarts the process indefinitely.
+    sys.exit(STARTUP_FAILURE)

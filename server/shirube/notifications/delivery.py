@@ -1,68 +1,39 @@
-"""Delivers the notification outbox through the push gateway."""
+"""Runs the outbox: after a request that created notifications, and in periodic sweeps."""
 
-import logging
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import timedelta
 
-from sqlalchemy import func, select, update
+from fastapi import FastAPI
 
 from shirube.context import AppContext
-from shirube.notifications.messages import render_notification
-from shirube.notifications.models import Notification
-from shirube.push.gateway import PushDeliveryError
-from shirube.users.models import User
+from shirube.notifications.channels import MAIL_CHANNEL, PUSH_CHANNEL
+from shirube.notifications.outbox import process_due_deliveries
+from shirube.periodic import create_periodic_lifespan
 
-logger = logging.getLogger(__name__)
-
-BATCH_SIZE = 50
-MAX_PUSH_ATTEMPTS = 2
-# A claimed notification becomes due again after this long, in case its process has died.
-CLAIM_DURATION = timedelta(minutes=2)
+SWEEP_INTERVAL = timedelta(seconds=15)
 
 
-async def claim_due_notifications(context: AppContext) -> list[tuple[Notification, User]]:
-    async with context.database.create_session() as session:
-        result = await session.execute(
-            select(Notification, User)
-            .join(User)
-            .where(Notification.push_due_at <= func.now())
-            .order_by(Notification.push_due_at)
-            .limit(BATCH_SIZE)
-            .with_for_update(of=Notification, skip_locked=True)
-        )
-        claimed = [(notification, user) for notification, user in result]
-        for notification, _ in claimed:
-            notification.push_due_at = func.now() + CLAIM_DURATION
-        await session.commit()
-    return claimed
+async def deliver_due_pushes(context: AppContext) -> None:
+    async with context.push_delivery_lock:
+        await process_due_deliveries(context, PUSH_CHANNEL)
 
 
-async def send_push(context: AppContext, notification: Notification, user: User) -> None:
-    title, body = render_notification(notification, user.locale, context.settings.time_zone)
-    identifiers = {"eventId": notification.event_id, "reportId": notification.report_id}
-    data = {key: str(value) for key, value in identifiers.items() if value is not None}
-    for attempt in range(1, MAX_PUSH_ATTEMPTS + 1):
-        try:
-            await context.push_gateway.send(user.id, title, body, data)
-        except PushDeliveryError as error:
-            logger.warning(
-                "push failed: notification_id=%s attempt=%d error=%s",
-                notification.id,
-                attempt,
-                error,
-            )
-        else:
-            return
+async def deliver_due_mails(context: AppContext) -> None:
+    async with context.mail_delivery_lock:
+        await process_due_deliveries(context, MAIL_CHANNEL)
 
 
 async def deliver_due_notifications(context: AppContext) -> None:
-    while claimed := await claim_due_notifications(context):
-        for notification, user in claimed:
-            if user.push_enabled:
-                await send_push(context, notification, user)
-        async with context.database.create_session() as session:
-            await session.execute(
-                update(Notification)
-                .where(Notification.id.in_([notification.id for notification, _ in claimed]))
-                .values(push_due_at=None)
-            )
-            await session.commit()
+    await asyncio.gather(deliver_due_pushes(context), deliver_due_mails(context))
+
+
+@asynccontextmanager
+async def run_delivery_sweeps(app: FastAPI) -> AsyncIterator[None]:
+    """Send retries and what a dead process left. Slow mail does not delay the push sweep."""
+    async with (
+        create_periodic_lifespan(deliver_due_pushes, SWEEP_INTERVAL)(app),
+        create_periodic_lifespan(deliver_due_mails, SWEEP_INTERVAL)(app),
+    ):
+        yield

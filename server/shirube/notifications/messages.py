@@ -4,7 +4,10 @@ from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
 from shirube.localization import Locale, format_date, format_instant
+from shirube.mail.mailer import Mail
 from shirube.notifications.models import Notification, NotificationKind
+from shirube.templating import render_template
+from shirube.users.models import User
 
 TITLES = {
     Locale.EN: {
@@ -26,6 +29,11 @@ TITLES = {
         NotificationKind.REPORT_REJECTED: "体験記の修正をお願いします",
     },
 }
+# Names the time of the change, because a retried mail can arrive after a newer one.
+MAIL_FOOTERS = {
+    Locale.EN: "As of {created_at}. Open Shirube for the latest details.",
+    Locale.JA: "{created_at} 時点の情報です。最新の内容は Shirube アプリでご確認ください。",
+}
 
 
 class NotificationText(NamedTuple):
@@ -42,3 +50,17 @@ def render_notification(
     time_and_venue = " · ".join(filter(None, [start, notification.venue]))
     lines = [notification.subject_title, time_and_venue, notification.message]
     return NotificationText(TITLES[locale][notification.kind], "\n".join(filter(None, lines)))
+
+
+def build_notification_mail(notification: Notification, user: User, time_zone: ZoneInfo) -> Mail:
+    title, body = render_notification(notification, user.locale, time_zone)
+    created_at = format_instant(notification.created_at, user.locale, time_zone)
+    footer = MAIL_FOOTERS[user.locale].format(created_at=created_at)
+    variables = {"locale": user.locale, "title": title, "body": body, "footer": footer}
+    return Mail(
+        recipient=user.email,
+        # A header must not contain any line separator, including U+2028.
+        subject=" ".join(f"{title}: {notification.subject_title}".splitlines()),
+        text=render_template("notification_mail.txt", **variables),
+        html=render_template("notification_mail.html", **variables),
+    )

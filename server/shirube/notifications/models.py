@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, func, text
+from sqlalchemy import ARRAY, ForeignKey, Index, Text, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from shirube.database import Base, CreatedAt, PrimaryKey
@@ -19,7 +19,7 @@ class NotificationKind(StrEnum):
 
 
 class Notification(Base):
-    """A user's inbox entry, and the outbox entry for its delivery."""
+    """A user's inbox entry, and the outbox entry for its push."""
 
     __tablename__ = "notifications"
     __table_args__ = (
@@ -44,3 +44,23 @@ class Notification(Base):
     created_at: Mapped[CreatedAt]
     # Null once the push is delivered or abandoned.
     push_due_at: Mapped[datetime | None] = mapped_column(server_default=func.now())
+    push_failure_count: Mapped[int] = mapped_column(server_default="0")
+    # The device tokens that the retry is limited to. Null is every device.
+    push_failed_tokens: Mapped[list[str] | None] = mapped_column(ARRAY(Text))
+
+
+class NotificationMail(Base):
+    """The outbox entry for the mail of a notification.
+
+    It is a separate row, because SKIP LOCKED would otherwise skip a push while its mail is claimed.
+    """
+
+    __tablename__ = "notification_mails"
+    __table_args__ = (Index(None, "due_at", postgresql_where=text("due_at IS NOT NULL")),)
+
+    notification_id: Mapped[UUID] = mapped_column(
+        ForeignKey("notifications.id", ondelete="CASCADE"), primary_key=True
+    )
+    # Null once the mail is delivered or abandoned.
+    due_at: Mapped[datetime | None] = mapped_column(server_default=func.now())
+    failure_count: Mapped[int] = mapped_column(server_default="0")

@@ -1,21 +1,13 @@
-from datetime import timedelta
-
 from fastapi import APIRouter
 
 from shirube.auth.dependencies import CurrentCaller
 from shirube.context import Context, Session
 from shirube.notifications import service
-from shirube.notifications.delivery import deliver_due_notifications
+from shirube.notifications.delivery import run_delivery_sweeps
 from shirube.notifications.schemas import NotificationRead, ReadReceipt
-from shirube.periodic import create_periodic_lifespan
 from shirube.schemas import ItemList
 
-SWEEP_INTERVAL = timedelta(seconds=15)
-
-router = APIRouter(
-    tags=["notifications"],
-    lifespan=create_periodic_lifespan(deliver_due_notifications, SWEEP_INTERVAL),
-)
+router = APIRouter(tags=["notifications"], lifespan=run_delivery_sweeps)
 
 
 @router.get("/notifications")

@@ -4,23 +4,37 @@ from collections.abc import Sequence
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import func, insert, select, update
+from sqlalchemy import ARRAY, Uuid, func, insert, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shirube.events.models import Event
 from shirube.notifications.messages import render_notification
-from shirube.notifications.models import Notification, NotificationKind
+from shirube.notifications.models import Notification, NotificationKind, NotificationMail
 from shirube.notifications.schemas import INBOX_SIZE, NotificationRead
 from shirube.users.schemas import UserRead
+
+# The kinds that affect a user's place or plans, which must arrive even with push turned off.
+MAILED_KINDS = frozenset(
+    {
+        NotificationKind.WAITLIST_PROMOTED,
+        NotificationKind.EVENT_CHANGED,
+        NotificationKind.EVENT_CANCELLED,
+        NotificationKind.RESERVATION_CANCELLED,
+    }
+)
 
 
 async def create_notifications(
     session: AsyncSession, user_ids: Sequence[UUID], kind: NotificationKind, **columns: object
 ) -> None:
     """Insert one notification per user in the open transaction; delivery follows the commit."""
-    if user_ids:
-        rows = [{"user_id": user_id, "kind": kind, **columns} for user_id in user_ids]
-        await session.execute(insert(Notification), rows)
+    if not user_ids:
+        return
+    rows = [{"user_id": user_id, "kind": kind, **columns} for user_id in user_ids]
+    inserted_ids = await session.scalars(insert(Notification).returning(Notification.id), rows)
+    if kind in MAILED_KINDS:
+        mails = select(func.unnest(literal(inserted_ids.all(), ARRAY(Uuid))))
+        await session.execute(insert(NotificationMail).from_select(["notification_id"], mails))
 
 
 async def notify_about_event(

@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from datetime import timedelta
 
 from shirube.mail.mailer import MailDeliveryError
 from shirube.push.gateway import PushDeliveryError
@@ -29,13 +30,14 @@ class FakePushGateway:
         self.sent = []
         self.attempt_count = 0
         self.remaining_failure_count = 0
+        self.retry_delay = timedelta(0)
 
     async def register(self, token):
         self.registered_tokens.append(token.token)
 
-    async def send(self, user_id, title, body, data):
+    async def send(self, user_id, title, body, data, only_tokens=None):
         self.attempt_count += 1
         if self.remaining_failure_count > 0:
             self.remaining_failure_count -= 1
-            raise PushDeliveryError("the fake gateway is set to fail")
+            raise PushDeliveryError("the fake gateway is set to fail", self.retry_delay)
         self.sent.append(SentPush(user_id, title, body, dict(data)))
