@@ -4,7 +4,16 @@ from collections.abc import Iterable
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Integer, SQLColumnExpression, cast, func, literal, select
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    SQLColumnExpression,
+    cast,
+    func,
+    literal,
+    select,
+    text,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shirube.advisor_messages.models import AdvisorMessage
@@ -27,6 +36,9 @@ from shirube.reports.queries import build_status_condition, fetch_reports
 from shirube.reports.schemas import ReportRead
 from shirube.search.schemas import MAX_GROUP_SIZE, SearchResults
 from shirube.search.terms import SearchTerm, parse_terms
+
+# The planner overestimates the step subqueries, and compiling them takes longer than running them.
+DISABLE_JIT = text("SET LOCAL jit = off")
 
 
 def match_text(search_text: SQLColumnExpression[str], term: SearchTerm) -> ColumnElement[bool]:
@@ -55,11 +67,10 @@ async def search_events(session: AsyncSession, terms: list[SearchTerm]) -> list[
 
 
 def match_report(term: SearchTerm) -> ColumnElement[bool]:
-    step_report_ids = select(ReportStep.report_id).where(match_text(ReportStep.search_text, term))
     return (
         Report.industry.in_(term.industries)
         | match_text(Report.search_text, term)
-        | Report.id.in_(step_report_ids)
+        | Report.steps.any(match_text(ReportStep.search_text, term))
     )
 
 
@@ -109,6 +120,7 @@ async def search_content(session: AsyncSession, caller: Caller, query: str) -> S
     terms = await parse_terms(session, query)
     if not terms:
         return results
+    await session.execute(DISABLE_JIT)
     if Feature.EVENTS not in caller.disabled_features:
         results.events = await search_events(session, terms)
     if Feature.REPORTS not in caller.disabled_features:
