@@ -1,7 +1,10 @@
 """Finds the rows that contain every term; those with more terms in their title come first."""
 
-from collections.abc import Iterable
+import asyncio
+from collections.abc import Awaitable, Callable, Iterable
 from datetime import UTC, datetime
+from functools import partial
+from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import (
@@ -28,6 +31,7 @@ from shirube.articles.models import Article
 from shirube.articles.schemas import ArticleRead
 from shirube.articles.service import NEWEST_ARTICLE_FIRST
 from shirube.auth.sessions import Caller
+from shirube.database import Database
 from shirube.events.models import Event, EventStatus
 from shirube.events.schemas import EventRead
 from shirube.flags.models import Feature
@@ -36,6 +40,9 @@ from shirube.reports.queries import build_status_condition, fetch_reports
 from shirube.reports.schemas import ReportRead
 from shirube.search.schemas import MAX_GROUP_SIZE, SearchResults
 from shirube.search.terms import SearchTerm, parse_terms
+
+T = TypeVar("T")
+GroupSearch = Callable[[AsyncSession, list[SearchTerm]], Awaitable[list[T]]]
 
 # The planner overestimates the step subqueries, and compiling them takes longer than running them.
 DISABLE_JIT = text("SET LOCAL jit = off")
@@ -87,11 +94,12 @@ async def search_reports(session: AsyncSession, terms: list[SearchTerm]) -> list
         .order_by(rank.desc(), Report.published_at.desc(), Report.id.desc())
         .limit(MAX_GROUP_SIZE)
     )
+    await session.execute(DISABLE_JIT)
     return [ReportRead.model_validate(report) for report in await fetch_reports(session, statement)]
 
 
 async def search_advisor_messages(
-    session: AsyncSession, terms: list[SearchTerm], reader_id: UUID
+    reader_id: UUID, session: AsyncSession, terms: list[SearchTerm]
 ) -> list[AdvisorMessageRead]:
     rank = count_matches(match_title(AdvisorMessage.search_text, term) for term in terms)
     statement = (
@@ -115,18 +123,23 @@ async def search_articles(session: AsyncSession, terms: list[SearchTerm]) -> lis
     return [ArticleRead.model_validate(article) for article in articles]
 
 
-async def search_content(session: AsyncSession, caller: Caller, query: str) -> SearchResults:
-    results = SearchResults(events=[], reports=[], advisor_messages=[], articles=[])
-    terms = await parse_terms(session, query)
-    if not terms:
-        return results
-    await session.execute(DISABLE_JIT)
-    if Feature.EVENTS not in caller.disabled_features:
-        results.events = await search_events(session, terms)
-    if Feature.REPORTS not in caller.disabled_features:
-        results.reports = await search_reports(session, terms)
-    if Feature.ADVISOR_MESSAGES not in caller.disabled_features:
-        results.advisor_messages = await search_advisor_messages(session, terms, caller.user.id)
-    if Feature.ARTICLES not in caller.disabled_features:
-        results.articles = await search_articles(session, terms)
-    return results
+async def search_content(database: Database, caller: Caller, query: str) -> SearchResults:
+    async with database.create_session() as session:
+        terms = await parse_terms(session, query)
+
+    async def search_group(feature: Feature, search: GroupSearch[T]) -> list[T]:
+        if not terms or feature in caller.disabled_features:
+            return []
+        async with database.create_session() as group_session:
+            return await search(group_session, terms)
+
+    # No task holds one connection while it waits for another, so a full pool cannot deadlock.
+    events, reports, messages, articles = await asyncio.gather(
+        search_group(Feature.EVENTS, search_events),
+        search_group(Feature.REPORTS, search_reports),
+        search_group(Feature.ADVISOR_MESSAGES, partial(search_advisor_messages, caller.user.id)),
+        search_group(Feature.ARTICLES, search_articles),
+    )
+    return SearchResults(
+        events=events, reports=reports, advisor_messages=messages, articles=articles
+    )

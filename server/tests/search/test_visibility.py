@@ -1,5 +1,8 @@
+import asyncio
+
 import pytest
 
+from shirube.database import POOL_SIZE
 from tests.support.advisor_messages import create_message, update_message
 from tests.support.articles import create_article
 from tests.support.factories import create_event, get_future_instant
@@ -86,3 +89,12 @@ async def test_search_follows_an_edit(student, staff, session):
 
 async def test_search_requires_a_session(anonymous):
     assert get_error(await anonymous.get("/search?query=spi")) == (401, "unauthorized")
+
+
+@pytest.mark.usefixtures("matching_content")
+async def test_searches_that_outnumber_the_connection_pool_all_complete(student):
+    searches = [count_search_results(student, "面接") for _ in range(POOL_SIZE * 2)]
+
+    counts = await asyncio.gather(*searches)
+
+    assert counts == [dict.fromkeys(LIST_PATH_BY_GROUP, 1)] * len(searches)
