@@ -4,6 +4,7 @@ import json
 
 import typer
 
+from shirube.account_deletion.commands import commands as account_deletion_commands
 from shirube.application import create_api
 from shirube.feeds.commands import commands as feed_commands
 from shirube.migrations import upgrade_database
@@ -12,6 +13,7 @@ from shirube.users.commands import commands as user_commands
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 cli.add_typer(user_commands)
+cli.add_typer(account_deletion_commands)
 cli.add_typer(feed_commands)
 
 

@@ -10,8 +10,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shirube.database import Database
 from shirube.errors import AppError
 from shirube.settings import DatabaseSettings
+from shirube.users.email_address import normalize_email
 
 T = TypeVar("T")
+
+
+def parse_email_argument(email: str) -> str:
+    try:
+        return normalize_email(email)
+    except ValueError as error:
+        raise typer.BadParameter(str(error), param_hint="EMAIL") from error
 
 
 def run_with_session(operation: Callable[[AsyncSession], Awaitable[T]]) -> T:
