@@ -53,9 +53,10 @@ def test_date_becomes_an_all_day_event(end):
 
 
 @pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16", "cp932", "euc_jp"])
-@pytest.mark.parametrize("line_end", ["\r\n", "\n"])
+@pytest.mark.parametrize("line_end", ["\r\n", "\n", "\r"])
 def test_encoding_and_line_end_do_not_change_the_text(encoding, line_end):
-    text = build_calendar(build_vevent(summary=JAPANESE_TITLE)).replace("\r\n", line_end)
+    folded_title = f"{JAPANESE_TITLE[:4]}\r\n {JAPANESE_TITLE[4:]}"
+    text = build_calendar(build_vevent(summary=folded_title)).replace("\r\n", line_end)
 
     [item] = parse_feed(text.encode(encoding)).events
 

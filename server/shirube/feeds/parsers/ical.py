@@ -28,7 +28,7 @@ from shirube.feeds.parsers.recurrence import (
 from shirube.feeds.parsers.text import clean_description, clean_line, resolve_url
 from shirube.feeds.parsers.times import build_time_span
 
-LINE_FOLD = re.compile(rb"\r?\n[ \t]")
+LINE_FOLD = re.compile(rb"(\r\n?|\n)[ \t]")
 # Excludes what follows the calendar, such as the comment that a page cache appends.
 CALENDAR_BLOCK = re.compile(r"\s*(BEGIN:VCALENDAR.*\nEND:VCALENDAR)", re.I | re.S)
 TIME_ZONE_BLOCK = re.compile(r"^BEGIN:VTIMEZONE$.*?^END:VTIMEZONE$", re.M | re.S)
