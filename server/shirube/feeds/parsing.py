@@ -17,7 +17,8 @@ from shirube.feeds.parsers.news import parse_news
 from shirube.feeds.parsers.recurrence import Window
 from shirube.feeds.parsers.times import convert_to_instant
 
-PARSE_TIMEOUT_SECONDS = 20
+# Several times what a valid feed at the item limit needs.
+PARSE_TIMEOUT_SECONDS = 40
 RECURRENCE_HORIZON = timedelta(days=366)
 CALENDAR_START = re.compile(r"\s*BEGIN:VCALENDAR", re.I)
 NEWS_START = re.compile(r"(?>\s|<\?.*?\?>|<!--.*?-->|<![^>]*>)*+<(\w+:)?(rss|feed|RDF)[\s>]", re.S)
