@@ -76,7 +76,6 @@ def build_linked_event(feed: Feed, item: EventItem) -> EventLink:
         feed_id=feed.id,
         key=item.key,
         event=build_event(fields),
-        is_cancelled_by_import=False,
         **build_link_values(item),
     )
 
@@ -84,8 +83,7 @@ def build_linked_event(feed: Feed, item: EventItem) -> EventLink:
 def get_next_status(event: Event, link: EventLink, item: EventItem) -> EventStatus:
     if item.is_cancelled and not link.is_item_cancelled and event.status is EventStatus.PUBLISHED:
         return EventStatus.CANCELLED
-    is_reinstated = not item.is_cancelled and link.is_cancelled_by_import
-    if is_reinstated and event.status is EventStatus.CANCELLED:
+    if link.is_cancelled_by_import and not item.is_cancelled:
         return EventStatus.PUBLISHED
     return event.status
 
@@ -108,12 +106,13 @@ async def update_linked_event(session: AsyncSession, link: EventLink, item: Even
     if "online_url" in changed_names:
         changes["online_url"] = item.online_url
 
-    if status is not event.status or not item.is_cancelled:
-        link.is_cancelled_by_import = status is EventStatus.CANCELLED and item.is_cancelled
-    for name in changed_names:
-        setattr(link, name, link_values[name])
+    is_status_set_by_import = status is not event.status or link.is_cancelled_by_import
     previous_version = event.version
     await apply_event_changes(session, event, EventUpdate(**changes))
+    if is_status_set_by_import and status is EventStatus.CANCELLED:
+        link.cancelled_version = event.version
+    for name in changed_names:
+        setattr(link, name, link_values[name])
     return event.version != previous_version
 
 

@@ -64,8 +64,8 @@ async def handle_missing_events(
         has_reservations = event.occupied_count + event.waitlist_count > 0
         if is_listing_complete and event.starts_at < last_listed_start and not has_reservations:
             link.state = ListingState.RESOLVED
-            link.is_cancelled_by_import = True
             await apply_event_changes(session, event, EventUpdate(status=EventStatus.CANCELLED))
+            link.cancelled_version = event.version
             result.withdrawn_count += 1
         else:
             link.state = ListingState.AWAITING_DECISION
@@ -88,7 +88,6 @@ async def apply_decision(session: AsyncSession, event_id: UUID, body: DecisionCr
     if not (link and link.state is ListingState.AWAITING_DECISION and is_open_to_withdrawal(link)):
         raise DecisionNotPendingError(f"event_id={event_id} does not await a decision")
     link.state = ListingState.RESOLVED
-    link.is_cancelled_by_import = False
     if body.decision is Decision.CANCEL:
         cancellation = EventUpdate(status=EventStatus.CANCELLED, cancel_reason=body.cancel_reason)
         await apply_event_changes(session, link.event, cancellation)

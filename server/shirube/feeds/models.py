@@ -65,12 +65,16 @@ class EventLink(FeedLink):
     content_digest: Mapped[str]
     online_url: Mapped[str | None]
     is_item_cancelled: Mapped[bool]
-    # Only a cancellation by an import can be reverted by an import.
-    is_cancelled_by_import: Mapped[bool]
+    # The event's version after an import cancelled it; a later edit by staff makes it stale.
+    cancelled_version: Mapped[int | None]
     state: Mapped[ListingState]
     missing_since: Mapped[datetime | None]
 
     event: Mapped[Event] = relationship(lazy="raise")
+
+    @property
+    def is_cancelled_by_import(self) -> bool:
+        return self.cancelled_version == self.event.version
 
 
 class ArticleLink(FeedLink):

@@ -55,6 +55,16 @@ async def test_withdrawn_event_is_published_again_when_it_returns(session, event
     assert await fetch_state(staff, event) == ("published", False)
 
 
+async def test_staff_cancellation_after_a_withdrawal_survives_a_return(session, event, staff):
+    await import_calendar(session, LATER_VEVENT)
+    await staff.patch(f"/events/{event.id}", json={"status": "published"})
+    await staff.patch(f"/events/{event.id}", json={"status": "cancelled"})
+
+    await import_calendar(session, build_vevent(), LATER_VEVENT)
+
+    assert await fetch_state(staff, event) == ("cancelled", False)
+
+
 async def test_event_after_the_last_listed_one_awaits_a_decision(session, event, staff):
     await import_calendar(session, EARLIER_VEVENT)
 

@@ -45,7 +45,7 @@ def upgrade() -> None:
         sa.Column("content_digest", sa.Text(), nullable=False),
         sa.Column("online_url", sa.Text()),
         sa.Column("is_item_cancelled", sa.Boolean(), nullable=False),
-        sa.Column("is_cancelled_by_import", sa.Boolean(), nullable=False),
+        sa.Column("cancelled_version", sa.Integer()),
         sa.Column("state", sa.String(32), nullable=False),
         sa.Column("missing_since", sa.DateTime(timezone=True)),
         sa.UniqueConstraint("feed_id", "key"),
