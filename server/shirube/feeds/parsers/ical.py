@@ -29,6 +29,8 @@ from shirube.feeds.parsers.text import clean_description, clean_line, resolve_ur
 from shirube.feeds.parsers.times import build_time_span
 
 LINE_FOLD = re.compile(rb"(\r\n?|\n)[ \t]")
+# A space before a fold belongs to the value.
+TRAILING_SPACE = re.compile(r"[ \t]+(?=\n\S)")
 # Excludes what follows the calendar, such as the comment that a page cache appends.
 CALENDAR_BLOCK = re.compile(r"\s*(BEGIN:VCALENDAR.*\nEND:VCALENDAR)", re.I | re.S)
 TIME_ZONE_BLOCK = re.compile(r"^BEGIN:VTIMEZONE$.*?^END:VTIMEZONE$", re.M | re.S)
@@ -48,7 +50,7 @@ def remove_repeated_tzids(block: re.Match[str]) -> str:
 
 
 def read_calendars(text: str) -> list[icalendar.Calendar]:
-    block = CALENDAR_BLOCK.match(re.sub(r"[ \t]*(\r\n?|\n)(?![ \t])", "\n", text))
+    block = CALENDAR_BLOCK.match(TRAILING_SPACE.sub("", re.sub(r"\r\n?", "\n", text)))
     if block is None:
         raise FeedUnparsableError("calendar is incomplete: END:VCALENDAR is missing")
     check_item_count(block[1].upper().count("\nBEGIN:VEVENT"))
