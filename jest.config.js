@@ -1,0 +1,29 @@
+// Inherited by the worker processes.
+process.env.TZ = 'Asia/Tokyo';
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
+    roots: ['<rootDir>/__tests__', '<rootDir>/src', '<rootDir>/testing'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@testing/(.*)$': '<rootDir>/testing/$1',
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+    // These packages publish ES modules or untranspiled JSX.
+    transformIgnorePatterns: [
+      '/node_modules/(?!(@?react-native|@?expo|@shopify/flash-list|standard-navigation))',
+    ],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // The first test of a file also pays for transforming the app.
+  testTimeout: 120_000,
+};
