@@ -1,0 +1,5 @@
+import type { WebViewProps } from '@/core/device/types';
+
+export function BrowserWebView({ url, onLoad }: WebViewProps) {
+  return <iframe title={url} src={url} onLoad={onLoad} style={{ flex: 1, border: 0 }} />;
+}

@@ -1,0 +1,18 @@
+import type { DeviceAdapters } from '@/core/device/types';
+
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { BrowserWebView } from './BrowserWebView';
+import { notifications } from './notifications';
+
+export const browserAdapters: DeviceAdapters = {
+  secureStorage: {
+    getItem: async (key) => localStorage.getItem(`secure.${key}`),
+    setItem: async (key, value) => localStorage.setItem(`secure.${key}`, value),
+    deleteItem: async (key) => localStorage.removeItem(`secure.${key}`),
+  },
+  notifications,
+  haptics: { playSelection() {}, playResult() {} },
+  dateTimePicker: { presentation: 'inline', Picker: BrowserDateTimePicker },
+  WebView: BrowserWebView,
+  shareText: (text) => navigator.clipboard.writeText(text),
+};

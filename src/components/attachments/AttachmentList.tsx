@@ -1,0 +1,3 @@
+export function AttachmentList(_props: { parentPath: string }) {
+  return null;
+}

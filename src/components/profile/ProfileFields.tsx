@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import { IdentityFields } from './IdentityFields';
+
+import { ChipField } from '@/components/ui/ChipField';
+import { SelectField } from '@/components/ui/SelectField';
+import { useNow } from '@/core/clock';
+import { SELECTABLE_ROLES } from '@/domains/profile/form';
+import { listGradYears } from '@/domains/profile/gradYear';
+import { hasConsoleAccess, type Role } from '@/domains/session/store';
+
+/** The fields of `profileFormSchema`. */
+export function ProfileFields({ role }: { role: Role }) {
+  const { t } = useTranslation();
+  const gradYears = listGradYears(useNow());
+  return (
+    <>
+      <IdentityFields role={role} />
+      {!hasConsoleAccess(role) && (
+        <>
+          <SelectField
+            name="gradYear"
+            label={t('profile.gradYear')}
+            placeholder={t('profile.gradYearPlaceholder')}
+            options={gradYears.map((year) => ({
+              value: year,
+              label: t('profile.gradYearOption', { year }),
+            }))}
+          />
+          <ChipField
+            name="role"
+            label={t('profile.role')}
+            hint={t('profile.roleHint')}
+            options={SELECTABLE_ROLES.map((value) => ({
+              value,
+              label: t(`profile.roles.${value}`),
+            }))}
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import type { LucideIcon } from 'lucide-react-native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { View } from 'react-native';
+
+import { Box } from './Box';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+import { createThemedStyles, useColors } from '@/core/theme';
+import { radius, spacing, type Tone } from '@/tokens';
+
+// Below this width, the action wraps under the text.
+const MIN_TEXT_WIDTH = 150;
+
+interface BannerProps {
+  title: string;
+  message?: string | null;
+  tone?: Tone;
+  icon?: LucideIcon;
+  action?: { label: string; onPress(): void };
+}
+
+export function Banner({
+  title,
+  message,
+  tone = 'amber',
+  icon = TriangleAlert,
+  action,
+}: BannerProps) {
+  const styles = useStyles();
+  return (
+    <View role="alert" style={[styles.banner, { backgroundColor: useColors().tones[tone].tint }]}>
+      <Box isRow gap="md" style={styles.content}>
+        <Icon icon={icon} color={tone} />
+        <Box isFlexible>
+          <Text variant="captionStrong" color={tone}>
+            {title}
+          </Text>
+          {!!message && <Text variant="caption">{message}</Text>}
+        </Box>
+      </Box>
+      {action && (
+        <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <Text variant="captionStrong" color={tone}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.button,
+  },
+  content: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH, paddingVertical: spacing.xs },
+  action: {
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,56 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from './Banner';
+import { Box } from './Box';
+import { Button } from './Button';
+import { Sheet, type SheetProps } from './Sheet';
+import { Text } from './Text';
+
+import { getErrorMessage } from '@/core/api/errors';
+
+interface ConfirmSheetProps extends Omit<SheetProps, 'children'> {
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  variant?: 'danger' | 'primary';
+  /** The sheet closes when this resolves, and shows the error when it rejects. */
+  onConfirm(): unknown;
+  children?: ReactNode;
+}
+
+export function ConfirmSheet(props: ConfirmSheetProps) {
+  const { title, message, confirmLabel, cancelLabel, variant = 'danger', isOpen, children } = props;
+  const { t } = useTranslation();
+  const confirmation = useMutation({
+    mutationFn: async () => props.onConfirm(),
+    onSuccess: () => props.onClose(),
+  });
+
+  function closeSheet() {
+    confirmation.reset();
+    props.onClose();
+  }
+
+  return (
+    <Sheet title={title} isOpen={isOpen} onClose={closeSheet}>
+      {!!message && <Text color="mutedText">{message}</Text>}
+      {children}
+      {confirmation.error && <Banner tone="red" title={getErrorMessage(confirmation.error)} />}
+      <Box gap="sm">
+        <Button
+          variant={variant}
+          label={confirmLabel}
+          isLoading={confirmation.isPending}
+          onPress={confirmation.mutate}
+        />
+        <Button
+          variant="secondary"
+          label={cancelLabel ?? t('common.cancel')}
+          onPress={closeSheet}
+        />
+      </Box>
+    </Sheet>
+  );
+}

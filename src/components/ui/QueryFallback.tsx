@@ -1,0 +1,15 @@
+import { ErrorState } from './ErrorState';
+import { Skeleton } from './Skeleton';
+
+import type { QueryState } from '@/core/sync/queryState';
+
+interface QueryFallbackProps {
+  query: QueryState<unknown>;
+  shape: 'list' | 'detail';
+}
+
+/** What a screen shows while its query has no data: a skeleton, or the error. */
+export function QueryFallback({ query, shape }: QueryFallbackProps) {
+  if (!query.error) return <Skeleton shape={shape} />;
+  return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
+}

@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+
+import type { Option } from './OptionSheet';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+import { createThemedStyles } from '@/core/theme';
+import { radius, spacing } from '@/tokens';
+
+interface SegmentedControlProps<Value> {
+  options: Option<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function SegmentedControl<Value>({
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <Text variant="captionStrong" color={isSelected ? 'text' : 'mutedText'} isCentered>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: { flexDirection: 'row', borderRadius: radius.tile, backgroundColor: colors.separator },
+  segment: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xxs,
+    borderRadius: radius.tile,
+    borderWidth: 3,
+    borderColor: colors.separator,
+  },
+  selected: { backgroundColor: colors.card },
+}));

@@ -1,0 +1,7 @@
+import type { components } from './generated/schema';
+
+export type Schemas = components['schemas'];
+
+export interface ItemList<Item> {
+  items: Item[];
+}

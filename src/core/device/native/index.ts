@@ -1,0 +1,24 @@
+import * as SecureStore from 'expo-secure-store';
+import { Share } from 'react-native';
+
+import type { DeviceAdapters } from '../types';
+
+import { SiteWebView } from './SiteWebView';
+import { dateTimePicker } from './dateTimePicker';
+import { haptics } from './haptics';
+import { notifications } from './notifications';
+
+export const nativeAdapters: DeviceAdapters = {
+  secureStorage: {
+    getItem: SecureStore.getItemAsync,
+    setItem: SecureStore.setItemAsync,
+    deleteItem: SecureStore.deleteItemAsync,
+  },
+  notifications,
+  haptics,
+  dateTimePicker,
+  WebView: SiteWebView,
+  async shareText(message) {
+    await Share.share({ message });
+  },
+};

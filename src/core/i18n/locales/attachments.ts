@@ -1,0 +1,3 @@
+import { defineSection } from '../defineSection';
+
+export const attachments = defineSection({ en: {}, ja: {} });

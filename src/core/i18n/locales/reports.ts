@@ -1,0 +1,3 @@
+import { defineSection } from '../defineSection';
+
+export const reports = defineSection({ en: {}, ja: {} });

@@ -1,0 +1,3 @@
+import { defineSection } from '../defineSection';
+
+export const roster = defineSection({ en: {}, ja: {} });

@@ -1,0 +1,60 @@
+import { type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { httpClient } from '@/core/api/httpClient';
+
+import type { QueryState } from './queryState';
+
+/** The server pages by number or by cursor; either is null on the last page. */
+interface Page<Item> {
+  items: Item[];
+  nextPage?: number | null;
+  nextCursor?: string | null;
+}
+
+interface PagedListOptions {
+  queryKey: QueryKey;
+  path: string;
+  params?: object;
+  isPersisted?: boolean;
+}
+
+export interface PagedList<Item> extends QueryState<Item[]> {
+  dataUpdatedAt: number;
+  isFetchingNextPage: boolean;
+  /** For a list's `onEndReached`. */
+  loadNextPage(): void;
+}
+
+function getNextPageParams({ nextPage, nextCursor }: Page<unknown>): object | null {
+  if (nextPage) return { page: nextPage };
+  return nextCursor ? { cursor: nextCursor } : null;
+}
+
+export function usePagedList<Item extends { id: string }>(
+  options: PagedListOptions,
+): PagedList<Item> {
+  const { queryKey, path, params, isPersisted } = options;
+  const { data, error, refetch, dataUpdatedAt, isFetchingNextPage, hasNextPage, fetchNextPage } =
+    useInfiniteQuery({
+      queryKey,
+      queryFn: async ({ pageParam }) =>
+        (await httpClient.get<Page<Item>>(path, { params: { ...params, ...pageParam } })).data,
+      initialPageParam: {} as object,
+      getNextPageParam: getNextPageParams,
+      meta: { persistence: isPersisted ? 'evictable' : undefined },
+    });
+
+  const items = useMemo(() => {
+    if (!data) return undefined;
+    // An item published between two requests shifts numbered pages and repeats another.
+    const allItems = data.pages.flatMap((page) => page.items);
+    return [...new Map(allItems.map((item) => [item.id, item])).values()];
+  }, [data]);
+
+  function loadNextPage(): void {
+    if (hasNextPage && !isFetchingNextPage) void fetchNextPage();
+  }
+
+  return { data: items, error, refetch, dataUpdatedAt, isFetchingNextPage, loadNextPage };
+}

@@ -1,0 +1,26 @@
+/** Data that exists only on the phone. It survives an expired session but not a sign-out. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { removeItemsByPrefix } from './chunkedStorage';
+import { createSerializer } from './serialize';
+
+const runExclusively = createSerializer();
+
+function getKeyPrefix(userId: string): string {
+  return `user.${userId}.`;
+}
+
+/** `name` ends in a format version, such as "queue.v1". Resolves to null if nothing is stored. */
+export async function readUserItem(userId: string, name: string): Promise<unknown> {
+  const json = await runExclusively(() => AsyncStorage.getItem(getKeyPrefix(userId) + name));
+  return JSON.parse(json ?? 'null');
+}
+
+export function writeUserItem(userId: string, name: string, value: unknown): Promise<void> {
+  const json = JSON.stringify(value);
+  return runExclusively(() => AsyncStorage.setItem(getKeyPrefix(userId) + name, json));
+}
+
+export function deleteUserStorage(userId: string): Promise<void> {
+  return runExclusively(() => removeItemsByPrefix(getKeyPrefix(userId)));
+}

@@ -1,0 +1,33 @@
+import { t } from 'i18next';
+import moment, { type Moment } from 'moment';
+
+import type { CampusEvent } from './types';
+
+import { formatDate, formatTimeRange } from '@/core/dates';
+import { joinDetails } from '@/core/text';
+
+/**
+ * An instant on the event's first day. An all-day event starts at campus midnight; noon of that
+ * day has the same date on a device up to 12 hours away.
+ */
+export function getFirstDay(event: CampusEvent): Moment {
+  return moment(event.startsAt).add(event.allDay ? 12 : 0, 'hours');
+}
+
+export function formatEventTime(event: CampusEvent): string {
+  if (!event.allDay) return formatTimeRange(event.startsAt, event.endsAt);
+  const lastDay = moment(event.endsAt).subtract(12, 'hours');
+  return lastDay.isAfter(getFirstDay(event), 'day')
+    ? t('events.allDayUntil', { date: formatDate(lastDay, 'day') })
+    : t('events.allDay');
+}
+
+export function formatEventVenue(event: CampusEvent): string {
+  return event.venue || (event.onlineUrl ? t('events.online') : '');
+}
+
+/** "Wed 13 Jan · 12:20–13:00 · Main Hall 201" */
+export function formatEventSummary(event: CampusEvent): string {
+  const day = formatDate(getFirstDay(event), 'day');
+  return joinDetails(day, formatEventTime(event), formatEventVenue(event));
+}

@@ -1,0 +1,50 @@
+import moment from 'moment';
+
+import { acceptsReservations, hasEnded } from './availability';
+import { getFirstDay } from './format';
+import type { CampusEvent, HostBody } from './types';
+
+import { groupIntoSections, type SectionItem } from '@/core/sections';
+
+export interface EventFilter {
+  hostBody: HostBody | null;
+  isReservableOnly: boolean;
+  isFavoritesOnly: boolean;
+}
+
+export const EMPTY_FILTER: EventFilter = {
+  hostBody: null,
+  isReservableOnly: false,
+  isFavoritesOnly: false,
+};
+
+export function isFilterActive(filter: EventFilter): boolean {
+  return filter.hostBody !== null || filter.isReservableOnly || filter.isFavoritesOnly;
+}
+
+export function filterEvents(
+  events: CampusEvent[],
+  filter: EventFilter,
+  favoriteIds: ReadonlySet<string>,
+  now: number,
+): CampusEvent[] {
+  return events.filter(
+    (event) =>
+      !hasEnded(event, now) &&
+      (filter.hostBody === null || event.hostBody === filter.hostBody) &&
+      (!filter.isReservableOnly || acceptsReservations(event, now)) &&
+      (!filter.isFavoritesOnly || favoriteIds.has(event.id)),
+  );
+}
+
+/** Keys each section by its Monday. A running event counts for the current week. */
+export function groupEventsByWeek(
+  events: CampusEvent[],
+  now: number,
+): SectionItem<number, CampusEvent>[] {
+  return groupIntoSections(events, (event) =>
+    moment(Math.max(getFirstDay(event).valueOf(), now))
+      .startOf('isoWeek')
+      .valueOf(),
+  );
+}

@@ -1,0 +1,50 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { type EventCache, mergeEventSync } from './sync';
+import type { CampusEvent } from './types';
+
+import { httpClient } from '@/core/api/httpClient';
+import type { Schemas } from '@/core/api/types';
+import { queryClient } from '@/core/sync/queryClient';
+import { type QueryState, withoutRefusedData } from '@/core/sync/queryState';
+import { useFlags } from '@/domains/campus/queries';
+
+/** Invalidating this key also refreshes every query whose key starts with it. */
+export const EVENTS_QUERY_KEY = ['events'];
+
+async function syncEvents(): Promise<EventCache> {
+  const cache = queryClient.getQueryData<EventCache>(EVENTS_QUERY_KEY);
+  const response = await httpClient.get<Schemas['EventSync']>('/events', {
+    params: { updatedSince: cache?.syncedAt },
+  });
+  return mergeEventSync(cache?.events ?? [], response.data, Date.now());
+}
+
+function selectEvents(cache: EventCache): CampusEvent[] {
+  return cache.events;
+}
+
+/** Upcoming and recently ended events, sorted by start time. */
+export function useEvents(): UseQueryResult<CampusEvent[]> {
+  return useQuery({
+    queryKey: EVENTS_QUERY_KEY,
+    queryFn: syncEvents,
+    select: selectEvents,
+    enabled: useFlags().events,
+    meta: { persistence: 'essential' },
+  });
+}
+
+/** Reads the synced list, and asks the server only for an event that is not in it. */
+export function useEvent(eventId: string): QueryState<CampusEvent> {
+  const eventsQuery = useEvents();
+  const syncedEvent = eventsQuery.data?.find((event) => event.id === eventId);
+  const detailQuery = useQuery({
+    queryKey: [...EVENTS_QUERY_KEY, eventId],
+    queryFn: async () => (await httpClient.get<CampusEvent>(`/events/${eventId}`)).data,
+    enabled: !syncedEvent,
+    meta: { persistence: 'evictable' },
+  });
+  if (syncedEvent) return { data: syncedEvent, error: null, refetch: eventsQuery.refetch };
+  return withoutRefusedData(detailQuery);
+}

@@ -1,0 +1,60 @@
+import { t } from 'i18next';
+
+import { getDayBeforeTime, getDeadlineReminderTime } from './times';
+
+import { formatDate } from '@/core/dates';
+import type { LocalNotification } from '@/core/device/types';
+import { acceptsReservations } from '@/domains/events/availability';
+import { formatEventSummary, getFirstDay } from '@/domains/events/format';
+import type { CampusEvent } from '@/domains/events/types';
+import type { ReservationsByEventId } from '@/domains/reservations/rules';
+
+export interface EventReminderInput {
+  events: CampusEvent[];
+  favoriteIds: ReadonlySet<string>;
+  reservations: ReservationsByEventId;
+  reminderTime: string;
+  now: number;
+}
+
+function buildDayBeforeReminder(event: CampusEvent, reminderTime: string): LocalNotification {
+  return {
+    id: `event:${event.id}`,
+    fireAt: getDayBeforeTime(getFirstDay(event), reminderTime),
+    title: t('notifications.reminders.dayBefore', { title: event.title }),
+    body: formatEventSummary(event),
+    target: { eventId: event.id },
+  };
+}
+
+function buildDeadlineReminder(
+  event: CampusEvent,
+  reminderTime: string,
+  now: number,
+): LocalNotification {
+  return {
+    id: `reserve-deadline:${event.id}`,
+    fireAt: getDeadlineReminderTime(event.reserveDeadline, reminderTime, now),
+    title: t('notifications.reminders.reserveDeadline', { title: event.title }),
+    body: t('events.detail.reserveBy', { time: formatDate(event.reserveDeadline, 'dayAndTime') }),
+    target: { eventId: event.id },
+  };
+}
+
+/** The future reminders of favourited and confirmed events. */
+export function buildEventReminders(input: EventReminderInput): LocalNotification[] {
+  const { events, favoriteIds, reservations, reminderTime, now } = input;
+  const reminders: LocalNotification[] = [];
+  for (const event of events) {
+    if (event.status !== 'published') continue;
+    const isFavorite = favoriteIds.has(event.id);
+    const reservation = reservations.get(event.id);
+    if (isFavorite || reservation?.status === 'confirmed') {
+      reminders.push(buildDayBeforeReminder(event, reminderTime));
+    }
+    if (isFavorite && !reservation && acceptsReservations(event, now)) {
+      reminders.push(buildDeadlineReminder(event, reminderTime, now));
+    }
+  }
+  return reminders.filter((reminder) => reminder.fireAt > now);
+}

@@ -1,0 +1,38 @@
+import type { LocalNotification, NotificationAdapter } from '@/core/device/types';
+import { createSerializer } from '@/core/sync/serialize';
+
+// iOS keeps only 64 pending notifications.
+const MAX_SCHEDULED_COUNT = 60;
+
+const runExclusively = createSerializer();
+
+function getSignature({ id, fireAt, title, body }: LocalNotification): string {
+  return JSON.stringify([id, fireAt, title, body]);
+}
+
+function findMissing(notifications: LocalNotification[], others: LocalNotification[]) {
+  const otherSignatures = new Set(others.map(getSignature));
+  return notifications.filter((notification) => !otherSignatures.has(getSignature(notification)));
+}
+
+/** Makes the device's pending notifications equal to the nearest of `reminders`. */
+export function reconcileReminders(
+  adapter: NotificationAdapter,
+  reminders: LocalNotification[],
+): Promise<void> {
+  return runExclusively(async () => {
+    const now = Date.now();
+    const expected = reminders
+      .filter((reminder) => reminder.fireAt > now)
+      .sort((left, right) => left.fireAt - right.fireAt)
+      .slice(0, MAX_SCHEDULED_COUNT);
+    // Android's inexact alarms can be late; one that is already due must still fire.
+    const pending = (await adapter.listScheduled()).filter(({ fireAt }) => fireAt > now);
+    for (const obsolete of findMissing(pending, expected)) await adapter.cancel(obsolete.id);
+    for (const missing of findMissing(expected, pending)) await adapter.schedule(missing);
+  });
+}
+
+export function clearReminders(adapter: NotificationAdapter): Promise<void> {
+  return runExclusively(() => adapter.clearAll());
+}
