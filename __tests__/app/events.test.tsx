@@ -1,0 +1,142 @@
+import { act, screen } from 'expo-router/testing-library';
+
+import { buildEvent, buildReservation, getFutureInstant } from '@testing/factories';
+import { pressButton, receiveChangeSignal } from '@testing/interactions';
+import { advanceTime, createTestApp } from '@testing/renderApp';
+
+async function launchWithEvent(overrides = {}) {
+  const app = createTestApp();
+  const event = buildEvent(overrides);
+  app.api.events = [event];
+  await app.launch();
+  return { ...app, event };
+}
+
+describe('favourites', () => {
+  test('the star fills with a haptic tick before the server answers', async () => {
+    const { api, device } = await launchWithEvent();
+    api.mock
+      .onPut(/^\/favorites\//)
+      .reply(() => new Promise((resolve) => setTimeout(resolve, 1000, [204])));
+
+    await pressButton(/^Add Mock interview/);
+
+    expect(screen.getByRole('button', { name: /^Remove Mock interview/ })).toBeOnTheScreen();
+    expect(device.haptics.playSelection).toHaveBeenCalledTimes(1);
+    await advanceTime(1000);
+  });
+
+  test('with permission denied, the star works and a banner opens the system settings', async () => {
+    const app = createTestApp();
+    app.api.events = [buildEvent()];
+    app.device.notifications.permission = 'denied';
+    await app.launch();
+
+    await pressButton(/^Add Mock interview/);
+    await pressButton('Open settings');
+
+    expect(app.api.favoriteIds.size).toBe(1);
+    expect(app.device.notifications.openSystemSettings).toHaveBeenCalled();
+  });
+
+  test('a star set offline survives a restart and syncs on reconnection', async () => {
+    const { api, event, restart } = await launchWithEvent();
+    api.outage = 'network';
+    await pressButton(/^Add Mock interview/);
+    await restart();
+    expect(screen.getByText('Waiting to sync')).toBeOnTheScreen();
+
+    api.outage = null;
+    await advanceTime(5000);
+    await advanceTime();
+
+    expect([...api.favoriteIds]).toEqual([event.id]);
+  });
+
+  test('a sync that moves a favourited event moves its reminder', async () => {
+    const { api, device, event } = await launchWithEvent({ reservable: false });
+    await pressButton(/^Add Mock interview/);
+    api.events = [
+      buildEvent({ id: event.id, reservable: false, startsAt: '2099-01-13T12:20:00+09:00' }),
+    ];
+
+    await receiveChangeSignal('events');
+
+    expect(await device.notifications.listScheduled()).toMatchObject([
+      { fireAt: Date.parse('2099-01-12T18:00:00+09:00') },
+    ]);
+  });
+});
+
+describe('offline', () => {
+  test.each(['network', 'timeout', 500, 503, 429] as const)(
+    'outage=%s shows the banner',
+    async (outage) => {
+      const { api } = await launchWithEvent();
+      api.outage = outage;
+
+      await receiveChangeSignal('events');
+
+      expect(screen.getByText("You're offline")).toBeOnTheScreen();
+    },
+  );
+
+  test('cached events survive a 503 followed by a restart without network', async () => {
+    const { api, restart } = await launchWithEvent();
+    api.outage = 503;
+    await receiveChangeSignal('events');
+    api.outage = 'network';
+
+    await restart();
+
+    expect(screen.getByText('Mock interview')).toBeOnTheScreen();
+  });
+
+  test('a cold start shows cached events before any response arrives', async () => {
+    const { api, restart } = await launchWithEvent();
+    api.outage = 'noResponse';
+
+    await restart();
+
+    expect(screen.getByText('Mock interview')).toBeOnTheScreen();
+  });
+
+  test('a restart syncs incrementally from the stored cursor', async () => {
+    const { api, restart } = await launchWithEvent();
+
+    await restart();
+
+    const syncRequests = api.mock.history.get.filter(({ url }) => url === '/events');
+    expect(syncRequests.at(-1).params).toEqual({ updatedSince: 'cursor' });
+  });
+});
+
+test('3,000 events mount only a screenful of rows', async () => {
+  const app = createTestApp();
+  app.api.events = Array.from({ length: 3000 }, (_, index) =>
+    buildEvent({ startsAt: getFutureInstant(48 + index) }),
+  );
+
+  await app.launch();
+
+  expect(screen.getAllByText('Mock interview').length).toBeLessThan(30);
+});
+
+test('a tap on a notification opens its event', async () => {
+  const { device, event } = await launchWithEvent();
+
+  act(() => device.notifications.emitTap({ eventId: event.id }));
+  await advanceTime();
+
+  expect(screen.getByText('12 places left')).toBeOnTheScreen();
+});
+
+test('a confirmed reservation shows in the Up next card', async () => {
+  const app = createTestApp();
+  app.api.events = [buildEvent()];
+  app.api.reservations = [buildReservation(app.api.events[0])];
+
+  await app.launch();
+
+  expect(screen.getByText('Up next · Confirmed')).toBeOnTheScreen();
+});

@@ -1,0 +1,87 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { buildEvent, buildReservation } from '@testing/factories';
+import { pressButton, typeText } from '@testing/interactions';
+import { advanceTime, createTestApp } from '@testing/renderApp';
+
+async function openForm() {
+  const { api, launch } = createTestApp();
+  const event = buildEvent();
+  api.events = [event];
+  await launch(`/events/${event.id}/reserve`);
+  return { api, event, reservationRoute: api.mock.onPost(`/events/${event.id}/reservation`) };
+}
+
+test('the form is prefilled from the profile', async () => {
+  await openForm();
+
+  const labels = ['Name', 'Student number', 'Faculty'];
+  expect(labels.map((label) => screen.getByLabelText(label).props.value)).toEqual([
+    'Hana Sato',
+    '24E10582',
+    'Economics',
+  ]);
+});
+
+test('a double tap sends one request', async () => {
+  const { api, event, reservationRoute } = await openForm();
+  reservationRoute.reply(201, buildReservation(event));
+
+  const button = screen.getByRole('button', { name: 'Confirm' });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await advanceTime();
+
+  expect(api.mock.history.post).toHaveLength(1);
+});
+
+test('a retry that meets the earlier reservation ends on Confirmed', async () => {
+  const { api, event, reservationRoute } = await openForm();
+  api.reservations = [buildReservation(event)];
+  reservationRoute.reply(409, { code: 'already_reserved' });
+
+  await pressButton('Confirm');
+
+  expect(screen.getByRole('heading', { name: 'Confirmed' })).toBeOnTheScreen();
+});
+
+test('a refusal shows its reason', async () => {
+  const { reservationRoute } = await openForm();
+  reservationRoute.reply(409, { code: 'reservation_closed' });
+
+  await pressButton('Confirm');
+
+  expect(screen.getByText('Reservations have closed.')).toBeOnTheScreen();
+});
+
+test('a 422 shows under its field and keeps the typed text', async () => {
+  const { reservationRoute } = await openForm();
+  const fieldErrors = [{ field: 'note', code: 'forbidden_character' }];
+  reservationRoute.reply(422, { code: 'invalid_fields', fieldErrors });
+  typeText('Note to the host', 'Late\u0007');
+
+  await pressButton('Confirm');
+
+  expect(screen.getByText("This contains a character that can't be saved.")).toBeOnTheScreen();
+  expect(screen.getByLabelText('Note to the host')).toHaveDisplayValue('Late\u0007');
+});
+
+test('a note of 201 characters is reported and not sent', async () => {
+  const { api } = await openForm();
+  typeText('Note to the host', '𠮷'.repeat(201));
+
+  await pressButton('Confirm');
+
+  expect(screen.getByText('201 / 200')).toBeOnTheScreen();
+  expect(api.mock.history.post).toEqual([]);
+});
+
+test('a phone number typed in full-width characters is sent normalized', async () => {
+  const { api, event, reservationRoute } = await openForm();
+  reservationRoute.reply(201, buildReservation(event));
+  typeText('Contact phone', '０９０ー１２３４ー５６７８');
+
+  await pressButton('Confirm');
+
+  expect(JSON.parse(api.mock.history.post[0].data).contactPhone).toBe('090-1234-5678');
+});

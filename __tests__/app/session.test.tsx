@@ -1,0 +1,76 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen } from 'expo-router/testing-library';
+
+import { signOut } from '@/domains/session/lifecycle';
+import { buildEvent } from '@testing/factories';
+import { pressButton, receiveChangeSignal, typeText } from '@testing/interactions';
+import { advanceTime, createTestApp } from '@testing/renderApp';
+
+async function launchWithFavorite() {
+  const app = createTestApp();
+  app.api.events = [buildEvent()];
+  app.api.favoriteIds.add(app.api.events[0].id);
+  await app.launch();
+  return app;
+}
+
+test('an SMTP outage is reported on the sign-in screen', async () => {
+  const { api, launch } = createTestApp(null);
+  api.mock.onPost('/auth/link').reply(503, { code: 'mail_unavailable' });
+  await launch();
+  typeText('University e-mail', 'hana@example.ac.jp');
+
+  await pressButton('Send sign-in link');
+
+  expect(screen.getByText(/We couldn't send the mail/)).toBeOnTheScreen();
+});
+
+test('the device token is registered after sign-in', async () => {
+  const { api } = await launchWithFavorite();
+
+  expect(api.mock.history.put.map(({ url }) => url)).toEqual(['/device-tokens/device-token']);
+});
+
+test('a 401 returns to Sign-in with the reason', async () => {
+  const { api } = await launchWithFavorite();
+  api.outage = 401;
+
+  await receiveChangeSignal('events');
+
+  expect(screen.getByText('Please sign in again')).toBeOnTheScreen();
+});
+
+test('sign-out leaves no cache and no reminder', async () => {
+  const { device } = await launchWithFavorite();
+  expect(device.notifications.scheduled.size).toBeGreaterThan(0);
+
+  await act(() => signOut(device));
+  await advanceTime();
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  expect(device.notifications.scheduled.size).toBe(0);
+});
+
+test('an offline sign-out ends the session on the server after reconnection', async () => {
+  const { api, device, session } = await launchWithFavorite();
+  api.outage = 'network';
+  await act(() => signOut(device));
+  await advanceTime();
+
+  api.outage = null;
+  await advanceTime(5000);
+
+  expect(api.mock.history.delete).toMatchObject([
+    { url: '/auth/session', headers: { Authorization: `Bearer ${session.sessionToken}` } },
+  ]);
+});
+
+test.each([
+  ['student', 4],
+  ['advisor', 5],
+  ['staff', 5],
+] as const)('role=%s has %d tabs', async (role, expectedTabCount) => {
+  await createTestApp({ role }).launch();
+
+  expect(screen.getAllByRole('tab')).toHaveLength(expectedTabCount);
+});

@@ -1,0 +1,29 @@
+import { render, screen } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
+
+import { SiteWebView } from '@/core/device/native/SiteWebView';
+
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
+
+function requestLoad(url: string) {
+  jest.clearAllMocks();
+  render(
+    <SiteWebView url="https://career.example.ac.jp/" onLoad={jest.fn()} onError={jest.fn()} />,
+  );
+  return screen.root.props.onShouldStartLoadWithRequest({ url, isTopFrame: true });
+}
+
+test('a page of the same host loads in the web view', () => {
+  expect(requestLoad('https://career.example.ac.jp/events')).toBe(true);
+});
+
+test('a host that only shares the prefix opens in the system browser', () => {
+  expect(requestLoad('https://career.example.ac.jp.example.com/')).toBe(false);
+  expect(Linking.openURL).toHaveBeenCalledWith('https://career.example.ac.jp.example.com/');
+});
+
+test('an app scheme opens nothing', () => {
+  expect(requestLoad('shirube://sign-in/verify?token=1')).toBe(false);
+  expect(Linking.openURL).not.toHaveBeenCalled();
+});

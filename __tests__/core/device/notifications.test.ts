@@ -1,0 +1,76 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { notifications } from '@/core/device/native/notifications';
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+}));
+
+const library = jest.mocked(Notifications);
+const REMINDER = {
+  id: 'event:1',
+  fireAt: 1900000000000,
+  title: 'Title',
+  body: 'Body',
+  target: { eventId: '1' },
+};
+
+beforeEach(() => jest.clearAllMocks());
+
+test('a reminder uses a date trigger on the default channel', async () => {
+  await notifications.schedule(REMINDER);
+
+  expect(library.scheduleNotificationAsync.mock.calls[0][0]).toMatchObject({
+    identifier: 'event:1',
+    trigger: { type: 'date', date: REMINDER.fireAt, channelId: 'default' },
+  });
+});
+
+test('a scheduled reminder is listed as it was given', async () => {
+  await notifications.schedule(REMINDER);
+  library.getAllScheduledNotificationsAsync.mockResolvedValue(
+    library.scheduleNotificationAsync.mock.calls[0],
+  );
+
+  expect(await notifications.listScheduled()).toEqual([REMINDER]);
+});
+
+test('on Android alone, the channel is created before the permission prompt', async () => {
+  let channelCountAtPrompt;
+  library.requestPermissionsAsync.mockImplementation(async () => {
+    channelCountAtPrompt = library.setNotificationChannelAsync.mock.calls.length;
+    return { granted: true };
+  });
+
+  await notifications.requestPermission();
+
+  expect(channelCountAtPrompt).toBe(Platform.OS === 'android' ? 1 : 0);
+});
+
+test('a device that cannot receive pushes has no token', async () => {
+  library.getDevicePushTokenAsync.mockRejectedValue(new Error('unavailable in Expo Go'));
+
+  expect(await notifications.getPushToken()).toBeNull();
+});
+
+test('the tap that started the app is reported and cleared', () => {
+  const response = { notification: { request: { content: { data: { eventId: '1' } } } } };
+  library.getLastNotificationResponse.mockReturnValue(response);
+  const listener = jest.fn();
+
+  notifications.subscribeToTaps(listener);
+
+  expect(listener).toHaveBeenCalledWith({ eventId: '1' });
+  expect(library.clearLastNotificationResponse).toHaveBeenCalled();
+});

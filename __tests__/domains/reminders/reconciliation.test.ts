@@ -1,0 +1,47 @@
+import { reconcileReminders } from '@/domains/reminders/reconciliation';
+import { HOUR_MS } from '@testing/factories';
+import { createFakeNotifications } from '@testing/fakeDevice';
+
+const NOW = Date.now();
+
+function buildReminder(hoursAhead: number, id = `reminder-${hoursAhead}`) {
+  return { id, fireAt: NOW + hoursAhead * HOUR_MS, title: 'Title', body: 'Body', target: {} };
+}
+
+test('of 100 reminders, the nearest 60 are scheduled', async () => {
+  const adapter = createFakeNotifications();
+  const reminders = Array.from({ length: 100 }, (_, index) => buildReminder(index + 1));
+
+  await reconcileReminders(adapter, [...reminders].reverse());
+
+  expect(await adapter.listScheduled()).toEqual(reminders.slice(0, 60));
+});
+
+test('an unchanged reminder is not scheduled again', async () => {
+  const adapter = createFakeNotifications();
+
+  await reconcileReminders(adapter, [buildReminder(1)]);
+  await reconcileReminders(adapter, [buildReminder(1)]);
+
+  expect(adapter.schedule).toHaveBeenCalledTimes(1);
+});
+
+test('overlapping reconciliations end on the later one', async () => {
+  const adapter = createFakeNotifications();
+
+  await Promise.all([
+    reconcileReminders(adapter, [buildReminder(1)]),
+    reconcileReminders(adapter, []),
+  ]);
+
+  expect(await adapter.listScheduled()).toEqual([]);
+});
+
+test('a reminder that is due but not yet delivered is kept', async () => {
+  const adapter = createFakeNotifications();
+  await adapter.schedule(buildReminder(-0.1));
+
+  await reconcileReminders(adapter, []);
+
+  expect(await adapter.listScheduled()).toHaveLength(1);
+});

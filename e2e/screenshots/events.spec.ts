@@ -1,0 +1,78 @@
+import { type Account, DEMO_EMAILS } from '../support/api';
+import { getButton } from '../support/fixtures';
+import { test } from '../support/screenshots';
+
+async function getEventPath(account: Account, titlePrefix: string) {
+  const { items } = await account.request('GET', '/events');
+  const event = items.find(({ title }: { title: string }) => title.startsWith(titlePrefix));
+  return `/events/${event.id}`;
+}
+
+test('event list', async ({ page, api, openApp, setApiReachable, capture, t }) => {
+  await openApp(await api.signIn(DEMO_EMAILS.student));
+  await page.getByText('Mock group discussion').first().waitFor();
+  await capture('events');
+  await getButton(page, t('common.create.title')).click();
+  await capture('create-sheet');
+  await getButton(page, t('common.close')).click();
+  await getButton(page, t('events.filters.allHosts')).click();
+  await capture('events-host-sheet');
+  await page.getByRole('radio', { name: t('events.hosts.other') }).click();
+  await page.getByRole('checkbox', { name: t('events.filters.reservable') }).click();
+  await capture('events-no-match');
+  await page.goto('/inbox');
+  await capture('inbox');
+  await setApiReachable(false);
+  await page.goto('/');
+  await capture('events-offline');
+});
+
+test('event list without data', async ({ page, api, openApp, setApiReachable, capture }) => {
+  const student = await api.createStudent();
+  await openApp(student, '/inbox');
+  await capture('inbox-empty');
+  await page.route(`${api.url}/events*`, () => undefined);
+  await openApp(student);
+  await capture('events-loading');
+  await setApiReachable(false);
+  await page.reload();
+  await capture('events-error');
+});
+
+test('event detail', async ({ page, api, openApp, capture }) => {
+  const student = await api.signIn(DEMO_EMAILS.student);
+  const titleByState = {
+    open: 'Entry sheet clinic',
+    reserved: 'Mock group discussion',
+    waitlisted: 'One-to-one',
+    closed: 'Business manners',
+    cancelled: 'Civil service',
+    online: 'Engineering alumni',
+    'long-title': 'Manufacturers',
+  };
+  await openApp(student);
+  for (const [state, title] of Object.entries(titleByState)) {
+    await page.goto(await getEventPath(student, title));
+    await capture(`event-${state}`);
+  }
+  await page.goto('/events/00000000-0000-4000-8000-000000000000');
+  await capture('event-removed');
+  await page.evaluate(() => localStorage.setItem('dev.notificationPermission', 'denied'));
+  await page.goto(await getEventPath(student, titleByState.open));
+  await capture('event-permission-denied');
+});
+
+test('reservation', async ({ page, api, openApp, capture, t }) => {
+  const student = await api.createStudent();
+  await openApp(student, await getEventPath(student, 'Finance industry'));
+  await getButton(page, t('reservations.reserve')).click();
+  await capture('reservation-form');
+  await getButton(page, t('reservations.confirm')).click();
+  await capture('reservation-confirmed');
+  await getButton(page, t('reservations.backToEvent')).click();
+  await getButton(page, t('reservations.cancel.action')).click();
+  await capture('reservation-cancel');
+  await page.goto(`${await getEventPath(student, 'Interview suit')}/reserve`);
+  await getButton(page, t('reservations.confirm')).click();
+  await capture('reservation-waitlisted');
+});

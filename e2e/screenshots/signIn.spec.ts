@@ -1,0 +1,29 @@
+import { createEmail } from '../support/api';
+import { getButton } from '../support/fixtures';
+import { test } from '../support/screenshots';
+
+test('sign-in', async ({ page, openApp, capture, t }) => {
+  await openApp(null);
+  await capture('sign-in');
+  await page.getByLabel(t('signIn.email')).fill('hana@example.com');
+  await getButton(page, t('signIn.sendLink')).click();
+  await capture('sign-in-wrong-domain');
+  await page.getByLabel(t('signIn.email')).fill(`hana.${Date.now() % 1000}@example.ac.jp`);
+  await getButton(page, t('signIn.sendLink')).click();
+  await page.getByLabel(t('signIn.code')).fill('12345678');
+  await capture('sign-in-code');
+  await openApp(null, '/sign-in/verify?token=expired');
+  await capture('sign-in-link-expired');
+});
+
+test('profile setup', async ({ page, api, openApp, capture, t }) => {
+  await openApp(await api.signIn(createEmail()));
+  await capture('profile-setup');
+  await getButton(page, t('profile.finishSetup')).click();
+  await capture('profile-setup-errors');
+});
+
+test('unknown route', async ({ openApp, capture }) => {
+  await openApp(null, '/unknown');
+  await capture('not-found');
+});

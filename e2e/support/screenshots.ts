@@ -1,0 +1,31 @@
+import { createInstance, type TFunction } from 'i18next';
+
+import { test as baseTest } from './fixtures';
+
+import { resources } from '@/core/i18n/resources';
+
+const ANIMATION_SETTLE_MS = 700;
+
+interface ScreenshotFixtures {
+  /** Translates into the language of the current project. */
+  t: TFunction;
+  /** Writes screenshots/<project>/<name>.png. */
+  capture(name: string): Promise<void>;
+}
+
+export const test = baseTest.extend<ScreenshotFixtures>({
+  t: async ({ locale }, provide) =>
+    provide(
+      await createInstance().init({
+        lng: locale,
+        resources: { en: { translation: resources.en }, ja: { translation: resources.ja } },
+        interpolation: { escapeValue: false },
+      }),
+    ),
+
+  capture: ({ page }, provide, testInfo) =>
+    provide(async (name) => {
+      await page.waitForTimeout(ANIMATION_SETTLE_MS);
+      await page.screenshot({ path: `screenshots/${testInfo.project.name}/${name}.png` });
+    }),
+});

@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+
+import type {
+  DeviceAdapters,
+  LocalNotification,
+  NotificationTarget,
+  PermissionStatus,
+} from '@/core/device/types';
+
+export function createFakeNotifications() {
+  const fake = {
+    permission: 'granted' as PermissionStatus,
+    scheduled: new Map<string, LocalNotification>(),
+    /** Simulates a tap on a notification. */
+    emitTap: (_target: NotificationTarget) => {},
+
+    getPermission: async () => fake.permission,
+    requestPermission: jest.fn(async () => fake.permission),
+    openSystemSettings: jest.fn(),
+    listScheduled: async () => [...fake.scheduled.values()],
+    schedule: jest.fn(
+      async (notification) => void fake.scheduled.set(notification.id, notification),
+    ),
+    cancel: async (id: string) => void fake.scheduled.delete(id),
+    clearAll: async () => fake.scheduled.clear(),
+    getPushToken: async () => ({ token: 'device-token', platform: 'ios' as const }),
+    subscribeToTaps(listener: (target: NotificationTarget) => void) {
+      fake.emitTap = listener;
+      return () => {};
+    },
+  };
+  return fake;
+}
+
+export function createFakeDevice() {
+  const secureItems = new Map<string, string>();
+  return {
+    secureStorage: {
+      getItem: async (key) => secureItems.get(key) ?? null,
+      setItem: async (key, value) => void secureItems.set(key, value),
+      deleteItem: async (key) => void secureItems.delete(key),
+    },
+    notifications: createFakeNotifications(),
+    haptics: { playSelection: jest.fn(), playResult: jest.fn() },
+    dateTimePicker: { presentation: 'inline', Picker: View },
+    WebView: View,
+    shareText: jest.fn(),
+  } satisfies DeviceAdapters;
+}
