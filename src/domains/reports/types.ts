@@ -1,0 +1,3 @@
+import type { Schemas } from '@/core/api/types';
+
+export type Industry = Schemas['Industry'];
