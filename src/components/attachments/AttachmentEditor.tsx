@@ -1,0 +1,3 @@
+export function AttachmentEditor(_props: { parentPath: string }) {
+  return null;
+}
