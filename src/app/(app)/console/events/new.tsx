@@ -1,3 +1,51 @@
-export default function PendingScreen() {
-  return null;
+import { router, useLocalSearchParams } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
+import { useTranslation } from 'react-i18next';
+
+import { ConsoleEventLoader } from '@/components/staffEvents/ConsoleEventLoader';
+import { EventForm } from '@/components/staffEvents/EventForm';
+import { Banner } from '@/components/ui/Banner';
+import { useNow } from '@/core/clock';
+import { useCampusConfig } from '@/domains/campus/queries';
+import {
+  buildBlankFields,
+  buildDuplicateFields,
+  getEventFields,
+} from '@/domains/staffEvents/formValues';
+import { useConsoleEvent } from '@/domains/staffEvents/queries';
+
+function openDraft(eventId: string) {
+  router.replace(`/console/events/${eventId}`);
+}
+
+function DuplicateEventForm({ originalId, now }: { originalId: string; now: number }) {
+  const { t } = useTranslation();
+  const timeZone = useCampusConfig()?.timeZone;
+  return (
+    <ConsoleEventLoader query={useConsoleEvent(originalId)}>
+      {(original) => (
+        <EventForm
+          event={null}
+          initialFields={buildDuplicateFields(getEventFields(original, timeZone), now)}
+          notice={
+            <Banner
+              tone="blue"
+              icon={Copy}
+              title={t('staffEvents.form.duplicateTitle')}
+              message={t('staffEvents.form.duplicateMessage')}
+            />
+          }
+          onSaved={openDraft}
+        />
+      )}
+    </ConsoleEventLoader>
+  );
+}
+
+/** With `copyOf`, the form starts from that event. */
+export default function NewEventScreen() {
+  const { copyOf } = useLocalSearchParams<{ copyOf?: string }>();
+  const now = useNow();
+  if (copyOf) return <DuplicateEventForm originalId={copyOf} now={now} />;
+  return <EventForm event={null} initialFields={buildBlankFields(now)} onSaved={openDraft} />;
 }

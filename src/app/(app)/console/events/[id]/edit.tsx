@@ -1,3 +1,34 @@
-export default function PendingScreen() {
-  return null;
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ConsoleEventLoader } from '@/components/staffEvents/ConsoleEventLoader';
+import { EventForm } from '@/components/staffEvents/EventForm';
+import { goBack } from '@/core/navigation';
+import { showToast } from '@/core/toast';
+import { useCampusConfig } from '@/domains/campus/queries';
+import { getEventFields } from '@/domains/staffEvents/formValues';
+import { useConsoleEvent } from '@/domains/staffEvents/queries';
+
+/** The form and its text stay if the event is deleted meanwhile; saving then says so. */
+export default function EditEventScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const timeZone = useCampusConfig()?.timeZone;
+
+  function closeForm() {
+    showToast(t('staffEvents.form.saved'));
+    goBack();
+  }
+
+  return (
+    <ConsoleEventLoader query={useConsoleEvent(id)}>
+      {(event) => (
+        <EventForm
+          event={event}
+          initialFields={getEventFields(event, timeZone)}
+          onSaved={closeForm}
+        />
+      )}
+    </ConsoleEventLoader>
+  );
 }

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ConflictSheet } from './ConflictSheet';
+import { EventFormFields } from './EventFormFields';
+import { NotificationSummary } from './NotificationSummary';
+
+import { OfflineBanner } from '@/components/shell/OfflineBanner';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { useIsOffline } from '@/core/connectivity';
+import type { CampusEvent } from '@/domains/events/types';
+import type { EventFields } from '@/domains/staffEvents/fields';
+import { useEventEditor } from '@/domains/staffEvents/useEventEditor';
+
+interface EventFormProps {
+  /** Null for a new event. */
+  event: CampusEvent | null;
+  /** Read once: a later version of the event never replaces what was typed. */
+  initialFields: EventFields;
+  /** Shown above the fields. */
+  notice?: ReactNode;
+  onSaved(eventId: string): void;
+}
+
+export function EventForm({ event, initialFields, notice, onSaved }: EventFormProps) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const editor = useEventEditor({ event, fields: initialFields }, onSaved);
+  const { form, preview, conflict } = editor;
+
+  return (
+    <FormScreen
+      title={event ? t('staffEvents.form.editTitle') : t('common.create.event')}
+      hasUnsavedChanges={editor.hasUnsavedChanges}
+      errorMessage={editor.errorMessage}
+      footer={
+        <Button
+          label={t(`staffEvents.form.${event ? 'saveChanges' : 'saveDraft'}`)}
+          isDisabled={isOffline}
+          isLoading={editor.isSubmitting}
+          onPress={editor.saveEvent}
+        />
+      }
+    >
+      <OfflineBanner message={t('staffEvents.form.needsConnection')} />
+      {notice}
+      <FormProvider {...form}>
+        <EventFormFields occupiedCount={event?.occupiedCount ?? 0} />
+      </FormProvider>
+      {preview && (
+        <ConfirmSheet
+          isOpen
+          variant="primary"
+          title={t('staffEvents.confirmation.title')}
+          confirmLabel={t('staffEvents.confirmation.confirm')}
+          cancelLabel={t('common.discard.cancel')}
+          onConfirm={editor.confirmSave}
+          onClose={editor.dismissPreview}
+        >
+          <NotificationSummary preview={preview} />
+        </ConfirmSheet>
+      )}
+      {conflict && (
+        <ConflictSheet
+          conflict={conflict}
+          onSave={() => editor.mergeAndSave(conflict)}
+          onReview={() => editor.mergeConflict(conflict)}
+          onClose={editor.dismissConflict}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+
+import { ManagementActions } from './ManagementActions';
+import { PublishButton } from './PublishButton';
+import { ReservationCounts } from './ReservationCounts';
+import { getStatusBadge } from './badges';
+
+import { AttachmentEditor } from '@/components/attachments/AttachmentEditor';
+import { CapacityCard } from '@/components/events/CapacityCard';
+import { EventFacts } from '@/components/events/EventFacts';
+import { EventNotice } from '@/components/events/EventNotice';
+import { HOST_TONES } from '@/components/events/hostTones';
+import { OfflineBanner } from '@/components/shell/OfflineBanner';
+import { Badge } from '@/components/ui/Badge';
+import { Banner } from '@/components/ui/Banner';
+import { Box } from '@/components/ui/Box';
+import { Button } from '@/components/ui/Button';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { useNow } from '@/core/clock';
+import { hasEnded } from '@/domains/events/availability';
+import type { CampusEvent } from '@/domains/events/types';
+import { hasRoster } from '@/domains/staffEvents/rules';
+
+export function EventManagement({ event, updatedAt }: { event: CampusEvent; updatedAt: number }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const isDraft = event.status === 'draft';
+  const showsCapacity = event.reservable && event.status !== 'cancelled' && !hasEnded(event, now);
+
+  const rosterButton = hasRoster(event) && (
+    <Button
+      icon={Users}
+      label={t('staffEvents.manage.roster')}
+      onPress={() => router.push(`/console/events/${event.id}/roster`)}
+    />
+  );
+  return (
+    <DetailScreen
+      actions={
+        <IconButton
+          icon={Pencil}
+          label={t('staffEvents.manage.edit')}
+          onPress={() => router.push(`/console/events/${event.id}/edit`)}
+        />
+      }
+      footer={isDraft ? <PublishButton event={event} now={now} /> : rosterButton}
+    >
+      <OfflineBanner updatedAt={updatedAt} />
+      <Box isRow isWrapping gap="sm">
+        <Badge {...getStatusBadge(event, now)} />
+        <Badge label={t(`events.hosts.${event.hostBody}`)} tone={HOST_TONES[event.hostBody]} />
+        {event.appOnly && <Badge label={t('events.appOnly')} tone="violet" />}
+      </Box>
+      <Text role="heading" variant="title">
+        {event.title}
+      </Text>
+      {isDraft ? (
+        <Banner icon={EyeOff} title={t('staffEvents.manage.draftNotice')} />
+      ) : (
+        <EventNotice event={event} now={now} />
+      )}
+      {hasRoster(event) && <ReservationCounts event={event} />}
+      <EventFacts event={event} reminderAt={undefined} />
+      {showsCapacity && <CapacityCard event={{ ...event, status: 'published' }} now={now} />}
+      <AttachmentEditor parentPath={`/events/${event.id}`} />
+      <ManagementActions event={event} now={now} />
+    </DetailScreen>
+  );
+}

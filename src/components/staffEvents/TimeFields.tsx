@@ -1,0 +1,45 @@
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { SwitchField } from './SwitchField';
+
+import { DateTimeField } from '@/components/ui/DateTimeField';
+import { RowGroup } from '@/components/ui/RowGroup';
+import type { EventValues } from '@/domains/staffEvents/formValues';
+import { moveEndWithStart } from '@/domains/staffEvents/rules';
+
+export function TimeFields() {
+  const { t } = useTranslation();
+  const { control, getValues, setValue, trigger } = useFormContext<EventValues>();
+  const isAllDay = useWatch({ control, name: 'allDay' });
+
+  function validateTimes() {
+    void trigger(['endsAt', 'reserveDeadline']);
+  }
+
+  function moveEnd(startsAt: string, previousStartsAt: string) {
+    const endsAt = moveEndWithStart(getValues('endsAt'), previousStartsAt, startsAt);
+    setValue('endsAt', endsAt, { shouldDirty: true });
+    validateTimes();
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <SwitchField name="allDay" title={t('events.allDay')} onChanged={validateTimes} />
+      </RowGroup>
+      <DateTimeField
+        name="startsAt"
+        label={t(`staffEvents.form.${isAllDay ? 'firstDay' : 'startsAt'}`)}
+        isDateOnly={isAllDay}
+        onChanged={moveEnd}
+      />
+      <DateTimeField
+        name="endsAt"
+        label={t(`staffEvents.form.${isAllDay ? 'lastDay' : 'endsAt'}`)}
+        isDateOnly={isAllDay}
+        onChanged={validateTimes}
+      />
+    </>
+  );
+}
