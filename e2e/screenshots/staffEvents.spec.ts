@@ -1,0 +1,121 @@
+import type { Page } from '@playwright/test';
+
+import { type Account, DEMO_EMAILS } from '../support/api';
+import { getButton } from '../support/fixtures';
+import { test } from '../support/screenshots';
+
+async function getConsolePath(staff: Account, group: string, titlePrefix: string) {
+  const { items } = await staff.request('GET', `/console/events?group=${group}`);
+  const event = items.find(({ title }: { title: string }) => title.startsWith(titlePrefix));
+  return `/console/events/${event.id}`;
+}
+
+function scrollToHeading(page: Page, name: string) {
+  return page.getByRole('heading', { name, exact: true }).evaluate((node) => node.scrollIntoView());
+}
+
+test('console event lists', async ({ page, api, openApp, setApiReachable, capture, t }) => {
+  await openApp(await api.signIn(DEMO_EMAILS.staff), '/console/events');
+  await page.getByText('Mock group discussion').last().waitFor();
+  await capture('console-events-upcoming');
+  for (const group of ['drafts', 'past'] as const) {
+    await page.getByRole('tab', { name: t(`staffEvents.list.groups.${group}`) }).click();
+    await capture(`console-events-${group}`);
+  }
+  await setApiReachable(false);
+  await page.reload();
+  await capture('console-events-offline');
+});
+
+test('console event lists without data', async ({ page, api, openApp, capture }) => {
+  const staff = await api.signIn(DEMO_EMAILS.staff);
+  const listUrl = `${api.url}/console/events?*`;
+  await page.route(listUrl, () => undefined);
+  await openApp(staff, '/console/events');
+  await capture('console-events-loading');
+  await page.route(listUrl, (route) => route.abort());
+  await openApp(staff, '/console/events');
+  await capture('console-events-error');
+  await page.route(listUrl, async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { items: [], nextPage: null } }),
+  );
+  await openApp(staff, '/console/events?group=drafts');
+  await capture('console-events-empty');
+});
+
+test('event management', async ({ page, api, openApp, setApiReachable, capture, t }) => {
+  const staff = await api.signIn(DEMO_EMAILS.staff);
+  await openApp(staff, await getConsolePath(staff, 'drafts', 'Final interview'));
+  await getButton(page, t('staffEvents.publish.action')).waitFor();
+  await capture('console-event-draft');
+  await getButton(page, t('staffEvents.publish.action')).click();
+  await capture('console-event-publish');
+  await getButton(page, t('common.cancel')).click();
+  await getButton(page, t('staffEvents.delete.action')).click();
+  await capture('console-event-delete');
+  await page.goto(await getConsolePath(staff, 'upcoming', 'Civil service'));
+  await capture('console-event-cancelled');
+  await page.goto(await getConsolePath(staff, 'past', 'Industry research'));
+  await capture('console-event-ended');
+  await page.goto('/console/events/00000000-0000-4000-8000-000000000000');
+  await capture('console-event-removed');
+  await page.goto(await getConsolePath(staff, 'upcoming', 'One-to-one'));
+  await capture('console-event-published');
+  await getButton(page, t('staffEvents.cancel.action')).click();
+  await capture('console-event-cancel');
+  await setApiReachable(false);
+  await page.reload();
+  await capture('console-event-offline');
+});
+
+test('new event form', async ({ page, api, openApp, setApiReachable, capture, t }) => {
+  await openApp(await api.signIn(DEMO_EMAILS.staff), '/console/events/new');
+  await getButton(page, t('staffEvents.form.saveDraft')).waitFor();
+  await capture('event-form');
+  await page.getByRole('switch', { name: t('staffEvents.form.customDeadline') }).click();
+  await scrollToHeading(page, t('staffEvents.form.sections.reservations'));
+  await capture('event-form-deadline');
+  await page.getByRole('radio', { name: t('events.hosts.faculty_office') }).click();
+  await scrollToHeading(page, t('staffEvents.form.sections.reservations'));
+  await capture('event-form-host-rule');
+  await page.getByRole('switch', { name: t('events.allDay') }).click();
+  await getButton(page, t('staffEvents.form.saveDraft')).click();
+  await capture('event-form-errors');
+  await setApiReachable(false);
+  await page.goto('/console/events/new');
+  await capture('event-form-offline');
+});
+
+test('event edits', async ({ page, api, openApp, capture, t }) => {
+  const staff = await api.signIn(DEMO_EMAILS.staff);
+  const path = await getConsolePath(staff, 'upcoming', 'One-to-one');
+  const saveButton = getButton(page, t('staffEvents.form.saveChanges'));
+  const capacityInput = page.getByLabel(t('staffEvents.fields.capacity'), { exact: true });
+  await openApp(staff, `${path}/edit`);
+  await capacityInput.fill('1');
+  await saveButton.click();
+  await capture('event-form-capacity-refused');
+  await capacityInput.fill('100');
+  await page.getByLabel(t('staffEvents.fields.venue'), { exact: true }).fill('Main Hall 201');
+  await saveButton.click();
+  await capture('event-form-confirmation');
+  await page.goto(path);
+  await getButton(page, t('staffEvents.manage.duplicate')).click();
+  await capture('event-form-duplicate');
+});
+
+test('event edit conflict', async ({ page, api, openApp, capture, t }) => {
+  const staff = await api.signIn(DEMO_EMAILS.staff);
+  const event = await api.createEvent({
+    title: "Manufacturers' round table with graduates from automotive and electronics firms",
+    status: 'draft',
+  });
+  await openApp(staff, `/console/events/${event.id}`);
+  await capture('console-event-long-title');
+  await getButton(page, t('staffEvents.manage.edit')).click();
+  await page.getByLabel(t('staffEvents.fields.venue'), { exact: true }).fill('Main Hall 201');
+  await staff.request('PATCH', `/events/${event.id}`, { venue: 'Library 3F', capacity: 40 });
+  await getButton(page, t('staffEvents.form.saveChanges')).click();
+  await capture('event-form-conflict');
+  await staff.request('DELETE', `/events/${event.id}`);
+});
