@@ -5,7 +5,7 @@ import unicodedata
 from datetime import UTC, datetime
 from typing import Annotated, Generic, TypeVar
 
-from pydantic import AfterValidator, AwareDatetime, BaseModel, BeforeValidator, ConfigDict
+from pydantic import AfterValidator, AwareDatetime, BaseModel, BeforeValidator, ConfigDict, Field
 from pydantic.alias_generators import to_camel
 from pydantic_core import PydanticCustomError
 
@@ -13,6 +13,8 @@ T = TypeVar("T")
 
 MIN_INSTANT = datetime(2000, 1, 1, tzinfo=UTC)
 MAX_INSTANT = datetime(2100, 1, 1, tzinfo=UTC)
+MAX_IDENTIFIER_LENGTH = 100
+RETRY_ID_DESCRIPTION = "Made by the client, so that a retry is idempotent."
 # Control characters other than tab and line ends, and unpaired surrogates.
 FORBIDDEN_CHARACTER = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\x7f\ud800-\udfff]")
 
@@ -37,14 +39,28 @@ def normalize_multiline_text(value: object) -> object:
 
 def normalize_single_line_text(value: object) -> object:
     text = normalize_multiline_text(value)
-    return re.sub(r"\s*[\n\t]\s*", " ", text) if isinstance(text, str) else text
+    if not isinstance(text, str):
+        return text
+    segments = (segment.strip() for segment in re.split(r"[\n\t]", text))
+    return " ".join(filter(None, segments))
+
+
+def fold_width(value: str) -> str:
+    """Apply NFKC to a short value; its cost is quadratic in a run of combining characters."""
+    if len(value) > MAX_IDENTIFIER_LENGTH:
+        raise PydanticCustomError(
+            "string_too_long",
+            "value exceeds max_length={max_length}",
+            {"max_length": MAX_IDENTIFIER_LENGTH},
+        )
+    return unicodedata.normalize("NFKC", value)
 
 
 def normalize_identifier(value: object) -> object:
     """Convert to half-width upper case without whitespace, e.g. for a student number."""
     if not isinstance(value, str):
         return value
-    return "".join(unicodedata.normalize("NFKC", value).upper().split())
+    return "".join(fold_width(value).upper().split())
 
 
 def validate_instant_range(value: datetime) -> datetime:
@@ -65,6 +81,7 @@ SINGLE_LINE = BeforeValidator(normalize_single_line_text)
 MULTILINE = BeforeValidator(normalize_multiline_text)
 IDENTIFIER = BeforeValidator(normalize_identifier)
 
+Title = Annotated[str, Field(min_length=1, max_length=200), SINGLE_LINE]
 Instant = Annotated[AwareDatetime, AfterValidator(validate_instant_range)]
 # A PATCH field whose column is not nullable.
 Omittable = Annotated[T | None, AfterValidator(reject_null)]

@@ -15,6 +15,8 @@ from sqlalchemy import delete, func, select, union, update
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from shirube.advisor_messages.models import AdvisorMessage
+from shirube.advisor_messages.queries import IS_MESSAGE_PUBLISHED
 from shirube.auth.models import SignInChallenge
 from shirube.errors import ServiceUnavailableError
 from shirube.events.models import Event
@@ -86,6 +88,9 @@ async def erase_account(session: AsyncSession, user_id: UUID) -> None:
     await erase_reservations(session, user_id, events)
     await session.execute(
         delete(Report).where(Report.author_id == user_id, Report.status != ReportStatus.PUBLISHED)
+    )
+    await session.execute(
+        delete(AdvisorMessage).where(AdvisorMessage.author_id == user_id, ~IS_MESSAGE_PUBLISHED)
     )
     await session.execute(delete(SignInChallenge).where(SignInChallenge.email == user.email))
     # Foreign keys delete the user's other rows and clear the author of what stays published.

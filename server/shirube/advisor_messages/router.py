@@ -9,6 +9,7 @@ from shirube.advisor_messages.schemas import (
     AdvisorMessageRead,
     AdvisorMessageUpdate,
 )
+from shirube.attachments.dependencies import PURGE_ATTACHMENTS
 from shirube.auth.dependencies import ConsoleCaller, CurrentCaller, require_feature
 from shirube.context import Session
 from shirube.flags.models import Feature
@@ -64,6 +65,6 @@ async def update_advisor_message(
     return await service.update_message(session, caller.user, message_id, body)
 
 
-@router.delete("/advisor-messages/{message_id}", status_code=204)
+@router.delete("/advisor-messages/{message_id}", status_code=204, dependencies=[PURGE_ATTACHMENTS])
 async def delete_advisor_message(message_id: UUID, caller: ConsoleCaller, session: Session) -> None:
     await service.delete_draft(session, message_id)

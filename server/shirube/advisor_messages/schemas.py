@@ -6,13 +6,14 @@ from pydantic import Field, computed_field
 
 from shirube.advisor_messages.models import AdvisorMessageStatus, AdvisorMessageTopic
 from shirube.markdown_preview import build_excerpt, estimate_reading_minutes
-from shirube.schemas import MULTILINE, SINGLE_LINE, ApiModel, Omittable
+from shirube.schemas import MULTILINE, RETRY_ID_DESCRIPTION, ApiModel, Omittable, Title
+from shirube.versioning import Version
 
-Title = Annotated[str, Field(min_length=1, max_length=200), SINGLE_LINE]
 Body = Annotated[str, Field(min_length=1, max_length=10_000), MULTILINE]
 
 
 class AdvisorMessageCreate(ApiModel):
+    id: UUID | None = Field(None, description=RETRY_ID_DESCRIPTION)
     title: Title
     body: Body
     topic: AdvisorMessageTopic
@@ -24,7 +25,7 @@ class AdvisorMessageUpdate(ApiModel):
     body: Omittable[Body] = None
     topic: Omittable[AdvisorMessageTopic] = None
     status: Omittable[AdvisorMessageStatus] = None
-    version: int | None = Field(None, description="The version that the edit is based on.")
+    version: Version | None = Field(None, description="The version that the edit is based on.")
 
 
 class AdvisorMessageRead(ApiModel):

@@ -3,7 +3,7 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -24,10 +24,8 @@ from shirube.advisor_messages.schemas import (
 )
 from shirube.errors import ConflictError
 from shirube.users.schemas import UserRead
-
-
-class AdvisorMessageVersionConflictError(ConflictError):
-    code = "version_conflict"
+from shirube.users.service import lock_caller
+from shirube.versioning import INITIAL_VERSION, validate_version
 
 
 class AdvisorMessagePublishedError(ConflictError):
@@ -49,6 +47,15 @@ async def lock_message(session: AsyncSession, message_id: UUID) -> AdvisorMessag
 async def create_message(
     session: AsyncSession, author: UserRead, fields: AdvisorMessageCreate
 ) -> AdvisorMessageRead:
+    """Create the message, or treat a repeated `fields.id` as an edit of its first version."""
+    # The lock also serializes the author's retries.
+    await lock_caller(session, author.id)
+    if fields.id is not None and await session.scalar(
+        select(exists().where(AdvisorMessage.id == fields.id))
+    ):
+        changes = AdvisorMessageUpdate(**fields.model_dump(exclude={"id"}), version=INITIAL_VERSION)
+        return await update_message(session, author, fields.id, changes)
+
     message = AdvisorMessage(author_id=author.id, **fields.model_dump())
     record_first_publication(message)
     session.add(message)
@@ -62,10 +69,7 @@ async def update_message(
     session: AsyncSession, editor: UserRead, message_id: UUID, changes: AdvisorMessageUpdate
 ) -> AdvisorMessageRead:
     message = await lock_message(session, message_id)
-    if changes.version is not None and changes.version != message.version:
-        raise AdvisorMessageVersionConflictError(
-            f"version={changes.version} is not the current version={message.version}"
-        )
+    validate_version(changes.version, message.version)
     for field_name, value in changes.model_dump(exclude_unset=True, exclude={"version"}).items():
         setattr(message, field_name, value)
     record_first_publication(message)
@@ -87,6 +91,7 @@ async def delete_draft(session: AsyncSession, message_id: UUID) -> None:
 
 
 async def mark_message_read(session: AsyncSession, reader: UserRead, message_id: UUID) -> None:
+    await lock_caller(session, reader.id)
     # FOR KEY SHARE keeps the message from being deleted before the receipt references it.
     visible_id = await session.scalar(
         select(AdvisorMessage.id)

@@ -2,10 +2,11 @@ from fastapi import BackgroundTasks, Depends
 
 from shirube.attachments.storage import purge_orphaned_attachments
 from shirube.context import Context
+from shirube.periodic import run_job
 
 
 async def schedule_purge(background_tasks: BackgroundTasks, context: Context) -> None:
-    background_tasks.add_task(purge_orphaned_attachments, context)
+    background_tasks.add_task(run_job, purge_orphaned_attachments, context)
 
 
 # For a route that orphans attachments: removes their files after the response.

@@ -2,6 +2,7 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
+import aiofiles.os
 from fastapi import APIRouter, UploadFile
 from fastapi.responses import FileResponse
 
@@ -37,9 +38,15 @@ message_router = APIRouter(
 )
 
 
-def build_file_response(settings: Settings, attachment: Attachment) -> FileResponse:
+async def build_file_response(settings: Settings, attachment: Attachment) -> FileResponse:
+    path = get_file_path(settings, attachment.id)
+    try:
+        stat_result = await aiofiles.os.stat(path)
+    except FileNotFoundError:  # Deleted and purged since its row was read.
+        raise service.AttachmentNotFoundError(attachment.id) from None
     return FileResponse(
-        get_file_path(settings, attachment.id),
+        path,
+        stat_result=stat_result,
         headers=FILE_HEADERS,
         media_type=attachment.media_type,
         filename=attachment.file_name,
@@ -70,7 +77,7 @@ async def download_event_attachment(
 ) -> FileResponse:
     parent = EventParent(event_id)
     attachment = await service.get_attachment(session, parent, attachment_id, caller.user)
-    return build_file_response(context.settings, attachment)
+    return await build_file_response(context.settings, attachment)
 
 
 @event_router.delete(
@@ -107,7 +114,7 @@ async def download_message_attachment(
 ) -> FileResponse:
     parent = MessageParent(message_id)
     attachment = await service.get_attachment(session, parent, attachment_id, caller.user)
-    return build_file_response(context.settings, attachment)
+    return await build_file_response(context.settings, attachment)
 
 
 @message_router.delete(

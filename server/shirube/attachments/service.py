@@ -1,6 +1,6 @@
 """Adding, reading and deleting the attachments of a parent."""
 
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -8,9 +8,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shirube.attachments.models import Attachment
 from shirube.attachments.parents import Parent
 from shirube.attachments.schemas import MAX_ATTACHMENT_COUNT, AttachmentList, AttachmentRead
-from shirube.attachments.storage import get_file_path, remove_file, write_file
+from shirube.attachments.storage import PENDING_BYTE_COUNT, get_file_path, remove_file, write_file
 from shirube.attachments.uploads import ValidUpload
-from shirube.errors import ConflictError, NotFoundError
+from shirube.errors import AppError, ConflictError, NotFoundError
 from shirube.settings import Settings
 from shirube.users.schemas import UserRead
 
@@ -26,7 +26,9 @@ class AttachmentLimitError(ConflictError):
     code = "attachment_limit_reached"
 
 
-async def insert_attachment(session: AsyncSession, parent: Parent, attachment: Attachment) -> None:
+async def complete_attachment(
+    session: AsyncSession, parent: Parent, attachment: Attachment, byte_count: int
+) -> None:
     await parent.lock_row(session)
     attachment_count = await session.scalars(select(func.count()).where(parent.build_condition()))
     if attachment_count.one() >= MAX_ATTACHMENT_COUNT:
@@ -35,25 +37,27 @@ async def insert_attachment(session: AsyncSession, parent: Parent, attachment: A
             {"maxAttachmentCount": MAX_ATTACHMENT_COUNT},
         )
     parent.link_attachment(attachment)
-    session.add(attachment)
+    attachment.byte_count = byte_count
     await session.commit()
 
 
 async def create_attachment(
     session: AsyncSession, settings: Settings, parent: Parent, upload: ValidUpload
 ) -> AttachmentRead:
+    # Committed before the file exists, so that the purge finds the file of a process that dies.
     attachment = Attachment(
-        id=uuid4(),
-        file_name=upload.file_name,
-        media_type=upload.media_type,
-        byte_count=len(upload.content),
+        file_name=upload.file_name, media_type=upload.media_type, byte_count=PENDING_BYTE_COUNT
     )
+    session.add(attachment)
+    await session.commit()
+
     path = get_file_path(settings, attachment.id)
+    # Written before the parent is locked, because reservations wait for an event's lock.
+    await write_file(path, upload.content)
     try:
-        # Written before the parent is locked, because reservations wait for an event's lock.
-        await write_file(path, upload.content)
-        await insert_attachment(session, parent, attachment)
-    except BaseException:
+        await complete_attachment(session, parent, attachment, len(upload.content))
+    except AppError:
+        # Not on a database error, after which the commit may have succeeded.
         await remove_file(path)
         raise
     return AttachmentRead.model_validate(attachment)

@@ -53,10 +53,11 @@ async def notify_matching_users(
     kind: NotificationKind,
     event: Event,
     message: str | None,
+    idempotency_key: str | None = None,
 ) -> int:
     """Notify the users who match `condition` and return their count."""
     user_ids = (await session.scalars(select(User.id).where(condition))).all()
-    await notify_about_event(session, user_ids, kind, event, message)
+    await notify_about_event(session, user_ids, kind, event, message, idempotency_key)
     return len(user_ids)
 
 

@@ -2,6 +2,7 @@
 
 from shirube.errors import ConflictError, InvalidFieldError
 from shirube.events.models import RESERVABLE_HOSTS, Event, EventStatus
+from shirube.periods import validate_period
 
 
 class CapacityBelowOccupiedError(ConflictError):
@@ -16,9 +17,12 @@ class DraftCancellationError(ConflictError):
     code = "draft_not_cancellable"
 
 
+def has_reservations(event: Event) -> bool:
+    return event.occupied_count + event.waitlist_count > 0
+
+
 def validate_event(event: Event) -> None:
-    if event.ends_at < event.starts_at:
-        raise InvalidFieldError("endsAt", "end_before_start", "endsAt must not precede startsAt")
+    validate_period(event.starts_at, event.ends_at)
     if event.reserve_deadline > event.starts_at:
         raise InvalidFieldError(
             "reserveDeadline", "deadline_after_start", "reserveDeadline must not follow startsAt"
@@ -32,7 +36,7 @@ def validate_event(event: Event) -> None:
             f"capacity={event.capacity} is below occupied_count={event.occupied_count}",
             {"occupiedCount": event.occupied_count},
         )
-    if event.status is EventStatus.DRAFT and event.occupied_count + event.waitlist_count > 0:
+    if event.status is EventStatus.DRAFT and has_reservations(event):
         raise EventHasReservationsError("an event with reservations cannot have status=draft")
 
 

@@ -5,14 +5,22 @@ from uuid import UUID
 from pydantic import Field, HttpUrl, PlainSerializer
 
 from shirube.events.models import EventStatus, HostBody
-from shirube.schemas import MULTILINE, SINGLE_LINE, ApiModel, Instant, Omittable
+from shirube.schemas import (
+    MULTILINE,
+    RETRY_ID_DESCRIPTION,
+    SINGLE_LINE,
+    ApiModel,
+    Instant,
+    Omittable,
+    Title,
+)
+from shirube.versioning import Version
 
-Title = Annotated[str, Field(min_length=1, max_length=200), SINGLE_LINE]
 Description = Annotated[str, Field(max_length=5000), MULTILINE]
 Venue = Annotated[str, Field(max_length=200), SINGLE_LINE]
 CancelReason = Annotated[str, Field(max_length=200), MULTILINE]
 Capacity = Annotated[int, Field(ge=1, le=100_000)]
-WebUrl = Annotated[HttpUrl, PlainSerializer(str, return_type=str)]
+WebUrl = Annotated[HttpUrl, SINGLE_LINE, PlainSerializer(str, return_type=str)]
 
 
 class EventCreate(ApiModel):
@@ -33,7 +41,7 @@ class EventCreate(ApiModel):
 
 
 class EventCreateRequest(EventCreate):
-    id: UUID | None = Field(None, description="Made by the client, so that a retry is idempotent.")
+    id: UUID | None = Field(None, description=RETRY_ID_DESCRIPTION)
 
 
 class EventUpdate(ApiModel):
@@ -52,7 +60,7 @@ class EventUpdate(ApiModel):
     reserve_deadline: Instant | None = Field(None, description="Null is 24 h before startsAt.")
     status: Omittable[EventStatus] = None
     cancel_reason: CancelReason | None = None
-    version: int | None = Field(None, description="The version that the edit is based on.")
+    version: Version | None = Field(None, description="The version that the edit is based on.")
 
 
 class EventRead(ApiModel):

@@ -15,13 +15,9 @@ from shirube.events.queries import get_event, lock_event
 from shirube.events.rules import is_deletable, validate_event, validate_status_change
 from shirube.events.schemas import EventChangePreview, EventCreate, EventCreateRequest, EventUpdate
 from shirube.reservations.waitlist import get_promotion_count, promote_waitlist
+from shirube.versioning import INITIAL_VERSION, validate_version
 
 DEFAULT_DEADLINE_OFFSET = timedelta(hours=24)
-INITIAL_VERSION = 1
-
-
-class EventVersionConflictError(ConflictError):
-    code = "version_conflict"
 
 
 class EventAlreadyPublishedError(ConflictError):
@@ -74,10 +70,7 @@ async def create_event_once(session: AsyncSession, request: EventCreateRequest) 
 
 
 def assign_changes(event: Event, changes: EventUpdate) -> None:
-    if changes.version is not None and changes.version != event.version:
-        raise EventVersionConflictError(
-            f"version={changes.version} is not the current version={event.version}"
-        )
+    validate_version(changes.version, event.version)
     assign_fields(event, changes.model_dump(exclude_unset=True, exclude={"version"}))
 
 

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from shirube.articles.models import Article
+from shirube.feeds.duplicates import find_duplicate_article_keys
 from shirube.feeds.items import ArticleItem
 from shirube.feeds.matching import ARTICLE_SIGNATURES, Identity, build_candidate_filter, match_links
 from shirube.feeds.models import ArticleLink, Feed
@@ -44,7 +45,12 @@ async def import_articles(
     session: AsyncSession, feed: Feed, items: list[ArticleItem], result: ImportResult
 ) -> None:
     links = await load_links(session, feed, items)
+    new_items = [item for item in items if item.key not in links]
+    duplicate_keys = await find_duplicate_article_keys(session, feed, new_items)
     for item in items:
+        if item.key in duplicate_keys:
+            result.unchanged_count += 1
+            continue
         if item.key not in links:
             article = Article(host_body=feed.host_body, published_at=datetime.now(UTC))
             assign_fields(article, item)

@@ -11,13 +11,13 @@ from shirube.events.models import Event, EventStatus
 from shirube.events.queries import lock_event
 from shirube.events.schemas import EventCreate, EventUpdate
 from shirube.events.service import apply_event_changes, build_event
+from shirube.feeds.duplicates import find_duplicate_event_links, is_kept_current
 from shirube.feeds.items import (
     EventContent,
     EventItem,
     ParsedFeed,
     SkipCode,
     SkippedItem,
-    compute_digest,
 )
 from shirube.feeds.matching import (
     Identity,
@@ -56,7 +56,7 @@ async def load_links(
 
 def build_link_values(item: EventItem) -> dict[str, Any]:
     return {
-        "content_digest": compute_digest(item.content.model_dump_json()),
+        "content_digest": item.content.compute_digest(),
         "online_url": str(item.online_url) if item.online_url else None,
         "is_item_cancelled": item.is_cancelled,
         "state": ListingState.LISTED,
@@ -124,12 +124,21 @@ async def import_events(
     result: ImportResult,
 ) -> None:
     unmatched_links = await load_links(session, feed, parsed_feed.events, time_zone)
+    new_items = [item for item in parsed_feed.events if item.key not in unmatched_links]
+    duplicate_links = await find_duplicate_event_links(session, feed, new_items)
+    for key, duplicate_link in duplicate_links.items():
+        if duplicate_link.feed_id != feed.id and not await is_kept_current(session, duplicate_link):
+            duplicate_link.feed_id, duplicate_link.key = feed.id, key
+            unmatched_links[key] = duplicate_link
+
     for item in parsed_feed.events:
         if link := unmatched_links.pop(item.key, None):
             if await update_linked_event(session, link, item):
                 result.updated_count += 1
             else:
                 result.unchanged_count += 1
+        elif item.key in duplicate_links:
+            result.unchanged_count += 1
         elif item.is_cancelled:
             detail = "cancelled before its first import"
             result.add_skipped_item(

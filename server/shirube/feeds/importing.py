@@ -4,7 +4,7 @@ from datetime import UTC, datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import text
+from sqlalchemy import func, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shirube.feeds.article_import import import_articles
@@ -13,7 +13,8 @@ from shirube.feeds.items import ParsedFeed
 from shirube.feeds.models import Feed
 from shirube.feeds.schemas import ImportOutcome, ImportResult
 
-# An import may have to wait for another import of the same feed.
+# Imports run one at a time, so that each finds the items that other feeds have created.
+LOCK_IMPORTS = select(func.pg_advisory_xact_lock(func.hashtextextended("feed-import", 0)))
 EXTEND_LOCK_TIMEOUT = text("SET LOCAL lock_timeout = '60s'")
 
 
@@ -22,6 +23,7 @@ async def import_items(
 ) -> ImportResult:
     """Import `parsed_feed` in the open transaction, under the feed's row lock."""
     await session.execute(EXTEND_LOCK_TIMEOUT)
+    await session.execute(LOCK_IMPORTS)
     feed = await session.get_one(Feed, feed_id, with_for_update=True)
     result = ImportResult(outcome=ImportOutcome.IMPORTED)
     for item in parsed_feed.invalid_items:

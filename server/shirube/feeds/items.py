@@ -8,9 +8,9 @@ from typing import Self
 
 from pydantic import BaseModel, ValidationError, model_validator
 
-from shirube.events.schemas import Capacity, Description, Title, Venue, WebUrl
+from shirube.events.schemas import Capacity, Description, Venue, WebUrl
 from shirube.feeds.errors import TooManyItemsError
-from shirube.schemas import Instant
+from shirube.schemas import Instant, Title
 
 MAX_ITEM_COUNT = 5000
 MAX_SKIP_DETAIL_LENGTH = 300
@@ -42,6 +42,9 @@ class EventContent(BaseModel):
         if self.ends_at < self.starts_at:
             raise ValueError(f"end={self.ends_at} precedes start={self.starts_at}")
         return self
+
+    def compute_digest(self) -> str:
+        return compute_digest(self.model_dump_json())
 
     def derive_key(self) -> str:
         """Return the key of an item that has no identifier of its own."""

@@ -11,6 +11,7 @@ from sqlalchemy.orm import contains_eager
 from shirube.errors import ConflictError
 from shirube.events.models import Event, EventStatus
 from shirube.events.queries import lock_event
+from shirube.events.rules import has_reservations
 from shirube.events.schemas import EventUpdate
 from shirube.events.service import apply_event_changes
 from shirube.feeds.items import ParsedFeed, SkippedItem
@@ -61,8 +62,8 @@ async def handle_missing_events(
             continue
         event = link.event
         link.missing_since = link.missing_since or datetime.now(UTC)
-        has_reservations = event.occupied_count + event.waitlist_count > 0
-        if is_listing_complete and event.starts_at < last_listed_start and not has_reservations:
+        is_removed = is_listing_complete and event.starts_at < last_listed_start
+        if is_removed and not has_reservations(event):
             link.state = ListingState.RESOLVED
             await apply_event_changes(session, event, EventUpdate(status=EventStatus.CANCELLED))
             link.cancelled_version = event.version

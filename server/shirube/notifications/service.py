@@ -1,10 +1,11 @@
 """Creating notifications and reading the inbox."""
 
 from collections.abc import Sequence
-from uuid import UUID
+from uuid import UUID, uuid4, uuid5
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ARRAY, Uuid, func, insert, literal, select, update
+from sqlalchemy import ARRAY, Uuid, func, literal, select, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shirube.events.models import Event
@@ -25,13 +26,30 @@ MAILED_KINDS = frozenset(
 
 
 async def create_notifications(
-    session: AsyncSession, user_ids: Sequence[UUID], kind: NotificationKind, **columns: object
+    session: AsyncSession,
+    user_ids: Sequence[UUID],
+    kind: NotificationKind,
+    idempotency_key: str | None = None,
+    **columns: object,
 ) -> None:
-    """Insert one notification per user in the open transaction; delivery follows the commit."""
+    """Insert one notification per user in the open transaction; delivery follows the commit.
+
+    A user who already has the notification with `idempotency_key` gets no second one.
+    """
     if not user_ids:
         return
-    rows = [{"user_id": user_id, "kind": kind, **columns} for user_id in user_ids]
-    inserted_ids = await session.scalars(insert(Notification).returning(Notification.id), rows)
+    rows = [
+        {
+            "id": uuid5(user_id, idempotency_key) if idempotency_key else uuid4(),
+            "user_id": user_id,
+            "kind": kind,
+            **columns,
+        }
+        for user_id in user_ids
+    ]
+    inserted_ids = await session.scalars(
+        insert(Notification).on_conflict_do_nothing().returning(Notification.id), rows
+    )
     if kind in MAILED_KINDS:
         mails = select(func.unnest(literal(inserted_ids.all(), ARRAY(Uuid))))
         await session.execute(insert(NotificationMail).from_select(["notification_id"], mails))
@@ -43,11 +61,13 @@ async def notify_about_event(
     kind: NotificationKind,
     event: Event,
     message: str | None = None,
+    idempotency_key: str | None = None,
 ) -> None:
     await create_notifications(
         session,
         user_ids,
         kind,
+        idempotency_key,
         event_id=event.id,
         subject_title=event.title,
         starts_at=event.starts_at,

@@ -18,9 +18,5 @@ class ReportNotSubmittedError(ConflictError):
     code = "report_not_submitted"
 
 
-class ReportVersionConflictError(ConflictError):
-    code = "version_conflict"
-
-
 class OwnReportReviewError(ForbiddenError):
     code = "own_report"

@@ -19,6 +19,7 @@ from shirube.schemas import (
 )
 from shirube.step_kind import StepKind
 from shirube.users.schemas import GradYear
+from shirube.versioning import INITIAL_VERSION, Version
 
 MAX_STEP_COUNT = 30
 MAX_CATEGORY_LENGTH = 80
@@ -109,8 +110,9 @@ ReportBody = Annotated[
 
 
 class ReportDecision(ApiModel):
-    version: int = Field(
-        1, description="The version that the reviewer read. The default is the first submission."
+    version: Version = Field(
+        INITIAL_VERSION,
+        description="The version that the reviewer read. The default is the first submission.",
     )
 
 

@@ -9,14 +9,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shirube.notifications.models import NotificationKind
 from shirube.notifications.service import create_notifications
-from shirube.reports.errors import (
-    OwnReportReviewError,
-    ReportNotSubmittedError,
-    ReportVersionConflictError,
-)
+from shirube.reports.errors import OwnReportReviewError, ReportNotSubmittedError
 from shirube.reports.models import Report, ReportStatus
 from shirube.reports.queries import build_status_condition, fetch_reports, lock_report
 from shirube.reports.request_schemas import ReportDecision, ReportRejection
+from shirube.versioning import validate_version
 
 REVIEW_QUEUE_SIZE = 100
 
@@ -40,10 +37,7 @@ async def lock_submitted_report(
         raise ReportNotSubmittedError(
             f"report_id={report_id} has status={report.status}", {"status": report.status}
         )
-    if version != report.version:
-        raise ReportVersionConflictError(
-            f"version={version} is not the current version={report.version}"
-        )
+    validate_version(version, report.version)
     if report.author_id == reviewer_id:
         raise OwnReportReviewError(f"reviewer_id={reviewer_id} wrote report_id={report_id}")
     return report

@@ -12,6 +12,7 @@ from shirube.reports.errors import ReportNotEditableError
 from shirube.reports.models import Report, ReportStatus, ReportStep
 from shirube.reports.queries import fetch_report, fetch_reports, lock_report
 from shirube.reports.request_schemas import ReportBody, ReportSubmission
+from shirube.users.service import lock_caller
 
 EDITABLE_STATUSES = frozenset({ReportStatus.DRAFT, ReportStatus.REJECTED})
 CONTENT_FIELDS = ("industry", "company_category", "grad_year", "message")
@@ -59,6 +60,7 @@ async def replace_report(
 
 async def create_report(session: AsyncSession, author_id: UUID, body: ReportBody) -> Report:
     """Save `body` to a new report, or to the one that `body.client_id` has already created."""
+    await lock_caller(session, author_id)
     upsert_empty_draft = (
         insert(Report)
         .values(

@@ -1,5 +1,4 @@
 import re
-import unicodedata
 from datetime import datetime
 from typing import Annotated
 from uuid import UUID
@@ -7,7 +6,7 @@ from uuid import UUID
 from pydantic import BeforeValidator, Field
 
 from shirube.reservations.models import ReservationStatus
-from shirube.schemas import MULTILINE, ApiModel
+from shirube.schemas import MULTILINE, ApiModel, fold_width
 
 # Japanese keyboards produce these in place of a hyphen, and NFKC leaves them unchanged.
 HYPHEN_VARIANT = re.compile("[‐-―−ー]")
@@ -16,7 +15,7 @@ HYPHEN_VARIANT = re.compile("[‐-―−ー]")
 def normalize_phone_number(value: object) -> object:
     if not isinstance(value, str):
         return value
-    return HYPHEN_VARIANT.sub("-", unicodedata.normalize("NFKC", value)).strip() or None
+    return HYPHEN_VARIANT.sub("-", fold_width(value)).strip() or None
 
 
 PhoneNumber = Annotated[str, Field(pattern=r"^\+?[0-9(][0-9 ()-]{5,22}[0-9]$")]

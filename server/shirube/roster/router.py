@@ -43,7 +43,7 @@ async def mark_remaining_no_show(event_id: UUID, caller: ConsoleCaller, session:
 async def send_announcement(
     event_id: UUID, body: AnnouncementCreate, caller: ConsoleCaller, session: Session
 ) -> AnnouncementResult:
-    recipient_count = await service.send_announcement(session, event_id, body.message)
+    recipient_count = await service.send_announcement(session, event_id, body)
     return AnnouncementResult(recipient_count=recipient_count)
 
 

@@ -7,7 +7,7 @@ from pydantic import Field
 
 from shirube.events.schemas import CancelReason, EventRead
 from shirube.reservations.models import ReservationStatus
-from shirube.schemas import MULTILINE, ApiModel
+from shirube.schemas import MULTILINE, RETRY_ID_DESCRIPTION, ApiModel
 
 # The capacity of the largest QR code.
 MAX_SCANNED_TEXT_LENGTH = 7089
@@ -59,6 +59,7 @@ class ReservationUpdate(ApiModel):
 
 
 class AnnouncementCreate(ApiModel):
+    id: UUID | None = Field(None, description=RETRY_ID_DESCRIPTION)
     message: Annotated[str, Field(min_length=1, max_length=500), MULTILINE]
 
 

@@ -16,7 +16,7 @@ from shirube.reservations.models import Reservation, ReservationStatus
 from shirube.reservations.waitlist import release_reservation
 from shirube.roster.attendance import mark_attendance, touch_event, validate_event_not_cancelled
 from shirube.roster.queries import get_entry
-from shirube.roster.schemas import ReservationUpdate, RosterEntry
+from shirube.roster.schemas import AnnouncementCreate, ReservationUpdate, RosterEntry
 from shirube.users.models import User
 
 
@@ -78,11 +78,17 @@ async def mark_remaining_no_show(session: AsyncSession, event_id: UUID) -> None:
     await session.commit()
 
 
-async def send_announcement(session: AsyncSession, event_id: UUID, message: str) -> int:
+async def send_announcement(
+    session: AsyncSession, event_id: UUID, announcement: AnnouncementCreate
+) -> int:
     """Notify every holder of a reservation, waitlist included, and return their count."""
     event = await lock_event(session, event_id)
+    message = announcement.message
+    # The key includes the text, so that a correction made before the retry is delivered.
+    idempotency_key = f"{announcement.id}:{event_id}:{message}" if announcement.id else None
+    holders = is_reservation_holder(event_id)
     recipient_count = await notify_matching_users(
-        session, is_reservation_holder(event_id), NotificationKind.ANNOUNCEMENT, event, message
+        session, holders, NotificationKind.ANNOUNCEMENT, event, message, idempotency_key
     )
     await session.commit()
     return recipient_count

@@ -4,12 +4,11 @@ from uuid import UUID
 
 from pydantic import Field, field_validator
 
-from shirube.schemas import MULTILINE, SINGLE_LINE, ApiModel, Instant
+from shirube.schemas import MULTILINE, SINGLE_LINE, ApiModel, Instant, Title
 from shirube.step_kind import StepKind
 
 MAX_ITEMS_PER_USER = 2000
 
-Title = Annotated[str, Field(min_length=1, max_length=200), SINGLE_LINE]
 Company = Annotated[str, Field(max_length=100), SINGLE_LINE]
 Place = Annotated[str, Field(max_length=200), SINGLE_LINE]
 Memo = Annotated[str, Field(max_length=2000), MULTILINE]

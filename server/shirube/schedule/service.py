@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shirube.errors import ConflictError, InvalidFieldError
 from shirube.events.models import Event
+from shirube.periods import validate_period
 from shirube.schedule.models import ScheduleItem
 from shirube.schedule.schemas import MAX_ITEMS_PER_USER, ScheduleItemWrite
 from shirube.users.service import lock_caller
@@ -32,8 +33,7 @@ def resolve_end(fields: ScheduleItemWrite) -> datetime:
         return fields.starts_at
     if fields.ends_at is None:
         raise InvalidFieldError("endsAt", "missing", "endsAt is required unless isDeadline=true")
-    if fields.ends_at < fields.starts_at:
-        raise InvalidFieldError("endsAt", "end_before_start", "endsAt must not precede startsAt")
+    validate_period(fields.starts_at, fields.ends_at)
     return fields.ends_at
 
 

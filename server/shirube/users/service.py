@@ -33,7 +33,10 @@ async def lock_user(session: AsyncSession, user_id: UUID) -> User | None:
 
 
 async def lock_caller(session: AsyncSession, user_id: UUID) -> User:
-    """Lock the authenticated user, whose account a concurrent request may have deleted."""
+    """Lock the authenticated user, whose account a concurrent request may have deleted.
+
+    Call this before inserting a row that references the caller.
+    """
     user = await lock_user(session, user_id)
     if user is None:
         raise UnauthorizedError(f"user_id={user_id} no longer exists")

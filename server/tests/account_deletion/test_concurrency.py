@@ -1,7 +1,7 @@
 import asyncio
 from datetime import UTC, datetime
 
-from sqlalchemy import select, text
+from sqlalchemy import select
 
 from shirube.events.queries import lock_event
 from shirube.notifications.models import NotificationKind
@@ -9,21 +9,8 @@ from shirube.notifications.service import notify_about_event
 from shirube.reservations.models import Reservation
 from shirube.reservations.service import INSERT_RESERVATION
 from tests.support.factories import create_event
+from tests.support.locks import start_blocked_task
 from tests.support.requests import fetch_event, reserve_event
-
-SELECT_HAS_LOCK_WAITER = text("""
-    SELECT count(*) > 0 FROM pg_stat_activity
-    WHERE datname = current_database() AND wait_event_type = 'Lock'
-""")
-
-
-async def start_blocked_deletion(client, database):
-    """Start DELETE /me and return its task once it waits for a lock."""
-    deletion = asyncio.create_task(client.delete("/me"))
-    async with asyncio.timeout(10), database.autocommit_engine.connect() as connection:
-        while True:
-            if await connection.scalar(SELECT_HAS_LOCK_WAITER):
-                return deletion
 
 
 async def test_reservation_committed_during_the_deletion_is_released(
@@ -32,7 +19,7 @@ async def test_reservation_committed_during_the_deletion_is_released(
     event = await create_event(session, capacity=1)
     parameters = {"event_id": event.id, "user_id": student.user.id, "now": datetime.now(UTC)}
     await session.execute(INSERT_RESERVATION, parameters | {"contact_phone": None, "note": ""})
-    deletion = await start_blocked_deletion(student, database)
+    deletion = await start_blocked_task(student.delete("/me"), database)
 
     await session.commit()
 
@@ -47,7 +34,7 @@ async def test_lock_cycle_fails_neither_transaction(student, session, database):
     await notify_about_event(
         session, [student.user.id], NotificationKind.EVENT_CHANGED, other_event
     )
-    deletion = await start_blocked_deletion(student, database)
+    deletion = await start_blocked_task(student.delete("/me"), database)
 
     await lock_event(session, reserved_event.id)
     await session.commit()

@@ -2,9 +2,11 @@ import pytest
 import time_machine
 from sqlalchemy import select
 
+from shirube.advisor_messages.models import AdvisorMessage
 from shirube.database import Base
 from shirube.reports.models import Industry, Report, ReportStatus
 from shirube.reservations.models import Reservation
+from tests.support.advisor_messages import create_message
 from tests.support.factories import create_event
 from tests.support.requests import (
     cancel_reservation,
@@ -125,3 +127,21 @@ async def test_only_published_reports_stay_and_have_no_author(offer_holder, sess
 
     rows = await session.execute(select(Report.status, Report.author_id))
     assert rows.all() == [(ReportStatus.PUBLISHED, None)]
+
+
+async def test_only_published_advisor_messages_stay(advisor, session):
+    await create_message(advisor, status="draft")
+    await create_message(advisor, status="published")
+
+    await advisor.delete("/me")
+
+    rows = await session.execute(select(AdvisorMessage.status, AdvisorMessage.author_id))
+    assert rows.all() == [("published", None)]
+
+
+async def test_deletion_keeps_the_drafts_of_other_authors(advisor, staff):
+    draft = await create_message(staff, status="draft")
+
+    await advisor.delete("/me")
+
+    assert await fetch_items(staff, "/advisor-messages/drafts") == [draft]

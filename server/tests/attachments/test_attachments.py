@@ -5,10 +5,10 @@ import pytest
 
 from shirube.attachments.schemas import MAX_ATTACHMENT_COUNT, MAX_BYTE_COUNT
 from shirube.attachments.storage import purge_orphaned_attachments
+from tests.support.attachments import PDF, create_attachment_path, list_stored_names, upload_file
 from tests.support.factories import build_event_body, create_event
 from tests.support.requests import fetch_items, get_error
 
-PDF = b"%PDF-1.7\n%%EOF\n"
 PNG = b"\x89PNG\r\n\x1a\n\x00\x00\x00\x0dIHDR" + bytes(17)
 JPEG = b"\xff\xd8\xff\xe0\x00\x10JFIF\x00"
 WEBP = b"RIFF\x1a\x00\x00\x00WEBPVP8L" + bytes(18)
@@ -28,20 +28,6 @@ async def parent_path(request, staff):
 @pytest.fixture
 async def event_path(session):
     return f"/events/{(await create_event(session, status='draft')).id}"
-
-
-async def upload_file(client, parent_path, content=PDF, file_name="flyer.pdf"):
-    files = {"file": (file_name, content, "application/pdf")}
-    return await client.post(f"{parent_path}/attachments", files=files)
-
-
-async def create_attachment_path(client, parent_path):
-    attachment = (await upload_file(client, parent_path)).raise_for_status().json()
-    return f"{parent_path}/attachments/{attachment['id']}"
-
-
-def list_stored_names(settings):
-    return [path.name for path in settings.upload_directory.glob("*")]
 
 
 @pytest.mark.parametrize(

@@ -8,8 +8,8 @@ from bs4 import BeautifulSoup
 from markdownify import ATX, MarkdownConverter
 from pydantic import HttpUrl, TypeAdapter
 
-from shirube.events.schemas import Description, Title
-from shirube.schemas import FORBIDDEN_CHARACTER
+from shirube.events.schemas import Description
+from shirube.schemas import FORBIDDEN_CHARACTER, Title
 
 MAX_LINE_LENGTH: int = TypeAdapter(Title).json_schema()["maxLength"]
 MAX_DESCRIPTION_LENGTH: int = TypeAdapter(Description).json_schema()["maxLength"]

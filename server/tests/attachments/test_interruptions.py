@@ -1,0 +1,50 @@
+import asyncio
+
+import pytest
+import time_machine
+
+from shirube.attachments.storage import PENDING_UPLOAD_TIMEOUT, purge_orphaned_attachments
+from shirube.events.queries import lock_event
+from tests.support.attachments import PDF, create_attachment_path, list_stored_names, upload_file
+from tests.support.factories import create_event, get_future_instant
+from tests.support.locks import start_blocked_task
+from tests.support.requests import get_error
+
+
+@pytest.fixture
+async def event(session):
+    return await create_event(session)
+
+
+@pytest.fixture
+async def blocked_upload(staff, event, session, database):
+    """An upload that has written its file and waits for the lock that `session` holds."""
+    await lock_event(session, event.id)
+    return await start_blocked_task(upload_file(staff, f"/events/{event.id}"), database)
+
+
+async def test_purge_removes_the_file_of_an_upload_that_never_finished(blocked_upload, context):
+    blocked_upload.cancel()
+    await asyncio.wait([blocked_upload])
+    assert len(list_stored_names(context.settings)) == 1
+
+    with time_machine.travel(get_future_instant(minutes=1) + PENDING_UPLOAD_TIMEOUT):
+        await purge_orphaned_attachments(context)
+
+    assert list_stored_names(context.settings) == []
+
+
+async def test_purge_keeps_an_upload_in_progress(blocked_upload, session, context):
+    await purge_orphaned_attachments(context)
+    await session.rollback()
+
+    attachment_id = (await blocked_upload).json()["id"]
+    assert (context.settings.upload_directory / attachment_id).read_bytes() == PDF
+
+
+async def test_file_purged_during_a_download_is_not_found(staff, event, settings):
+    attachment_path = await create_attachment_path(staff, f"/events/{event.id}")
+    [file_name] = list_stored_names(settings)
+    (settings.upload_directory / file_name).unlink()
+
+    assert get_error(await staff.get(attachment_path)) == (404, "attachment_not_found")
