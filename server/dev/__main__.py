@@ -3,6 +3,7 @@
 import asyncio
 import logging
 import signal
+from tempfile import TemporaryDirectory
 from typing import Annotated
 
 import typer
@@ -23,9 +24,9 @@ from shirube.migrations import upgrade_database
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 
 
-def serve_database(database_url: str, host: str, port: int) -> None:
+def serve_database(database_url: str, host: str, port: int, **overrides: object) -> None:
     logging.basicConfig(level=logging.INFO, format="%(message)s")
-    settings = create_dev_settings(database_url, f"http://localhost:{port}")
+    settings = create_dev_settings(database_url, f"http://localhost:{port}", **overrides)
     asyncio.run(load_demo_data_once(settings))
     mailer = ConsoleMailer()
     app = create_app(AppContext(settings, Database(database_url), mailer, LoggingPushGateway()))
@@ -35,6 +36,7 @@ def serve_database(database_url: str, host: str, port: int) -> None:
         allow_origin_regex=PREVIEW_ORIGIN_PATTERN,
         allow_methods=["*"],
         allow_headers=["*"],
+        expose_headers=["Content-Disposition"],
     )
     uvicorn.run(app, host=host, port=port, access_log=False, timeout_graceful_shutdown=2)
 
@@ -43,14 +45,14 @@ def run_dev_server(
     host: Annotated[str, typer.Option(help="The default lets a phone connect.")] = "0.0.0.0",
     port: int = 8000,
     temporary: Annotated[
-        bool, typer.Option(help="Use a database that is dropped at exit.")
+        bool, typer.Option(help="Use a database and an upload directory that are deleted at exit.")
     ] = False,
 ) -> None:
     if temporary:
         # Raises KeyboardInterrupt on SIGTERM too, so that the database is dropped.
         signal.signal(signal.SIGTERM, signal.default_int_handler)
-        with create_temporary_database() as database_url:
-            serve_database(database_url, host, port)
+        with create_temporary_database() as database_url, TemporaryDirectory() as upload_directory:
+            serve_database(database_url, host, port, upload_directory=upload_directory)
     else:
         database_url = get_database_url()
         create_database_if_missing(database_url)

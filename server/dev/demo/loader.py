@@ -1,14 +1,15 @@
-from sqlalchemy import select, update
+from sqlalchemy import delete, select, update
 
 from dev.demo.accounts import load_accounts
 from dev.demo.advisor_messages import load_advisor_messages
 from dev.demo.articles import load_articles
 from dev.demo.events import load_events
 from dev.demo.feeds import load_feeds
+from dev.demo.flyer import load_flyer
 from dev.demo.reports import load_reports
 from dev.demo.schedule import load_schedule
 from shirube.database import Database
-from shirube.notifications.models import Notification
+from shirube.notifications.models import Notification, NotificationMail
 from shirube.settings import Settings
 from shirube.users.models import User
 
@@ -20,6 +21,7 @@ async def load_demo_data_once(settings: Settings) -> None:
         if await session.scalar(select(User.id).limit(1)) is None:
             accounts = await load_accounts(session)
             await load_events(session, accounts)
+            await load_flyer(session, settings)
             await load_schedule(session, accounts)
             await load_reports(session, accounts)
             await load_advisor_messages(session, accounts)
@@ -27,5 +29,6 @@ async def load_demo_data_once(settings: Settings) -> None:
             await load_feeds(session, settings)
             # Demo notifications belong in the inbox but not in the delivery log.
             await session.execute(update(Notification).values(push_due_at=None))
+            await session.execute(delete(NotificationMail))
             await session.commit()
     await database.close()
