@@ -1,3 +1,4 @@
+import { createElement } from 'react';
 import { View } from 'react-native';
 
 import type {
@@ -5,6 +6,8 @@ import type {
   LocalNotification,
   NotificationTarget,
   PermissionStatus,
+  PickedFile,
+  QrScannerProps,
 } from '@/core/device/types';
 
 export function createFakeNotifications() {
@@ -32,6 +35,21 @@ export function createFakeNotifications() {
   return fake;
 }
 
+function createFakeCamera() {
+  const fake = {
+    permission: 'granted' as PermissionStatus,
+
+    getPermission: async () => fake.permission,
+    requestPermission: jest.fn(
+      async (): Promise<PermissionStatus> => (fake.permission = 'granted'),
+    ),
+    openSystemSettings: jest.fn(),
+    /** A test fires `scan` and `error` events at this element. */
+    QrScanner: (props: QrScannerProps) => createElement(View, { testID: 'qr-scanner', ...props }),
+  };
+  return fake;
+}
+
 export function createFakeDevice() {
   const secureItems = new Map<string, string>();
   return {
@@ -42,6 +60,12 @@ export function createFakeDevice() {
     },
     notifications: createFakeNotifications(),
     haptics: { playSelection: jest.fn(), playResult: jest.fn() },
+    camera: createFakeCamera(),
+    files: {
+      pickFile: jest.fn(async (): Promise<PickedFile | null> => null),
+      shareFile: jest.fn(),
+      deleteTemporaryFiles: jest.fn(),
+    },
     dateTimePicker: { presentation: 'inline', Picker: View },
     WebView: View,
     shareText: jest.fn(),

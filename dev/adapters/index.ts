@@ -2,6 +2,8 @@ import type { DeviceAdapters } from '@/core/device/types';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { BrowserWebView } from './BrowserWebView';
+import { camera } from './camera';
+import { files } from './files';
 import { notifications } from './notifications';
 
 export const browserAdapters: DeviceAdapters = {
@@ -12,6 +14,8 @@ export const browserAdapters: DeviceAdapters = {
   },
   notifications,
   haptics: { playSelection() {}, playResult() {} },
+  camera,
+  files,
   dateTimePicker: { presentation: 'inline', Picker: BrowserDateTimePicker },
   WebView: BrowserWebView,
   shareText: (text) => navigator.clipboard.writeText(text),

@@ -70,11 +70,50 @@ export interface WebViewProps {
   onError(): void;
 }
 
+export interface QrScannerProps {
+  /** Called repeatedly while a code stays in view. */
+  onScan(text: string): void;
+  /** The camera could not be started. */
+  onError(): void;
+}
+
+export interface CameraAdapter {
+  /** `undetermined` as long as the system will still show its prompt. */
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+  openSystemSettings(): Promise<void>;
+  /** Fills its parent. */
+  QrScanner: ComponentType<QrScannerProps>;
+}
+
+export interface PickedFile {
+  /** Some document providers do not report it. */
+  byteCount: number | undefined;
+  /** A multipart body with the file in the field `file`. */
+  formData: FormData;
+}
+
+export interface SharedFile {
+  name: string;
+  mediaType: string;
+  content: ArrayBuffer;
+}
+
+export interface FileAdapter {
+  /** Resolves to null when the user closes the picker. */
+  pickFile(mediaTypes: string[]): Promise<PickedFile | null>;
+  shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the copies that `pickFile` and `shareFile` made. Logs a failure instead of throwing. */
+  deleteTemporaryFiles(): void;
+}
+
 /** The capabilities of a phone that a browser lacks. */
 export interface DeviceAdapters {
   secureStorage: SecureStorageAdapter;
   notifications: NotificationAdapter;
   haptics: HapticsAdapter;
+  camera: CameraAdapter;
+  files: FileAdapter;
   dateTimePicker: DateTimePickerAdapter;
   WebView: ComponentType<WebViewProps>;
   shareText(text: string): Promise<void>;

@@ -4,9 +4,14 @@ import { Share } from 'react-native';
 import type { DeviceAdapters } from '../types';
 
 import { SiteWebView } from './SiteWebView';
+import { camera } from './camera';
 import { dateTimePicker } from './dateTimePicker';
+import { files } from './files';
 import { haptics } from './haptics';
 import { notifications } from './notifications';
+
+// The previous process may have been killed before it deleted its files.
+files.deleteTemporaryFiles();
 
 export const nativeAdapters: DeviceAdapters = {
   secureStorage: {
@@ -16,6 +21,8 @@ export const nativeAdapters: DeviceAdapters = {
   },
   notifications,
   haptics,
+  camera,
+  files,
   dateTimePicker,
   WebView: SiteWebView,
   async shareText(message) {

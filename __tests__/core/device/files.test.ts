@@ -1,0 +1,78 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { shareAsync } from 'expo-sharing';
+
+import { files } from '@/core/device/native/files';
+
+const mockFileSystem = { create: jest.fn(), write: jest.fn(), delete: jest.fn() };
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-file-system', () => {
+  function createEntry(...segments: string[]) {
+    const uri = segments.join('/');
+    return { ...mockFileSystem, uri, exists: true, delete: () => mockFileSystem.delete(uri) };
+  }
+  return {
+    Paths: { cache: 'file:///cache' },
+    File: jest.fn(createEntry),
+    Directory: jest.fn(createEntry),
+  };
+});
+
+const sharedFile = {
+  name: 'map.pdf',
+  mediaType: 'application/pdf',
+  content: new Uint8Array([1, 2]).buffer,
+};
+
+beforeEach(() => jest.clearAllMocks());
+
+test('a picked document becomes the multipart field "file"', async () => {
+  const asset = { uri: 'file:///cache/DocumentPicker/1.pdf', name: 'map.pdf' };
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ ...asset, mimeType: 'application/pdf', size: 2, lastModified: 0 }],
+  });
+  const append = jest.spyOn(FormData.prototype, 'append').mockImplementation();
+
+  const file = await files.pickFile(['application/pdf']);
+
+  expect(getDocumentAsync).toHaveBeenCalledWith({
+    type: ['application/pdf'],
+    copyToCacheDirectory: true,
+  });
+  expect(append).toHaveBeenCalledWith('file', { ...asset, type: 'application/pdf' });
+  expect(file?.byteCount).toBe(2);
+});
+
+test('closing the picker gives no file', async () => {
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await files.pickFile(['application/pdf'])).toBeNull();
+});
+
+test('a shared file is written to the cache and passed to the share sheet', async () => {
+  await files.shareFile(sharedFile);
+
+  expect(mockFileSystem.create).toHaveBeenCalledWith({ intermediates: true, overwrite: true });
+  expect(mockFileSystem.write).toHaveBeenCalledWith(new Uint8Array([1, 2]));
+  expect(shareAsync).toHaveBeenCalledWith('file:///cache/shared/map.pdf', {
+    mimeType: 'application/pdf',
+    dialogTitle: 'map.pdf',
+  });
+});
+
+test('sharing deletes the previously shared file', async () => {
+  await files.shareFile(sharedFile);
+
+  expect(mockFileSystem.delete.mock.calls).toEqual([['file:///cache/shared']]);
+});
+
+test('deleting temporary files removes shared and picked copies', () => {
+  files.deleteTemporaryFiles();
+
+  expect(mockFileSystem.delete.mock.calls).toEqual([
+    ['file:///cache/shared'],
+    ['file:///cache/DocumentPicker'],
+  ]);
+});
