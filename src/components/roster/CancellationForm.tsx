@@ -1,0 +1,58 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { Box } from '@/components/ui/Box';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
+import { useFormSubmission } from '@/core/forms/useFormSubmission';
+import { showToast } from '@/core/toast';
+import type { RosterEntry } from '@/domains/roster/entries';
+import { formatEntryName } from '@/domains/roster/format';
+import { cancellationSchema } from '@/domains/roster/forms';
+import { updateEntry } from '@/domains/roster/queries';
+
+interface CancellationFormProps {
+  entry: RosterEntry;
+  onCancelled(): void;
+  onDismiss(): void;
+}
+
+export function CancellationForm({ entry, onCancelled, onDismiss }: CancellationFormProps) {
+  const { t } = useTranslation();
+  const form = useForm({
+    resolver: zodResolver(cancellationSchema),
+    defaultValues: { reason: '' },
+  });
+  const { submit, isSubmitting, errorMessage } = useFormSubmission(form, { onSaved: onCancelled });
+
+  async function cancelEntry({ reason }: { reason: string }) {
+    await updateEntry(entry.id, { status: 'cancelled', reason: reason || null });
+    showToast(t('roster.cancel.done', { name: formatEntryName(entry) }));
+  }
+
+  return (
+    <FormProvider {...form}>
+      <Text color="mutedText">{t('roster.cancel.message')}</Text>
+      <TextField
+        name="reason"
+        label={t('roster.cancel.reason')}
+        isOptional
+        characterLimit={FIELD_LIMITS.ReservationUpdate.reason.maxLength}
+      />
+      {!!errorMessage && <Banner tone="red" title={errorMessage} />}
+      <Box gap="sm">
+        <Button
+          variant="danger"
+          label={t('reservations.cancel.action')}
+          isLoading={isSubmitting}
+          onPress={() => submit(cancelEntry)}
+        />
+        <Button variant="secondary" label={t('reservations.cancel.keep')} onPress={onDismiss} />
+      </Box>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,115 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { EntrySheet } from './EntrySheet';
+import { NoEntries } from './NoEntries';
+import { RosterRow } from './RosterRow';
+import { RosterSummary } from './RosterSummary';
+
+import { OfflineBanner } from '@/components/shell/OfflineBanner';
+import { Box } from '@/components/ui/Box';
+import { SearchInput } from '@/components/ui/SearchInput';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionList } from '@/components/ui/SectionList';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { groupIntoSections, type SectionItem } from '@/core/sections';
+import { useMarkAttendance, usePendingAttendance } from '@/domains/roster/attendance';
+import {
+  filterByGroup,
+  getGroup,
+  type Roster,
+  ROSTER_GROUPS,
+  type RosterEntry,
+  type RosterGroup,
+  searchEntries,
+} from '@/domains/roster/entries';
+import { spacing } from '@/tokens';
+
+/** Shows one group, or the matches of a search in every group, directly under the search field. */
+export function RosterList({ roster, updatedAt }: { roster: Roster; updatedAt: number }) {
+  const { t } = useTranslation();
+  const { event } = roster;
+  const entries = usePendingAttendance(roster.entries);
+  const markAttendance = useMarkAttendance();
+  const listRef = useRef<FlashListRef<SectionItem<RosterGroup, RosterEntry>>>(null);
+  const [searchText, setSearchText] = useState('');
+  const [group, setGroup] = useState<RosterGroup>('confirmed');
+  const [openEntryId, setOpenEntryId] = useState<string | null>(null);
+
+  const isSearching = searchText.trim() !== '';
+  const rows = isSearching ? searchEntries(entries, searchText) : filterByGroup(entries, group);
+  const openEntry = entries.find((entry) => entry.id === openEntryId);
+  const emptyScope = event.status === 'draft' ? 'draft' : group;
+  const groupOptions = ROSTER_GROUPS.map((value) => ({
+    value,
+    label: t(`roster.groupTabs.${value}`, { total: filterByGroup(entries, value).length }),
+  }));
+
+  function changeSearchText(text: string) {
+    setSearchText(text);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function showEntry(entry: RosterEntry) {
+    Keyboard.dismiss();
+    setOpenEntryId(entry.id);
+  }
+
+  return (
+    <>
+      <SectionList
+        ref={listRef}
+        data={groupIntoSections(rows, getGroup)}
+        keyboardDismissMode="on-drag"
+        getRowKey={(entry) => entry.id}
+        renderHeader={({ key, rowCount }) =>
+          isSearching ? (
+            <SectionLabel title={t(`roster.groups.${key}`)} detail={String(rowCount)} />
+          ) : (
+            <View style={styles.spacer} />
+          )
+        }
+        renderRow={(entry) => (
+          <RosterRow
+            event={event}
+            entry={entry}
+            onOpen={() => showEntry(entry)}
+            onMark={markAttendance}
+          />
+        )}
+        ListHeaderComponent={
+          <Box gap="md" style={styles.header}>
+            <OfflineBanner updatedAt={updatedAt} />
+            {!isSearching && <RosterSummary event={event} entries={entries} />}
+            {entries.length > 0 && (
+              <SearchInput
+                placeholder={t('roster.searchPlaceholder')}
+                value={searchText}
+                onChangeText={changeSearchText}
+              />
+            )}
+            {entries.length > 0 && !isSearching && (
+              <SegmentedControl options={groupOptions} value={group} onChange={setGroup} />
+            )}
+          </Box>
+        }
+        ListEmptyComponent={<NoEntries scope={isSearching ? 'search' : emptyScope} />}
+      />
+      {openEntry && (
+        <EntrySheet
+          event={event}
+          entry={openEntry}
+          onMark={markAttendance}
+          onClose={() => setOpenEntryId(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: spacing.xs },
+  spacer: { height: spacing.md },
+});

@@ -1,0 +1,57 @@
+/** `parentPath` is the API path of an event or an advisor message, such as `/events/<id>`. */
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { type Attachment, FileTooLargeError, MAX_BYTE_COUNT, MEDIA_TYPES } from './rules';
+
+import { hasErrorCode } from '@/core/api/errors';
+import { fetchItems, httpClient } from '@/core/api/httpClient';
+import type { FileAdapter } from '@/core/device/types';
+import { updateQueryData } from '@/core/sync/queryClient';
+import { deleteFilesAtSessionEnd } from '@/domains/files/temporaryFiles';
+import { TRANSFER_TIMEOUT_MS } from '@/domains/files/transfer';
+
+function getQueryKey(parentPath: string): string[] {
+  return ['attachments', parentPath];
+}
+
+export function getAttachmentPath(parentPath: string, attachment: Attachment): string {
+  return `${parentPath}/attachments/${attachment.id}`;
+}
+
+export function useAttachments(parentPath: string): UseQueryResult<Attachment[]> {
+  return useQuery({
+    queryKey: getQueryKey(parentPath),
+    queryFn: () => fetchItems<Attachment>(`${parentPath}/attachments`),
+  });
+}
+
+export async function pickAndUploadAttachment(
+  files: FileAdapter,
+  parentPath: string,
+): Promise<void> {
+  deleteFilesAtSessionEnd(files);
+  const file = await files.pickFile(MEDIA_TYPES);
+  if (!file) return;
+  const { byteCount = 0, formData } = file;
+  if (byteCount > MAX_BYTE_COUNT) throw new FileTooLargeError(byteCount);
+  const { data } = await httpClient.post<Attachment>(`${parentPath}/attachments`, formData, {
+    timeout: TRANSFER_TIMEOUT_MS,
+  });
+  // The return from the picker starts a refetch, which may already list the new attachment.
+  await updateQueryData<Attachment[]>(getQueryKey(parentPath), (attachments) => [
+    ...attachments.filter(({ id }) => id !== data.id),
+    data,
+  ]);
+}
+
+export async function deleteAttachment(parentPath: string, attachment: Attachment): Promise<void> {
+  try {
+    await httpClient.delete(getAttachmentPath(parentPath, attachment));
+  } catch (error) {
+    // A colleague deleted it, or an earlier attempt succeeded although its response was lost.
+    if (!hasErrorCode(error, 'attachment_not_found')) throw error;
+  }
+  await updateQueryData<Attachment[]>(getQueryKey(parentPath), (attachments) =>
+    attachments.filter(({ id }) => id !== attachment.id),
+  );
+}
