@@ -1,9 +1,9 @@
 from datetime import timedelta
-from typing import Any
+from typing import Annotated, Any
 from uuid import UUID
 
 import aiofiles.os
-from fastapi import APIRouter, UploadFile
+from fastapi import APIRouter, Form, UploadFile
 from fastapi.responses import FileResponse
 
 from shirube.attachments import service
@@ -17,6 +17,7 @@ from shirube.auth.dependencies import ConsoleCaller, CurrentCaller, require_feat
 from shirube.context import Context, Session
 from shirube.flags.models import Feature
 from shirube.periodic import create_periodic_lifespan
+from shirube.schemas import RETRY_ID_DESCRIPTION
 from shirube.settings import Settings
 
 PURGE_INTERVAL = timedelta(minutes=1)
@@ -28,6 +29,8 @@ FILE_HEADERS = {
     "Vary": "Authorization",
     "X-Content-Type-Options": "nosniff",
 }
+
+RetryId = Annotated[UUID | None, Form(alias="id", description=RETRY_ID_DESCRIPTION)]
 
 event_router = APIRouter(
     prefix="/events/{event_id}", dependencies=[require_feature(Feature.EVENTS)]
@@ -63,10 +66,17 @@ async def list_event_attachments(
 
 @event_router.post("/attachments", status_code=201)
 async def upload_event_attachment(
-    event_id: UUID, file: UploadFile, caller: ConsoleCaller, session: Session, context: Context
+    event_id: UUID,
+    file: UploadFile,
+    caller: ConsoleCaller,
+    session: Session,
+    context: Context,
+    attachment_id: RetryId = None,
 ) -> AttachmentRead:
     upload = await read_upload(file)
-    return await service.create_attachment(session, context.settings, EventParent(event_id), upload)
+    return await service.create_attachment(
+        session, context.settings, EventParent(event_id), upload, attachment_id
+    )
 
 
 @event_router.get(
@@ -98,11 +108,16 @@ async def list_message_attachments(
 
 @message_router.post("/attachments", status_code=201)
 async def upload_message_attachment(
-    message_id: UUID, file: UploadFile, caller: ConsoleCaller, session: Session, context: Context
+    message_id: UUID,
+    file: UploadFile,
+    caller: ConsoleCaller,
+    session: Session,
+    context: Context,
+    attachment_id: RetryId = None,
 ) -> AttachmentRead:
     upload = await read_upload(file)
     return await service.create_attachment(
-        session, context.settings, MessageParent(message_id), upload
+        session, context.settings, MessageParent(message_id), upload, attachment_id
     )
 
 

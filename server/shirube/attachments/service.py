@@ -1,8 +1,9 @@
 """Adding, reading and deleting the attachments of a parent."""
 
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import func, select, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shirube.attachments.models import Attachment
@@ -26,6 +27,14 @@ class AttachmentLimitError(ConflictError):
     code = "attachment_limit_reached"
 
 
+async def find_attachment(
+    session: AsyncSession, parent: Parent, attachment_id: UUID
+) -> Attachment | None:
+    return await session.scalar(
+        select(Attachment).where(Attachment.id == attachment_id, parent.build_condition())
+    )
+
+
 async def complete_attachment(
     session: AsyncSession, parent: Parent, attachment: Attachment, byte_count: int
 ) -> None:
@@ -41,16 +50,35 @@ async def complete_attachment(
     await session.commit()
 
 
-async def create_attachment(
-    session: AsyncSession, settings: Settings, parent: Parent, upload: ValidUpload
-) -> AttachmentRead:
-    # Committed before the file exists, so that the purge finds the file of a process that dies.
-    attachment = Attachment(
+async def insert_pending_attachment(
+    session: AsyncSession, attachment_id: UUID, upload: ValidUpload
+) -> Attachment:
+    """Commit a row before its file exists, so that the purge finds the file if the process dies."""
+    statement = insert(Attachment).values(
         file_name=upload.file_name, media_type=upload.media_type, byte_count=PENDING_BYTE_COUNT
     )
-    session.add(attachment)
+    attachment = await session.scalar(
+        statement.values(id=attachment_id).on_conflict_do_nothing().returning(Attachment)
+    )
+    if attachment is None:  # An attempt that did not complete holds attachment_id and its file.
+        attachment = (await session.scalars(statement.returning(Attachment))).one()
     await session.commit()
+    return attachment
 
+
+async def create_attachment(
+    session: AsyncSession,
+    settings: Settings,
+    parent: Parent,
+    upload: ValidUpload,
+    attachment_id: UUID | None,
+) -> AttachmentRead:
+    """Store `upload`, or return the attachment that a request with `attachment_id` has created."""
+    attachment_id = attachment_id or uuid4()
+    if existing_attachment := await find_attachment(session, parent, attachment_id):
+        return AttachmentRead.model_validate(existing_attachment)
+
+    attachment = await insert_pending_attachment(session, attachment_id, upload)
     path = get_file_path(settings, attachment.id)
     # Written before the parent is locked, because reservations wait for an event's lock.
     await write_file(path, upload.content)
@@ -75,9 +103,7 @@ async def get_attachment(
     session: AsyncSession, parent: Parent, attachment_id: UUID, user: UserRead
 ) -> Attachment:
     await parent.check_visibility(session, user)
-    attachment = await session.scalar(
-        select(Attachment).where(Attachment.id == attachment_id, parent.build_condition())
-    )
+    attachment = await find_attachment(session, parent, attachment_id)
     if attachment is None:
         raise AttachmentNotFoundError(attachment_id)
     return attachment

@@ -1,9 +1,9 @@
 PDF = b"%PDF-1.7\n%%EOF\n"
 
 
-async def upload_file(client, parent_path, content=PDF, file_name="flyer.pdf"):
+async def upload_file(client, parent_path, content=PDF, file_name="flyer.pdf", **fields):
     files = {"file": (file_name, content, "application/pdf")}
-    return await client.post(f"{parent_path}/attachments", files=files)
+    return await client.post(f"{parent_path}/attachments", files=files, data=fields)
 
 
 async def create_attachment_path(client, parent_path):
