@@ -36,3 +36,5 @@ export const INDUSTRY_STYLES: Record<Industry, { icon: LucideIcon; tone: Tone }>
   public_sector: { icon: Landmark, tone: 'blue' },
   other: { icon: Shapes, tone: 'neutral' },
 };
+
+export const INDUSTRIES = Object.keys(INDUSTRY_STYLES) as Industry[];

@@ -1,3 +1,61 @@
-export default function PendingScreen() {
-  return null;
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NoReports } from '@/components/reports/NoReports';
+import { ReportCard } from '@/components/reports/ReportCard';
+import { ReportFilters } from '@/components/reports/ReportFilters';
+import { TimelineCard } from '@/components/reports/TimelineCard';
+import { MyReportsLink } from '@/components/reportWriter/MyReportsLink';
+import { TabScreen } from '@/components/shell/TabScreen';
+import { Box } from '@/components/ui/Box';
+import { NextPageSpinner } from '@/components/ui/NextPageSpinner';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { screenStyles } from '@/components/ui/Screen';
+import { usePullToRefresh } from '@/core/sync/usePullToRefresh';
+import { EMPTY_FILTER, isFilterActive } from '@/domains/reports/filter';
+import { useReports } from '@/domains/reports/queries';
+
+export default function ReportsScreen() {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const list = useReports(filter);
+  const reports = list.data ?? [];
+
+  return (
+    <TabScreen
+      title={t('common.tabs.reports')}
+      contextLine={t('reports.contextLine')}
+      updatedAt={list.dataUpdatedAt}
+    >
+      <FlashList
+        {...usePullToRefresh()}
+        data={reports}
+        keyExtractor={(report) => report.id}
+        renderItem={({ item }) => <ReportCard report={item} />}
+        contentContainerStyle={screenStyles.listContent}
+        // Otherwise a filter change scrolls the list to follow its first visible row.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={list.loadNextPage}
+        ListHeaderComponent={
+          <Box gap="md">
+            <MyReportsLink />
+            <ReportFilters filter={filter} onChange={setFilter} />
+            {reports.length > 0 && <TimelineCard filter={filter} />}
+          </Box>
+        }
+        ListEmptyComponent={
+          list.data ? (
+            <NoReports
+              isFiltered={isFilterActive(filter)}
+              onClearFilter={() => setFilter(EMPTY_FILTER)}
+            />
+          ) : (
+            <QueryFallback query={list} shape="list" />
+          )
+        }
+        ListFooterComponent={<NextPageSpinner isVisible={list.isFetchingNextPage} />}
+      />
+    </TabScreen>
+  );
 }

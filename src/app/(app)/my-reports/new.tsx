@@ -1,3 +1,5 @@
-export default function PendingScreen() {
-  return null;
+import { ReportEditor } from '@/components/reportWriter/ReportEditor';
+
+export default function NewReportScreen() {
+  return <ReportEditor report={null} />;
 }

@@ -1,3 +1,26 @@
-export default function PendingScreen() {
-  return null;
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ReportView } from '@/components/reports/ReportView';
+import { OfflineBanner } from '@/components/shell/OfflineBanner';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { useReport } from '@/domains/reports/queries';
+
+export default function ReportScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useReport(id);
+  return (
+    <DetailScreen>
+      {query.data ? (
+        <>
+          <OfflineBanner message={t('reports.cachedCopy')} />
+          <ReportView report={query.data} />
+        </>
+      ) : (
+        <QueryFallback query={query} shape="detail" />
+      )}
+    </DetailScreen>
+  );
 }

@@ -1,8 +1,59 @@
 import { defineSection } from '../defineSection';
 
+import { ownReports } from './ownReports';
+import { reportReview } from './reportReview';
+import { reportWriter } from './reportWriter';
+
 export const reports = defineSection({
   en: {
+    contextLine: 'From seniors with offers',
+    industry: 'Industry',
     classOf: 'Class of {{year}}',
+    untitled: 'Untitled report',
+    messageHeading: 'To younger students',
+    openHint: 'Opens the report',
+    cachedCopy: 'Showing the copy saved on this phone.',
+    reportCount_one: '{{count}} report',
+    reportCount_other: '{{count}} reports',
+    stepCount_one: '{{count}} step',
+    stepCount_other: '{{count}} steps',
+    stepsOverMonths_one: '{{stepCount}} in {{count}} month',
+    stepsOverMonths_other: '{{stepCount}} in {{count}} months',
+    filters: { allIndustries: 'All industries', allYears: 'All years', clear: 'Show all reports' },
+    empty: {
+      title: 'No reports yet',
+      message: 'Reports from students with offers appear here once staff have reviewed them.',
+    },
+    noMatch: { title: 'No reports match', message: 'Try another industry or year.' },
+    chart: {
+      title: 'When seniors did what',
+      description: 'Chart of when seniors first took each step. Show as text gives the same data.',
+      tooFew:
+        'The chart needs reports from at least {{minWriterCount}} seniors. Widen the filters to see it.',
+      reader: 'You',
+      median: 'Median',
+      middleHalf: 'Middle half',
+      showText: 'Show as text',
+      showChart: 'Show as chart',
+      beforeGraduation_one: '{{month}}, {{count}} month before graduation',
+      beforeGraduation_other: '{{month}}, {{count}} months before graduation',
+      atGraduation: '{{month}}, the month of graduation',
+      afterGraduation_one: '{{month}}, {{count}} month after graduation',
+      afterGraduation_other: '{{month}}, {{count}} months after graduation',
+      range: 'Middle half: {{start}} to {{end}}',
+      rangeInMonth: 'Middle half: within {{start}}',
+      readerToday: 'You today: {{time}}',
+    },
+    own: ownReports.en,
+    writer: reportWriter.en,
+    review: reportReview.en,
+    errors: {
+      report_not_found: 'This report is no longer available.',
+      report_not_editable:
+        'This report has already been submitted. Withdraw it in My reports to change it. Your text is still here.',
+      own_report: 'Someone else has to review your own report.',
+      date_out_of_order: "This can't be before the previous step.",
+    },
     industries: {
       it: 'IT',
       finance: 'Finance',
@@ -22,7 +73,53 @@ export const reports = defineSection({
     },
   },
   ja: {
+    contextLine: '内定した先輩から',
+    industry: '業界',
     classOf: '{{year}}年卒',
+    untitled: '無題の体験記',
+    messageHeading: '後輩へのメッセージ',
+    openHint: '体験記を開きます',
+    cachedCopy: '端末に保存された内容を表示しています。',
+    reportCount_other: '{{count}}件',
+    stepCount_other: '{{count}}ステップ',
+    stepsOverMonths_other: '{{count}}か月で{{stepCount}}',
+    filters: {
+      allIndustries: 'すべての業界',
+      allYears: 'すべての卒業年',
+      clear: 'すべての体験記を見る',
+    },
+    empty: {
+      title: '体験記はまだありません',
+      message: '内定した先輩の体験記は、スタッフの確認後にここに掲載されます。',
+    },
+    noMatch: { title: '該当する体験記がありません', message: '業界や卒業年を変えてみてください。' },
+    chart: {
+      title: '先輩はいつ動いた？',
+      description: '先輩が各ステップを始めた時期のグラフ。「文章で見る」で同じ内容を読めます。',
+      tooFew:
+        'グラフの表示には{{minWriterCount}}人以上の体験記が必要です。条件を広げてみてください。',
+      reader: '現在',
+      median: '中央値',
+      middleHalf: '中央の50%',
+      showText: '文章で見る',
+      showChart: 'グラフで見る',
+      beforeGraduation_other: '{{month}}（卒業の{{count}}か月前）',
+      atGraduation: '{{month}}（卒業の月）',
+      afterGraduation_other: '{{month}}（卒業の{{count}}か月後）',
+      range: '中央の50%：{{start}}〜{{end}}',
+      rangeInMonth: '中央の50%：{{start}}中',
+      readerToday: 'あなたの現在：{{time}}',
+    },
+    own: ownReports.ja,
+    writer: reportWriter.ja,
+    review: reportReview.ja,
+    errors: {
+      report_not_found: 'この体験記は見つかりません。',
+      report_not_editable:
+        'この体験記は提出済みです。変更するには「自分の体験記」で取り下げてください。入力した内容は残っています。',
+      own_report: '自分の体験記は、ほかのスタッフに確認を依頼してください。',
+      date_out_of_order: '前のステップ以降の日付にしてください。',
+    },
     industries: {
       it: 'IT',
       finance: '金融',

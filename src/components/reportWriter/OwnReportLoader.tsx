@@ -1,0 +1,19 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { useOwnReport } from '@/domains/reports/ownReports';
+import type { OwnReport } from '@/domains/reports/types';
+
+/** Loads the report named by the route's `id`, showing the loading and error screens meanwhile. */
+export function OwnReportLoader({ children }: { children(report: OwnReport): ReactNode }) {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useOwnReport(id);
+  if (query.data) return children(query.data);
+  return (
+    <DetailScreen>
+      <QueryFallback query={query} shape="detail" />
+    </DetailScreen>
+  );
+}

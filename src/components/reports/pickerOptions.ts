@@ -1,0 +1,19 @@
+import type { TFunction } from 'i18next';
+
+import { INDUSTRIES, INDUSTRY_STYLES } from './industryStyles';
+
+import type { Option } from '@/components/ui/OptionSheet';
+import { listGradYears } from '@/domains/profile/gradYear';
+import type { Industry } from '@/domains/reports/types';
+
+export function listIndustryOptions(t: TFunction): Option<Industry>[] {
+  return INDUSTRIES.map((value) => ({
+    value,
+    label: t(`reports.industries.${value}`),
+    icon: INDUSTRY_STYLES[value].icon,
+  }));
+}
+
+export function listGradYearOptions(t: TFunction, now: number): Option<number>[] {
+  return listGradYears(now).map((year) => ({ value: year, label: t('reports.classOf', { year }) }));
+}

@@ -1,0 +1,57 @@
+/** Typing that the server has not saved yet. A `reportId` of null names the new report. */
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { z } from 'zod';
+
+import { contentShapeSchema } from './form';
+
+import { readUserItem, writeUserItem } from '@/core/sync/userStorage';
+import { useUser } from '@/domains/session/store';
+
+const localEditSchema = z.object({
+  /** Stored with the text, so that a POST retried after a restart still makes one report. */
+  clientId: z.string(),
+  content: contentShapeSchema,
+});
+
+export type LocalEdit = z.infer<typeof localEditSchema>;
+
+function getStorageName(reportId: string | null): string {
+  return `reportEdit.${reportId ?? 'new'}.v1`;
+}
+
+export function writeLocalEdit(
+  userId: string,
+  reportId: string | null,
+  edit: LocalEdit | null,
+): Promise<void> {
+  return writeUserItem(userId, getStorageName(reportId), edit);
+}
+
+/** Never rejects, since a storage fault must not report an accepted request as failed. */
+export async function deleteLocalEdit(userId: string, reportId: string | null): Promise<void> {
+  await writeLocalEdit(userId, reportId, null).catch(logStorageError);
+}
+
+function logStorageError(error: unknown): void {
+  console.warn('report edit storage failed:', error);
+}
+
+async function readLocalEdit(userId: string, reportId: string | null): Promise<LocalEdit | null> {
+  try {
+    return localEditSchema.nullable().parse(await readUserItem(userId, getStorageName(reportId)));
+  } catch (error) {
+    logStorageError(error);
+    return null;
+  }
+}
+
+/** Reads the edit whenever the screen gains focus; undefined until the first read completes. */
+export function useLocalEdit(reportId: string | null): LocalEdit | null | undefined {
+  const userId = useUser().id;
+  const [edit, setEdit] = useState<LocalEdit | null>();
+  useFocusEffect(
+    useCallback(() => void readLocalEdit(userId, reportId).then(setEdit), [userId, reportId]),
+  );
+  return edit;
+}

@@ -1,0 +1,67 @@
+/** Published reports, as every reader sees them. */
+import { type InfiniteData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { EMPTY_FILTER, matchesFilter, type ReportFilter } from './filter';
+import type { Report, ReportTimeline } from './types';
+
+import { httpClient } from '@/core/api/httpClient';
+import type { ItemList } from '@/core/api/types';
+import { queryClient } from '@/core/sync/queryClient';
+import { type QueryState, withoutRefusedData } from '@/core/sync/queryState';
+import { type PagedList, usePagedList } from '@/core/sync/usePagedList';
+import { useUser } from '@/domains/session/store';
+
+const PUBLISHED_QUERY_KEY = ['reports', 'published'];
+const LISTS_QUERY_KEY = [...PUBLISHED_QUERY_KEY, 'list'];
+
+export function invalidatePublishedReports(): void {
+  void queryClient.invalidateQueries({ queryKey: PUBLISHED_QUERY_KEY });
+}
+
+function useReportPages(filter: ReportFilter): PagedList<Report> {
+  return usePagedList({
+    queryKey: [...LISTS_QUERY_KEY, filter],
+    path: '/reports',
+    params: filter,
+    isPersisted: true,
+  });
+}
+
+/** Until the list for `filter` has loaded, the matches in the unfiltered list are its first rows. */
+export function useReports(filter: ReportFilter): PagedList<Report> {
+  const unfilteredList = useReportPages(EMPTY_FILTER);
+  const list = useReportPages(filter);
+  if (list.data) return list;
+  const matches = unfilteredList.data?.filter((report) => matchesFilter(report, filter));
+  if (!matches?.length) return list;
+  return { ...list, data: matches, dataUpdatedAt: unfilteredList.dataUpdatedAt };
+}
+
+function findListedReport(reportId: string): Report | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<ItemList<Report>>>({ queryKey: LISTS_QUERY_KEY })
+    .flatMap(([, list]) => list?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((report) => report.id === reportId);
+}
+
+/** Shows the copy in any loaded list at once, and asks the server whether it is still published. */
+export function useReport(reportId: string): QueryState<Report> {
+  const { data, error, refetch } = useQuery({
+    queryKey: [...PUBLISHED_QUERY_KEY, 'detail', reportId],
+    queryFn: async () => (await httpClient.get<Report>(`/reports/${reportId}`)).data,
+    meta: { persistence: 'evictable' },
+  });
+  return withoutRefusedData({ data: data ?? findListedReport(reportId), error, refetch });
+}
+
+export function useReportTimeline(filter: ReportFilter): UseQueryResult<ReportTimeline> {
+  // The response's readerDayOffset depends on the reader's graduation year.
+  const readerGradYear = useUser().gradYear;
+  return useQuery({
+    queryKey: [...PUBLISHED_QUERY_KEY, 'timeline', filter, readerGradYear],
+    queryFn: async () =>
+      (await httpClient.get<ReportTimeline>('/reports/timeline', { params: filter })).data,
+    meta: { persistence: 'evictable' },
+  });
+}
