@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { DeleteReportButton } from './DeleteReportButton';
 import { ReportFields } from './ReportFields';
@@ -46,6 +46,7 @@ export function ReportForm({ report, localEdit, onDiscardLocalEdit }: ReportForm
   }
 
   function saveDraft() {
+    Keyboard.dismiss();
     form.setValue('status', 'draft');
     void submit(saveReport);
   }
@@ -105,10 +106,16 @@ export function ReportForm({ report, localEdit, onDiscardLocalEdit }: ReportForm
       )}
       {localEdit && <RestoredEditBanner onDiscard={onDiscardLocalEdit} />}
       <FormProvider {...form}>
-        <ReportFields />
+        <Box gap="gutter" style={isSubmitting && styles.lockedFields}>
+          <ReportFields />
+        </Box>
       </FormProvider>
     </FormScreen>
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+  // Text typed during a save would be in neither the request nor the phone's storage.
+  lockedFields: { pointerEvents: 'none' },
+});

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@/components/ui/Icon';
@@ -16,8 +16,8 @@ const VALIDATED_FIELDS = ['date', 'place', 'action'] as const;
 /** A collapsed step, with the errors of its hidden fields. */
 export function StepSummary({ index, onExpand }: { index: number; onExpand(): void }) {
   const { t } = useTranslation();
-  const { control } = useFormContext<ReportFormValues>();
-  const step = useWatch({ control, name: `steps.${index}` });
+  const { control, getValues } = useFormContext<ReportFormValues>();
+  const step = getValues(`steps.${index}`);
   const errors = useFormState({ control }).errors.steps?.[index];
   return (
     <ListRow
@@ -34,7 +34,7 @@ export function StepSummary({ index, onExpand }: { index: number; onExpand(): vo
         <Text key={name} role="alert" variant="caption" color="red">
           {t('reports.writer.fieldError', {
             label: t(`reports.writer.${name}`),
-            message: errors?.[name]?.message,
+            message: errors?.[name]?.message ?? '',
           })}
         </Text>
       ))}

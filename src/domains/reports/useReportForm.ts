@@ -35,7 +35,7 @@ export function useReportForm(report: OwnReport | null, localEdit: LocalEdit | n
   const [clientId] = useState(() => localEdit?.clientId ?? randomUUID());
   const [isSaved, setIsSaved] = useState(false);
   const [hasStorageFailed, setHasStorageFailed] = useState(false);
-  const form = useForm({
+  const form = useForm<ReportFormValues, unknown, ReportBody>({
     resolver: zodResolver(reportFormSchema),
     defaultValues: { ...(localEdit?.content ?? savedContent), status: 'draft' },
   });
