@@ -1,7 +1,8 @@
+import { screen } from 'expo-router/testing-library';
+
 import { pressButton } from '@testing/interactions';
 import { createTestApp } from '@testing/renderApp';
 import { buildQueuedReport } from '@testing/reportFactories';
-import { screen } from 'expo-router/testing-library';
 
 const report = buildQueuedReport({ version: 2 });
 

@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { pressButton, typeText } from '@testing/interactions';
-import { advanceTime, createTestApp } from '@testing/renderApp';
-import { buildOwnReport, buildStep } from '@testing/reportFactories';
 import { screen } from 'expo-router/testing-library';
 
 import type { OwnReport } from '@/domains/reports/types';
+import { pressButton, typeText } from '@testing/interactions';
+import { advanceTime, createTestApp } from '@testing/renderApp';
+import { buildOwnReport, buildStep } from '@testing/reportFactories';
+
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 

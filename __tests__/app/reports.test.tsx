@@ -1,7 +1,8 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
 import { pressButton } from '@testing/interactions';
 import { advanceTime, createTestApp } from '@testing/renderApp';
 import { buildReport, buildTimeline } from '@testing/reportFactories';
-import { fireEvent, screen } from 'expo-router/testing-library';
 
 const itReport = buildReport();
 const financeReport = buildReport({ industry: 'finance', companyCategory: 'Regional bank' });

@@ -1,7 +1,7 @@
-import { buildOwnReport, buildStep } from '@testing/reportFactories';
 
 import { createEmptyContent, getEditableContent, reportFormSchema } from '@/domains/reports/form';
 import type { ReportContent } from '@/domains/reports/types';
+import { buildOwnReport, buildStep } from '@testing/reportFactories';
 
 function listInvalidPaths(status: 'draft' | 'submitted', overrides: Partial<ReportContent>) {
   const values = { ...getEditableContent(buildOwnReport()), ...overrides, status };

@@ -1,10 +1,10 @@
-import { buildTimeline } from '@testing/reportFactories';
-
 import {
   computeTimelineLayout,
   formatDayOffset,
   listChartedSteps,
 } from '@/domains/reports/timeline';
+import { buildTimeline } from '@testing/reportFactories';
+
 
 test('steps are charted in order of their medians, without "other"', () => {
   const { items } = buildTimeline();

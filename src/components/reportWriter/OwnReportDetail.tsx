@@ -3,8 +3,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
 import { DeleteReportButton } from './DeleteReportButton';
-import { STATUS_STYLES } from './statusStyles';
 import { WithdrawButton } from './WithdrawButton';
+import { STATUS_STYLES } from './statusStyles';
 
 import { ReportView } from '@/components/reports/ReportView';
 import { OfflineBanner } from '@/components/shell/OfflineBanner';

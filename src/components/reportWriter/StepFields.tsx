@@ -8,9 +8,9 @@ import { StepDateField } from './StepDateField';
 import { Box } from '@/components/ui/Box';
 import { IconButton } from '@/components/ui/IconButton';
 import { SelectField } from '@/components/ui/SelectField';
-import { STEP_KIND_STYLES, STEP_KINDS } from '@/components/ui/stepKindStyles';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { STEP_KIND_STYLES, STEP_KINDS } from '@/components/ui/stepKindStyles';
 import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
 import { spacing } from '@/tokens';
 

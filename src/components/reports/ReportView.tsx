@@ -1,8 +1,8 @@
 import Quote from 'lucide-react-native/icons/quote';
 import { useTranslation } from 'react-i18next';
 
-import { INDUSTRY_STYLES } from './industryStyles';
 import { StepTimeline } from './StepTimeline';
+import { INDUSTRY_STYLES } from './industryStyles';
 
 import { Badge } from '@/components/ui/Badge';
 import { Box } from '@/components/ui/Box';

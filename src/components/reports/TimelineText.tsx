@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Box } from '@/components/ui/Box';
 import { IconTile } from '@/components/ui/IconTile';
-import { STEP_KIND_STYLES } from '@/components/ui/stepKindStyles';
 import { Text } from '@/components/ui/Text';
+import { STEP_KIND_STYLES } from '@/components/ui/stepKindStyles';
 import { formatDayOffset, formatQuartileRange, listChartedSteps } from '@/domains/reports/timeline';
 import type { ReportTimeline } from '@/domains/reports/types';
 

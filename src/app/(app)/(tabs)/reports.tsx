@@ -2,11 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MyReportsLink } from '@/components/reportWriter/MyReportsLink';
 import { NoReports } from '@/components/reports/NoReports';
 import { ReportCard } from '@/components/reports/ReportCard';
 import { ReportFilters } from '@/components/reports/ReportFilters';
 import { TimelineCard } from '@/components/reports/TimelineCard';
-import { MyReportsLink } from '@/components/reportWriter/MyReportsLink';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { Box } from '@/components/ui/Box';
 import { NextPageSpinner } from '@/components/ui/NextPageSpinner';
