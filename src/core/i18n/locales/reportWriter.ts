@@ -46,7 +46,7 @@ export const reportWriter = defineSection({
     restored: 'Your unsaved changes are restored.',
     startOver: 'Discard changes',
     storageFailed: "Your typing can't be kept on this phone. Save a draft before you leave.",
-    needsConnection: 'Your typing stays on this phone. Saving and submitting need a connection.',
+    needsConnection: 'Keep writing, and save or submit once you reconnect.',
     notOfferHolder: {
       title: 'Reports are written by offer holders',
       message: 'Once you have an offer, say so in your profile to write one.',
@@ -96,7 +96,7 @@ export const reportWriter = defineSection({
     restored: '未保存の入力内容を復元しました。',
     startOver: '変更を破棄',
     storageFailed: '入力内容を端末に保存できません。閉じる前に下書き保存してください。',
-    needsConnection: '入力内容は端末に残ります。保存と提出には通信が必要です。',
+    needsConnection: '入力は続けられます。保存と提出は再接続後にできます。',
     notOfferHolder: {
       title: '体験記を書けるのは内定者です',
       message: '内定が決まったら、プロフィールを内定者に変更すると書けるようになります。',

@@ -82,7 +82,7 @@ export const reports = defineSection({
     cachedCopy: '端末に保存された内容を表示しています。',
     reportCount_other: '{{count}}件',
     stepCount_other: '{{count}}ステップ',
-    stepsOverMonths_other: '{{count}}か月で{{stepCount}}',
+    stepsOverMonths_other: '活動{{count}}か月',
     filters: {
       allIndustries: 'すべての業界',
       allYears: 'すべての卒業年',
