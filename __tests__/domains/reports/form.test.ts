@@ -1,4 +1,3 @@
-
 import { createEmptyContent, getEditableContent, reportFormSchema } from '@/domains/reports/form';
 import type { ReportContent } from '@/domains/reports/types';
 import { buildOwnReport, buildStep } from '@testing/reportFactories';

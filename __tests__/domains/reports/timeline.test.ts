@@ -5,7 +5,6 @@ import {
 } from '@/domains/reports/timeline';
 import { buildTimeline } from '@testing/reportFactories';
 
-
 test('steps are charted in order of their medians, without "other"', () => {
   const { items } = buildTimeline();
   const timeline = buildTimeline({ items: [...items, { ...items[0], kind: 'other' }] });
