@@ -3,6 +3,7 @@ import MockAdapter from 'axios-mock-adapter';
 import { httpClient } from '@/core/api/httpClient';
 import type { CampusEvent } from '@/domains/events/types';
 import type { Reservation } from '@/domains/reservations/rules';
+import type { ScheduleItem } from '@/domains/schedule/types';
 import type { Session } from '@/domains/session/store';
 
 function getLastSegment(url = '') {
@@ -20,6 +21,12 @@ export function createFakeApi(session: Session) {
     events: [] as CampusEvent[],
     reservations: [] as Reservation[],
     favoriteIds: new Set<string>(),
+    pastEvents: [] as CampusEvent[],
+    scheduleItems: new Map<string, ScheduleItem>(),
+    /** Makes writes to a schedule item, by its identifier, fail with a 409 and this code. */
+    refusalCodes: new Map<string, string>(),
+    /** Applies each write to a schedule item, and then drops its response. */
+    isDroppingResponses: false,
     flags: { events: true, schedule: true, reports: true, advisorMessages: true, articles: true },
     /** Makes every request fail: with a status, with a network error, or by never answering. */
     outage: null as number | 'network' | 'timeout' | 'noResponse' | null,
@@ -49,6 +56,16 @@ export function createFakeApi(session: Session) {
   mock.onDelete(/^\/favorites\//).reply(({ url }) => {
     api.favoriteIds.delete(getLastSegment(url));
     return [204];
+  });
+  mock.onGet('/schedule/past-events').reply(() => [200, { items: api.pastEvents }]);
+  mock.onGet('/schedule-items').reply(() => [200, { items: [...api.scheduleItems.values()] }]);
+  mock.onAny(/^\/schedule-items\//).reply(({ method, url, data }) => {
+    const id = getLastSegment(url);
+    if (api.refusalCodes.has(id)) return [409, { code: api.refusalCodes.get(id) }];
+    if (method === 'put') api.scheduleItems.set(id, { ...JSON.parse(data), id });
+    else api.scheduleItems.delete(id);
+    if (api.isDroppingResponses) return Promise.reject(new Error('response dropped'));
+    return method === 'put' ? [200, api.scheduleItems.get(id)] : [204];
   });
   mock.onPut(/^\/device-tokens\//).reply(204);
   mock.onDelete('/auth/session').reply(204);

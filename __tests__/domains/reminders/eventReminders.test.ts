@@ -8,6 +8,7 @@ function listFireTimes({ event, reservation = null, isFavorite = true, now = '20
     events: [event],
     favoriteIds: new Set(isFavorite ? [event.id] : []),
     reservations: new Map(reservation ? [[event.id, reservation]] : []),
+    linkedEventIds: new Set(),
     reminderTime: '18:00',
     now: Date.parse(now),
   });

@@ -7,6 +7,7 @@ import { AddToScheduleButton } from '@/components/schedule/AddToScheduleButton';
 import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
 import { useIsOffline } from '@/core/connectivity';
+import { useFlags } from '@/domains/campus/queries';
 import { getAvailability } from '@/domains/events/availability';
 import type { CampusEvent } from '@/domains/events/types';
 import type { Reservation } from '@/domains/reservations/rules';
@@ -17,13 +18,18 @@ interface EventActionsProps {
   now: number;
 }
 
+/** Also true after the reservation deadline, when the button is shown disabled. */
+export function hasReservationButton({ event, reservation, now }: EventActionsProps): boolean {
+  if (reservation) return reservation.status !== 'waitlisted';
+  return getAvailability(event, now) !== 'notReservable';
+}
+
 function ReservationButton({ event, reservation, now }: EventActionsProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const availability = getAvailability(event, now);
 
   if (reservation) {
-    if (reservation.status === 'waitlisted') return null;
     return (
       <Button
         icon={QrCode}
@@ -33,7 +39,6 @@ function ReservationButton({ event, reservation, now }: EventActionsProps) {
       />
     );
   }
-  if (availability === 'notReservable') return null;
   return (
     <Button
       label={availability === 'closed' ? t('events.badges.closed') : t('reservations.reserve')}
@@ -46,10 +51,11 @@ function ReservationButton({ event, reservation, now }: EventActionsProps) {
 
 /** The footer of an event that is neither cancelled nor over. */
 export function EventActions(props: EventActionsProps) {
+  const flags = useFlags();
   return (
     <Box isRow isWrapping gap="sm">
-      <AddToScheduleButton event={props.event} style={styles.button} />
-      <ReservationButton {...props} />
+      {flags.schedule && <AddToScheduleButton event={props.event} style={styles.button} />}
+      {hasReservationButton(props) && <ReservationButton {...props} />}
     </Box>
   );
 }

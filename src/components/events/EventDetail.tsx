@@ -2,7 +2,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
 import { CapacityCard } from './CapacityCard';
-import { EventActions } from './EventActions';
+import { EventActions, hasReservationButton } from './EventActions';
 import { EventFacts } from './EventFacts';
 import { EventNotice } from './EventNotice';
 import { FavoriteButton } from './FavoriteButton';
@@ -20,6 +20,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/core/clock';
 import { useDevice } from '@/core/dependencies';
+import { useFlags } from '@/domains/campus/queries';
 import { hasEnded } from '@/domains/events/availability';
 import { formatEventSummary } from '@/domains/events/format';
 import { useEvents } from '@/domains/events/queries';
@@ -31,12 +32,14 @@ import { useReservations } from '@/domains/reservations/queries';
 export function EventDetail({ event }: { event: CampusEvent }) {
   const { t } = useTranslation();
   const device = useDevice();
+  const flags = useFlags();
   const now = useNow();
   const { dataUpdatedAt } = useEvents();
   const isFavorite = useFavoriteIds().has(event.id);
   const reservation = useReservations().get(event.id);
   const reminderAt = useNextReminderTime(event, now);
   const isUpcoming = event.status !== 'cancelled' && !hasEnded(event, now);
+  const hasActions = isUpcoming && (flags.schedule || hasReservationButton({ event, reservation, now }));
 
   function shareEvent() {
     const lines = [event.title, formatEventSummary(event), event.sourceUrl];
@@ -51,7 +54,7 @@ export function EventDetail({ event }: { event: CampusEvent }) {
           <FavoriteButton isFramed event={event} isFavorite={isFavorite} />
         </>
       }
-      footer={isUpcoming && <EventActions event={event} reservation={reservation} now={now} />}
+      footer={hasActions && <EventActions event={event} reservation={reservation} now={now} />}
     >
       <OfflineBanner updatedAt={dataUpdatedAt} />
       {isUpcoming && (isFavorite || reservation) && <PermissionBanner />}
@@ -63,12 +66,12 @@ export function EventDetail({ event }: { event: CampusEvent }) {
         {event.title}
       </Text>
       <EventNotice event={event} now={now} />
+      {isUpcoming && <EventOverlapBanner event={event} />}
       <EventFacts event={event} reminderAt={reminderAt} />
       {isUpcoming && reservation && (
         <ReservationCard event={event} reservation={reservation} now={now} />
       )}
       {isUpcoming && event.reservable && <CapacityCard event={event} now={now} />}
-      {isUpcoming && <EventOverlapBanner event={event} />}
       {!!event.description && (
         <Box gap="xs">
           <Text role="heading" variant="heading">

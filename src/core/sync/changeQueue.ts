@@ -13,7 +13,7 @@ import { showToast } from '@/core/toast';
 const STORAGE_NAME = 'queue.v1';
 
 const queuedChangeSchema = z.object({
-  collection: z.enum(['favorites']),
+  collection: z.enum(['favorites', 'schedule-items']),
   resourceId: z.string(),
   method: z.enum(['PUT', 'DELETE']),
   body: z.unknown().optional(),
@@ -57,6 +57,15 @@ export function removeChange(change: QueuedChange): Promise<void> {
 export function markChangeRefused(change: QueuedChange, refusalCode: string): Promise<void> {
   return updateChanges((changes) =>
     changes.map((other) => (other === change ? { ...change, refusalCode } : other)),
+  );
+}
+
+/** Queues again the changes that were refused with `refusalCode`. */
+export async function retryRefusedChanges(refusalCode: string): Promise<void> {
+  const isAffected = (change: QueuedChange) => change.refusalCode === refusalCode;
+  if (!useChangeQueue.getState().changes.some(isAffected)) return;
+  await updateChanges((changes) =>
+    changes.map((change) => (isAffected(change) ? { ...change, refusalCode: undefined } : change)),
   );
 }
 

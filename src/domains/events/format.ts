@@ -14,9 +14,14 @@ export function getFirstDay(event: CampusEvent): Moment {
   return moment(event.startsAt).add(event.allDay ? 12 : 0, 'hours');
 }
 
+/** An instant on the last day of an all-day event, which ends at campus midnight. */
+export function getLastDay(event: CampusEvent): Moment {
+  return moment(event.endsAt).subtract(12, 'hours');
+}
+
 export function formatEventTime(event: CampusEvent): string {
   if (!event.allDay) return formatTimeRange(event.startsAt, event.endsAt);
-  const lastDay = moment(event.endsAt).subtract(12, 'hours');
+  const lastDay = getLastDay(event);
   return lastDay.isAfter(getFirstDay(event), 'day')
     ? t('events.allDayUntil', { date: formatDate(lastDay, 'day') })
     : t('events.allDay');

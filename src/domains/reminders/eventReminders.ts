@@ -13,6 +13,7 @@ export interface EventReminderInput {
   events: CampusEvent[];
   favoriteIds: ReadonlySet<string>;
   reservations: ReservationsByEventId;
+  linkedEventIds: ReadonlySet<string>;
   reminderTime: string;
   now: number;
 }
@@ -41,15 +42,15 @@ function buildDeadlineReminder(
   };
 }
 
-/** The future reminders of favourited and confirmed events. */
+/** The future reminders of favourited, confirmed and linked events. */
 export function buildEventReminders(input: EventReminderInput): LocalNotification[] {
-  const { events, favoriteIds, reservations, reminderTime, now } = input;
+  const { events, favoriteIds, reservations, linkedEventIds, reminderTime, now } = input;
   const reminders: LocalNotification[] = [];
   for (const event of events) {
     if (event.status !== 'published') continue;
     const isFavorite = favoriteIds.has(event.id);
     const reservation = reservations.get(event.id);
-    if (isFavorite || reservation?.status === 'confirmed') {
+    if (isFavorite || reservation?.status === 'confirmed' || linkedEventIds.has(event.id)) {
       reminders.push(buildDayBeforeReminder(event, reminderTime));
     }
     if (isFavorite && !reservation && acceptsReservations(event, now)) {

@@ -15,19 +15,24 @@ function findMissing(notifications: LocalNotification[], others: LocalNotificati
   return notifications.filter((notification) => !otherSignatures.has(getSignature(notification)));
 }
 
-/** Makes the device's pending notifications equal to the nearest of `reminders`. */
+/**
+ * Makes the device's pending notifications equal to the nearest of `reminders`. A pending one for
+ * which `isSourceUnloaded` is true is kept, since its absence from `reminders` proves nothing.
+ */
 export function reconcileReminders(
   adapter: NotificationAdapter,
   reminders: LocalNotification[],
+  isSourceUnloaded: (pending: LocalNotification) => boolean = () => false,
 ): Promise<void> {
   return runExclusively(async () => {
     const now = Date.now();
-    const expected = reminders
+    // Android's inexact alarms can be late; one that is already due must still fire.
+    const pending = (await adapter.listScheduled()).filter(({ fireAt }) => fireAt > now);
+    const candidates = [...pending.filter(isSourceUnloaded), ...reminders];
+    const expected = [...new Map(candidates.map((reminder) => [reminder.id, reminder])).values()]
       .filter((reminder) => reminder.fireAt > now)
       .sort((left, right) => left.fireAt - right.fireAt)
       .slice(0, MAX_SCHEDULED_COUNT);
-    // Android's inexact alarms can be late; one that is already due must still fire.
-    const pending = (await adapter.listScheduled()).filter(({ fireAt }) => fireAt > now);
     for (const obsolete of findMissing(pending, expected)) await adapter.cancel(obsolete.id);
     for (const missing of findMissing(expected, pending)) await adapter.schedule(missing);
   });

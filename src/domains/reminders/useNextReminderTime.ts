@@ -4,6 +4,8 @@ import type { CampusEvent } from '@/domains/events/types';
 import { useFavoriteIds } from '@/domains/favorites/queries';
 import { useNotificationPermission } from '@/domains/notifications/permission';
 import { useReservations } from '@/domains/reservations/queries';
+import { getLinkedEventIds } from '@/domains/schedule/items';
+import { useScheduleItems } from '@/domains/schedule/queries';
 import { useUser } from '@/domains/session/store';
 
 export function useNextReminderTime(event: CampusEvent, now: number): number | undefined {
@@ -11,6 +13,7 @@ export function useNextReminderTime(event: CampusEvent, now: number): number | u
     events: [event],
     favoriteIds: useFavoriteIds(),
     reservations: useReservations(),
+    linkedEventIds: getLinkedEventIds(useScheduleItems()),
     reminderTime: useUser().reminderTime,
     now,
   });

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
+import { useTranslation } from 'react-i18next';
+
+import { EventOverlapBanner } from './EventOverlapBanner';
+
+import { DateTile } from '@/components/events/DateTile';
+import { Banner } from '@/components/ui/Banner';
+import { Box } from '@/components/ui/Box';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Text } from '@/components/ui/Text';
+import { formatEventSummary } from '@/domains/events/format';
+import type { CampusEvent } from '@/domains/events/types';
+
+/** Replaces the title, time and place fields of an item that follows an event. */
+export function LinkedEventCard({ event }: { event: CampusEvent }) {
+  const { t } = useTranslation();
+  return (
+    <Box gap="sm">
+      <RowGroup>
+        <ListRow
+          leading={<DateTile event={event} />}
+          title={event.title}
+          subtitle={formatEventSummary(event)}
+          onPress={() => router.push(`/events/${event.id}`)}
+        />
+      </RowGroup>
+      <Text variant="caption" color="mutedText">
+        {t('schedule.editor.followsEvent')}
+      </Text>
+      {event.status === 'cancelled' ? (
+        <Banner
+          tone="red"
+          icon={Ban}
+          title={t('events.detail.cancelled')}
+          message={event.cancelReason}
+        />
+      ) : (
+        <EventOverlapBanner event={event} />
+      )}
+    </Box>
+  );
+}

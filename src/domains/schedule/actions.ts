@@ -1,0 +1,41 @@
+/** Changes to an item that are confirmed by a toast with Undo. */
+import { randomUUID } from 'expo-crypto';
+import { t } from 'i18next';
+
+import { DEFAULT_FIELDS, getLinkedFields } from './items';
+import { deleteScheduleItem, saveScheduleItem } from './queries';
+import type { ScheduleItem } from './types';
+
+import { showToast } from '@/core/toast';
+import type { CampusEvent } from '@/domains/events/types';
+
+function offerUndo(message: string, undoChange: () => Promise<void>): void {
+  showToast(message, { label: t('common.undo'), onPress: () => void undoChange() });
+}
+
+// Each toast is shown before the write, so that a storage warning replaces it and not vice versa.
+
+export function addItem(item: ScheduleItem): Promise<void> {
+  offerUndo(t('schedule.toasts.added'), () => deleteScheduleItem(item.id));
+  return saveScheduleItem(item);
+}
+
+export function addLinkedItem(event: CampusEvent): Promise<void> {
+  return addItem({ ...DEFAULT_FIELDS, ...getLinkedFields(event), id: randomUUID() });
+}
+
+export function updateItem(item: ScheduleItem, previousItem: ScheduleItem): Promise<void> {
+  offerUndo(t('schedule.toasts.saved'), () => saveScheduleItem(previousItem));
+  return saveScheduleItem(item);
+}
+
+export function toggleItemDone(item: ScheduleItem): Promise<void> {
+  const message = t(item.isDone ? 'schedule.toasts.notDone' : 'schedule.toasts.done');
+  offerUndo(message, () => saveScheduleItem(item));
+  return saveScheduleItem({ ...item, isDone: !item.isDone });
+}
+
+export function removeItem(item: ScheduleItem): Promise<void> {
+  offerUndo(t('schedule.toasts.deleted'), () => saveScheduleItem(item));
+  return deleteScheduleItem(item.id);
+}

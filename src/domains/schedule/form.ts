@@ -1,0 +1,83 @@
+import { randomUUID } from 'expo-crypto';
+import { t } from 'i18next';
+import moment from 'moment';
+import { z } from 'zod';
+
+import { DEFAULT_FIELDS } from './items';
+import type { ScheduleItem } from './types';
+
+import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
+import { createTextSchema } from '@/core/forms/fieldSchemas';
+
+const limits = FIELD_LIMITS.ScheduleItemWrite;
+const DEFAULT_START_HOUR = 10;
+const DEFAULT_DURATION_HOURS = 1;
+
+export const itemFormSchema = z
+  .object({
+    title: createTextSchema(limits.title),
+    kind: z.custom<ScheduleItem['kind']>(),
+    company: createTextSchema(limits.company),
+    startsAt: z.string(),
+    endsAt: z.string(),
+    isDeadline: z.boolean(),
+    isDone: z.boolean(),
+    place: createTextSchema(limits.place),
+    memo: createTextSchema(limits.memo),
+  })
+  .refine(({ isDeadline, startsAt, endsAt }) => isDeadline || !moment(endsAt).isBefore(startsAt), {
+    path: ['endsAt'],
+    error: () => t('common.errors.end_before_start'),
+  });
+
+export type ItemFormValues = z.infer<typeof itemFormSchema>;
+
+function getDefaultEnd(startsAt: string): string {
+  return moment(startsAt).add(DEFAULT_DURATION_HOURS, 'hours').toISOString();
+}
+
+function getDefaultStart(isDeadline: boolean, day: number, now: number): moment.Moment {
+  if (isDeadline) return moment(day).endOf('day').startOf('minute');
+  if (moment(day).isSame(now, 'day')) return moment(now).startOf('hour').add(1, 'hour');
+  return moment(day).startOf('day').hour(DEFAULT_START_HOUR);
+}
+
+/** An unsaved item on `day`: a plan at the next full hour or in the morning, a deadline at 23:59. */
+export function createDraftItem(isDeadline: boolean, day: number, now: number): ScheduleItem {
+  const startsAt = getDefaultStart(isDeadline, day, now).toISOString();
+  const endsAt = isDeadline ? startsAt : getDefaultEnd(startsAt);
+  return { ...DEFAULT_FIELDS, id: randomUUID(), isDeadline, startsAt, endsAt };
+}
+
+export function getFormValues(item: ScheduleItem): ItemFormValues {
+  const { title, kind, startsAt, isDeadline, isDone } = item;
+  return {
+    title,
+    kind,
+    startsAt,
+    isDeadline,
+    isDone,
+    // Hidden for a deadline, and used if the user turns it into a plan.
+    endsAt: isDeadline ? getDefaultEnd(startsAt) : item.endsAt,
+    company: item.company ?? '',
+    place: item.place ?? '',
+    memo: item.memo ?? '',
+  };
+}
+
+export function applyFormValues(item: ScheduleItem, values: ItemFormValues): ScheduleItem {
+  return {
+    ...item,
+    ...values,
+    endsAt: values.isDeadline ? values.startsAt : values.endsAt,
+    company: values.company || null,
+    place: values.place || null,
+    memo: values.memo || null,
+  };
+}
+
+/** Keeps the duration when the start moves. An end that preceded the start is left as entered. */
+export function moveEnd(endsAt: string, previousStartsAt: string, startsAt: string): string {
+  const durationMs = moment(endsAt).diff(previousStartsAt);
+  return durationMs < 0 ? endsAt : moment(startsAt).add(durationMs, 'milliseconds').toISOString();
+}

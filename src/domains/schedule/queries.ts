@@ -1,0 +1,75 @@
+import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+
+import { applyQueuedChanges } from './items';
+import type { ScheduleItem } from './types';
+
+import { fetchItems } from '@/core/api/httpClient';
+import { enqueueChange, retryRefusedChanges, useChangeQueue } from '@/core/sync/changeQueue';
+import type { ChangeHandler } from '@/core/sync/changeReplay';
+import { updateQueryData } from '@/core/sync/queryClient';
+import { useFlags } from '@/domains/campus/queries';
+import type { CampusEvent } from '@/domains/events/types';
+
+export const savedItemsQueryOptions = queryOptions({
+  queryKey: ['schedule', 'items'],
+  queryFn: () => fetchItems<ScheduleItem>('/schedule-items'),
+  meta: { persistence: 'essential' },
+});
+
+export const scheduleItemChangeHandler: ChangeHandler = {
+  onApplied: ({ resourceId, method }, responseBody) =>
+    updateQueryData<ScheduleItem[]>(savedItemsQueryOptions.queryKey, (items) => [
+      ...items.filter((item) => item.id !== resourceId),
+      ...(method === 'PUT' ? [responseBody as ScheduleItem] : []),
+    ]),
+};
+
+export function useSavedItemsQuery(): UseQueryResult<ScheduleItem[]> {
+  return useQuery({ ...savedItemsQueryOptions, enabled: useFlags().schedule });
+}
+
+/** The user's items with queued changes applied; empty while the feature is disabled. */
+export function useScheduleItems(): ScheduleItem[] {
+  const isEnabled = useFlags().schedule;
+  const { data: savedItems } = useSavedItemsQuery();
+  const changes = useChangeQueue((queue) => queue.changes);
+  return useMemo(
+    () => (isEnabled ? applyQueuedChanges(savedItems ?? [], changes) : []),
+    [isEnabled, savedItems, changes],
+  );
+}
+
+/** The ended events of the user's agenda, which the event sync does not keep. */
+export function usePastEvents(): CampusEvent[] | undefined {
+  const flags = useFlags();
+  return useQuery({
+    queryKey: ['schedule', 'pastEvents'],
+    queryFn: () => fetchItems<CampusEvent>('/schedule/past-events'),
+    enabled: flags.schedule && flags.events,
+    meta: { persistence: 'evictable' },
+  }).data;
+}
+
+/** Creates or replaces `item`. Resolves once the change is stored on the phone. */
+export function saveScheduleItem(item: ScheduleItem): Promise<void> {
+  const { title, kind, company, startsAt, endsAt, isDeadline, isDone, place, memo, eventId } = item;
+  return enqueueChange({
+    collection: 'schedule-items',
+    resourceId: item.id,
+    method: 'PUT',
+    body: { title, kind, company, startsAt, endsAt, isDeadline, isDone, place, memo, eventId },
+  });
+}
+
+export function deleteScheduleItem(itemId: string): Promise<void> {
+  return enqueueChange({ collection: 'schedule-items', resourceId: itemId, method: 'DELETE' });
+}
+
+/** Sends the changes that were refused while the feature was disabled, once it is enabled. */
+export function useScheduleChangeRetry(): void {
+  const isEnabled = useFlags().schedule;
+  useEffect(() => {
+    if (isEnabled) void retryRefusedChanges('feature_disabled');
+  }, [isEnabled]);
+}
