@@ -39,7 +39,8 @@ export function EventDetail({ event }: { event: CampusEvent }) {
   const reservation = useReservations().get(event.id);
   const reminderAt = useNextReminderTime(event, now);
   const isUpcoming = event.status !== 'cancelled' && !hasEnded(event, now);
-  const hasActions = isUpcoming && (flags.schedule || hasReservationButton({ event, reservation, now }));
+  const hasActions =
+    isUpcoming && (flags.schedule || hasReservationButton({ event, reservation, now }));
 
   function shareEvent() {
     const lines = [event.title, formatEventSummary(event), event.sourceUrl];

@@ -41,7 +41,8 @@ export function AgendaList(props: AgendaListProps) {
 
   function countOverlaps(day: number) {
     return sections.filter(
-      (item) => item.type === 'row' && item.row.day === day && overlappingEntries.has(item.row.entry),
+      (item) =>
+        item.type === 'row' && item.row.day === day && overlappingEntries.has(item.row.entry),
     ).length;
   }
 

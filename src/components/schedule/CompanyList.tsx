@@ -10,6 +10,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Box } from '@/components/ui/Box';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconTile } from '@/components/ui/IconTile';
+import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SectionList } from '@/components/ui/SectionList';
 import { Text } from '@/components/ui/Text';
 import { STEP_KIND_STYLES } from '@/components/ui/stepKindStyles';
@@ -19,6 +20,7 @@ import { joinDetails } from '@/core/text';
 import type { AgendaEntry, ItemEntry } from '@/domains/schedule/agenda';
 import { type CompanyProgress, listCompanyProgress } from '@/domains/schedule/companies';
 import { isOverdue } from '@/domains/schedule/deadlines';
+import { useSavedItemsQuery } from '@/domains/schedule/queries';
 import { spacing } from '@/tokens';
 
 interface CompanyListProps {
@@ -45,7 +47,9 @@ function CompanyLabel({ company, now }: { company: CompanyProgress; now: number 
         </Text>
         {stageReached ? (
           <Badge
-            label={t('schedule.companies.reached', { stage: t(`common.stepKinds.${stageReached}`) })}
+            label={t('schedule.companies.reached', {
+              stage: t(`common.stepKinds.${stageReached}`),
+            })}
             tone={stageReached === 'offer' ? 'green' : 'blue'}
           />
         ) : (
@@ -77,6 +81,7 @@ function StepRow({ step, isNext, now }: { step: ItemEntry; isNext: boolean; now:
 
 export function CompanyList({ entries, onAdd, header, now }: CompanyListProps) {
   const { t } = useTranslation();
+  const itemsQuery = useSavedItemsQuery();
   const { sections, companyByName } = useMemo(() => {
     const companies = listCompanyProgress(entries, now);
     const rows = companies.flatMap((company) => company.steps.map((step) => ({ company, step })));
@@ -98,12 +103,16 @@ export function CompanyList({ entries, onAdd, header, now }: CompanyListProps) {
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <EmptyState
-          icon={Building2}
-          title={t('schedule.companies.empty.title')}
-          message={t('schedule.companies.empty.message')}
-          action={{ label: t('common.create.plan'), onPress: onAdd }}
-        />
+        itemsQuery.data ? (
+          <EmptyState
+            icon={Building2}
+            title={t('schedule.companies.empty.title')}
+            message={t('schedule.companies.empty.message')}
+            action={{ label: t('common.create.plan'), onPress: onAdd }}
+          />
+        ) : (
+          <QueryFallback query={itemsQuery} shape="list" />
+        )
       }
     />
   );

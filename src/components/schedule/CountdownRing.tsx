@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { useColors } from '@/core/theme';
 import type { Countdown } from '@/domains/schedule/deadlines';
 
-const DIAMETER = 48;
+const DIAMETER = 52;
 const STROKE_WIDTH = 4;
 const CENTER = DIAMETER / 2;
 const RADIUS = CENTER - STROKE_WIDTH / 2;
@@ -31,7 +31,11 @@ export function CountdownRing({ unit, count, progress, isUrgent }: Countdown) {
           />
         </Svg>
       </View>
-      <Text variant={unit === 'overdue' ? 'heading' : 'badge'} color={tone} allowFontScaling={false}>
+      <Text
+        variant={unit === 'overdue' ? 'heading' : 'badge'}
+        color={tone}
+        allowFontScaling={false}
+      >
         {t(`schedule.countdown.${unit}`, { count })}
       </Text>
     </View>

@@ -17,10 +17,8 @@ import { spacing } from '@/tokens';
 const CARD_WIDTH = 256;
 const INITIAL_CARD_COUNT = 3;
 
-function DeadlineCard({ entry, now }: { entry: ItemEntry; now: number }) {
+function DeadlineCard({ entry, width, now }: { entry: ItemEntry; width: number; now: number }) {
   const { t } = useTranslation();
-  const { width: screenWidth, fontScale } = useWindowDimensions();
-  const width = Math.min(CARD_WIDTH * fontScale, screenWidth - 2 * spacing.gutter);
   const countdown = getCountdown(entry.startsAt, now);
   const isOverdue = countdown.unit === 'overdue';
   return (
@@ -51,7 +49,11 @@ function DeadlineCard({ entry, now }: { entry: ItemEntry; now: number }) {
 
 export function DeadlineList({ deadlines, now }: { deadlines: ItemEntry[]; now: number }) {
   const { t } = useTranslation();
+  const { width: screenWidth, fontScale } = useWindowDimensions();
   if (deadlines.length === 0) return null;
+  const fullWidth = screenWidth - 2 * spacing.gutter;
+  const cardWidth =
+    deadlines.length === 1 ? fullWidth : Math.min(CARD_WIDTH * fontScale, fullWidth);
   return (
     <Box gap="sm">
       <Box isRow gap="sm">
@@ -66,7 +68,7 @@ export function DeadlineList({ deadlines, now }: { deadlines: ItemEntry[]; now: 
         horizontal
         data={deadlines}
         keyExtractor={(entry) => entry.key}
-        renderItem={({ item: entry }) => <DeadlineCard entry={entry} now={now} />}
+        renderItem={({ item: entry }) => <DeadlineCard entry={entry} width={cardWidth} now={now} />}
         initialNumToRender={INITIAL_CARD_COUNT}
         showsHorizontalScrollIndicator={false}
         style={styles.list}

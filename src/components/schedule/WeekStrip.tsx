@@ -15,11 +15,14 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatDate } from '@/core/dates';
 import { type AgendaEntry, listEntriesBetween } from '@/domains/schedule/agenda';
-import { addDays, DAYS_PER_WEEK, getDay, getWeekStart, listWeekDays } from '@/domains/schedule/days';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getDay,
+  getWeekStart,
+  listWeekDays,
+} from '@/domains/schedule/days';
 import { size, spacing } from '@/tokens';
-
-const CARD_BORDER_WIDTH = 1;
-const MIN_CARD_WIDTH = DAYS_PER_WEEK * size.touchTarget + 2 * (spacing.xs + CARD_BORDER_WIDTH);
 
 interface WeekStripProps {
   entries: AgendaEntry[];
@@ -31,8 +34,7 @@ interface WeekStripProps {
 export function WeekStrip({ entries, today, selectedDay, onSelect }: WeekStripProps) {
   const { t } = useTranslation();
   const [isChoosingDate, setIsChoosingDate] = useState(false);
-  // On a narrow screen the card extends into the gutter, so that each day is a full touch target.
-  const spareWidth = useWindowDimensions().width - 2 * spacing.gutter - MIN_CARD_WIDTH;
+  const isCompact = useWindowDimensions().width < size.compactWidth;
   const weekStart = getWeekStart(selectedDay, today);
   const month = formatDate(selectedDay, 'month');
   const arrows = [
@@ -41,7 +43,7 @@ export function WeekStrip({ entries, today, selectedDay, onSelect }: WeekStripPr
   ];
 
   return (
-    <Card style={[styles.card, { marginHorizontal: Math.min(0, spareWidth / 2) }]}>
+    <Card style={[styles.card, isCompact && styles.compactCard]}>
       <Box isRow>
         <Touchable
           aria-label={`${t('schedule.week.chooseDate')}, ${month}`}
@@ -98,6 +100,13 @@ export function WeekStrip({ entries, today, selectedDay, onSelect }: WeekStripPr
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: spacing.xs, paddingTop: 0, paddingBottom: spacing.sm },
+  // Seven touch targets do not fit between the gutters of a narrow screen.
+  compactCard: {
+    marginHorizontal: -spacing.gutter,
+    borderRadius: 0,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+  },
   month: {
     flex: 1,
     flexDirection: 'row',

@@ -50,7 +50,11 @@ export default function ScheduleScreen() {
   // Null follows today past midnight.
   const [chosenDay, setChosenDay] = useState<number | null>(null);
   const selectedDay = chosenDay ?? today;
-  const weekPlanCount = listEntriesBetween(entries, today, addDays(today, DAYS_PER_WEEK - 1)).length;
+  const weekPlanCount = listEntriesBetween(
+    entries,
+    today,
+    addDays(today, DAYS_PER_WEEK - 1),
+  ).length;
 
   function openNewItem() {
     const date = moment(view === 'agenda' ? selectedDay : today).format(moment.HTML5_FMT.DATE);

@@ -3,8 +3,8 @@ import { defineSection } from '../defineSection';
 export const schedule = defineSection({
   en: {
     add: 'Add',
-    weekSummary_one: '{{count}} plan in 7 days',
-    weekSummary_other: '{{count}} plans in 7 days',
+    weekSummary_one: 'Next 7 days: {{count}} plan',
+    weekSummary_other: 'Next 7 days: {{count}} plans',
     planCount_one: '{{count}} plan',
     planCount_other: '{{count}} plans',
     views: { agenda: 'Agenda', companies: 'By company' },
@@ -112,15 +112,20 @@ export const schedule = defineSection({
     favorite: 'お気に入り',
     markDone: '完了：{{title}}',
     deadlines: '締切',
-    countdown: { days: '{{count}}日', hours: '{{count}}時間', minutes: '{{count}}分', overdue: '!' },
+    countdown: {
+      days: '{{count}}日',
+      hours: '{{count}}時間',
+      minutes: '{{count}}分',
+      overdue: '!',
+    },
     overlap: {
       badge: '時間が重複',
       count_other: '{{count}}件が重複',
-      title_other: 'ほかの予定{{count}}件と時間が重なっています',
+      title_other: '{{count}}件の予定と重なっています',
       more: 'ほか{{count}}件',
     },
     companies: {
-      reached: '{{stage}}まで',
+      reached: '進捗：{{stage}}',
       notStarted: '選考前',
       next: '次の予定',
       nextStep: '次：{{title}}',
@@ -158,7 +163,7 @@ export const schedule = defineSection({
       memo: 'メモ',
       done: '完了にする',
       delete: '削除',
-      followsEvent: '日時と場所はイベントに合わせて更新されます。',
+      followsEvent: '日時と場所はイベントと連動します。',
       deleted: 'この予定は削除されました',
     },
     toasts: {
