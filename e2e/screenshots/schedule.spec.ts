@@ -3,7 +3,8 @@ import { getButton } from '../support/fixtures';
 import { createScheduleItem } from '../support/schedule';
 import { test } from '../support/screenshots';
 
-const LONG_TITLE = 'Final interview with the executive board and a group exercise on regional logistics';
+const LONG_TITLE =
+  'Final interview with the executive board and a group exercise on regional logistics';
 
 test('agenda', async ({ page, api, openApp, capture, t }) => {
   await openApp(await api.signIn(DEMO_EMAILS.student), '/schedule');
@@ -33,7 +34,14 @@ test('agenda without data', async ({ page, api, openApp, setApiReachable, captur
   await capture('schedule-error');
 });
 
-test('long content and sync states', async ({ page, api, openApp, setApiReachable, capture, t }) => {
+test('long content and sync states', async ({
+  page,
+  api,
+  openApp,
+  setApiReachable,
+  capture,
+  t,
+}) => {
   const student = await api.createStudent();
   const company = 'Tsubame International Logistics and Warehousing Holdings';
   await createScheduleItem(student, { title: LONG_TITLE, company, endsAt: getFutureInstant(120) });
@@ -81,7 +89,9 @@ test('editor', async ({ page, api, openApp, capture, t }) => {
 test('overlap on event detail', async ({ page, api, openApp, capture, t }) => {
   const student = await api.createStudent();
   const { items } = await student.request('GET', '/events');
-  const { id, startsAt, endsAt } = items.find(({ title }) => title === 'Entry sheet clinic');
+  const { id, startsAt, endsAt } = items.find(({ title }) =>
+    title.startsWith('Entry sheet clinic'),
+  );
   await createScheduleItem(student, { startsAt, endsAt, company: 'Aoba Bank' });
   await openApp(student, `/events/${id}`);
   await page.getByText(t('schedule.overlap.title', { count: 1 })).waitFor();

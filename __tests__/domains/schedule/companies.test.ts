@@ -1,0 +1,64 @@
+import { listCompanyProgress, suggestCompanies } from '@/domains/schedule/companies';
+import { getFutureInstant } from '@testing/factories';
+import { buildEntries, buildItem } from '@testing/scheduleFactories';
+
+function buildStep(hoursAhead: number, overrides = {}) {
+  return buildItem({ company: 'Aoba Bank', startsAt: getFutureInstant(hoursAhead), ...overrides });
+}
+
+function listProgress(...items) {
+  return listCompanyProgress(buildEntries({ items }), Date.now());
+}
+
+test('spellings that differ in width, case or spacing are one company', () => {
+  const companies = listProgress(buildStep(1), buildStep(2, { company: 'ＡＯＢＡ　ｂａｎｋ' }));
+
+  expect(companies.map(({ name }) => name)).toEqual(['Aoba Bank']);
+});
+
+test('the stage reached is the kind of the latest completed step', () => {
+  const [company] = listProgress(
+    buildStep(-72, { kind: 'briefing' }),
+    buildStep(-48, { kind: 'aptitude_test' }),
+    buildStep(-24, { kind: 'other' }),
+    buildStep(24, { kind: 'interview' }),
+  );
+
+  expect(company.stageReached).toBe('aptitude_test');
+});
+
+test('a briefing after an offer leaves the stage at offer', () => {
+  const [company] = listProgress(
+    buildStep(-48, { kind: 'offer' }),
+    buildStep(-24, { kind: 'briefing' }),
+  );
+
+  expect(company.stageReached).toBe('offer');
+});
+
+test('an overdue deadline is still the next step', () => {
+  const deadline = buildStep(-24, { isDeadline: true });
+
+  const [company] = listProgress(deadline, buildStep(24));
+
+  expect(company.nextStep.item).toBe(deadline);
+});
+
+test('companies are ordered by their next step', () => {
+  const companies = listProgress(
+    buildStep(-24, { company: 'Finished' }),
+    buildStep(-48, { company: 'Later' }),
+    buildStep(48, { company: 'Later' }),
+    buildStep(24, { company: 'Sooner' }),
+  );
+
+  expect(companies.map(({ name }) => name)).toEqual(['Sooner', 'Later', 'Finished']);
+});
+
+test('suggestions contain the typed text', () => {
+  const entries = buildEntries({
+    items: [buildStep(1), buildStep(2, { company: 'Minato Foods' })],
+  });
+
+  expect(suggestCompanies(entries, 'food')).toEqual(['Minato Foods']);
+});

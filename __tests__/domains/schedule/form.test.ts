@@ -1,0 +1,42 @@
+import {
+  applyFormValues,
+  createDraftItem,
+  getFormValues,
+  itemFormSchema,
+  moveEnd,
+} from '@/domains/schedule/form';
+import { buildItem } from '@testing/scheduleFactories';
+
+const NOW = Date.parse('2030-01-10T09:20');
+
+test.each([
+  ['a plan today', false, '2030-01-10T00:00', '2030-01-10T10:00'],
+  ['a plan on another day', false, '2030-01-12T00:00', '2030-01-12T10:00'],
+  ['a deadline', true, '2030-01-12T00:00', '2030-01-12T23:59'],
+])('%s has a default start', (_description, isDeadline, day, expectedStart) => {
+  const item = createDraftItem(isDeadline, Date.parse(day), NOW);
+
+  expect(Date.parse(item.startsAt)).toBe(Date.parse(expectedStart));
+});
+
+test('an empty title and an end before the start are reported together', () => {
+  const values = getFormValues(buildItem({ title: '', endsAt: '2020-01-01T00:00:00Z' }));
+
+  const { error } = itemFormSchema.safeParse(values);
+
+  expect(error.issues.map(({ path }) => path[0])).toEqual(['title', 'endsAt']);
+});
+
+test('a plan that becomes a deadline ends at its start', () => {
+  const item = buildItem();
+
+  const deadline = applyFormValues(item, { ...getFormValues(item), isDeadline: true });
+
+  expect(deadline.endsAt).toBe(item.startsAt);
+});
+
+test('moving the start keeps the duration', () => {
+  const endsAt = moveEnd('2030-01-10T11:30Z', '2030-01-10T10:00Z', '2030-01-12T14:00Z');
+
+  expect(endsAt).toBe('2030-01-12T15:30:00.000Z');
+});
