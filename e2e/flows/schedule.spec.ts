@@ -99,7 +99,7 @@ test('an event added to the schedule shows its later change and cancellation', a
   await staff.request('PATCH', `/events/${event.id}`, { venue: 'Library Annex' });
   await staff.request('PATCH', `/events/${event.id}`, { status: 'cancelled' });
 
-  await expect(getVisibleText(page, 'Library Annex')).toBeVisible();
+  await expect(getVisibleText(page, /Library Annex$/)).toBeVisible();
   await expect(getVisibleText(page, 'Cancelled')).toBeVisible();
 });
 

@@ -38,8 +38,10 @@ export function AgendaEntryRow({ entry, day, isOverlapping, now }: AgendaEntryRo
   const { t } = useTranslation();
   const minWidth = TIME_COLUMN_WIDTH * useWindowDimensions().fontScale;
   const backgroundColor = useColors().tones[getEntryTone(entry)].text;
-  const lastDayText =
-    entry.lastDay > day && t('events.allDayUntil', { date: formatDate(entry.lastDay, 'day') });
+  const date = entry.event?.allDay
+    ? formatDate(entry.lastDay, 'day')
+    : formatDate(entry.endsAt, 'dayAndTime');
+  const lastDayText = entry.lastDay > day && t('events.allDayUntil', { date });
   return (
     <EntryRow
       entry={entry}
