@@ -5,8 +5,12 @@ import { showToast } from './toast';
 
 const ALLOWED_SCHEME = /^(https?|mailto):/i;
 
+/** Opens an address of any scheme, so `url` must be built by the app, never taken from content. */
+export function openTrustedUrl(url: string): void {
+  Linking.openURL(url).catch(() => showToast(t('common.linkFailed')));
+}
+
 /** Opens a web or mail address outside the app, and ignores every other scheme. */
 export function openExternalUrl(url: string): void {
-  if (!ALLOWED_SCHEME.test(url)) return;
-  Linking.openURL(url).catch(() => showToast(t('common.linkFailed')));
+  if (ALLOWED_SCHEME.test(url)) openTrustedUrl(url);
 }

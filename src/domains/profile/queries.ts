@@ -33,6 +33,7 @@ export function useProfileSync(): void {
   const device = useDevice();
   const language = useLanguage();
   const isOffline = useIsOffline();
+  const serverLocale = useSessionStore((state) => state.session?.user.locale);
   const { data: user } = useQuery({
     queryKey: PROFILE_QUERY_KEY,
     queryFn: async () => (await httpClient.get<User>('/me')).data,
@@ -43,11 +44,11 @@ export function useProfileSync(): void {
   }, [device, user]);
 
   useEffect(() => {
-    if (isOffline || useSessionStore.getState().session?.user.locale === language) return;
+    if (isOffline || !serverLocale || serverLocale === language) return;
     updateProfile(device, { locale: language }).then(
       () => queryClient.invalidateQueries({ queryKey: ['notifications'] }),
       // An outage toggles isOffline, which runs this effect again.
       () => undefined,
     );
-  }, [device, isOffline, language]);
+  }, [device, isOffline, language, serverLocale]);
 }

@@ -2,7 +2,8 @@
 import { revokeSession } from './revocation';
 import { type Session, type User, useSessionStore } from './store';
 
-import { setCredentials } from '@/core/api/httpClient';
+import { ApiError, isOutage } from '@/core/api/errors';
+import { httpClient, setCredentials } from '@/core/api/httpClient';
 import type { DeviceAdapters } from '@/core/device/types';
 import { deleteCache, openCache } from '@/core/sync/cachePersistence';
 import { closeChangeQueue, openChangeQueue } from '@/core/sync/changeQueue';
@@ -11,12 +12,13 @@ import { clearReminders } from '@/domains/reminders/reconciliation';
 
 const STORAGE_KEY = 'session.v1';
 
+function attachCredentials({ sessionToken }: Session, onExpired: () => unknown): void {
+  setCredentials({ sessionToken, onExpired });
+}
+
 async function activateSession(device: DeviceAdapters, session: Session): Promise<void> {
   await Promise.all([openCache(session.user.id), openChangeQueue(session.user.id)]);
-  setCredentials({
-    sessionToken: session.sessionToken,
-    onExpired: () => void expireSession(device),
-  });
+  attachCredentials(session, () => expireSession(device));
   useSessionStore.setState({ session, notice: null });
 }
 
@@ -37,6 +39,12 @@ async function expireSession(device: DeviceAdapters): Promise<void> {
   await deactivateSession(device);
 }
 
+/** Removes all of the user's data from the phone, unsent changes included. */
+async function eraseSession(device: DeviceAdapters, session: Session): Promise<void> {
+  await deactivateSession(device);
+  await deleteUserStorage(session.user.id);
+}
+
 export async function startSession(device: DeviceAdapters, session: Session): Promise<void> {
   await device.secureStorage.setItem(STORAGE_KEY, JSON.stringify(session));
   await activateSession(device, session);
@@ -55,11 +63,27 @@ export async function storeUser(device: DeviceAdapters, user: User): Promise<voi
   await device.secureStorage.setItem(STORAGE_KEY, JSON.stringify(updatedSession));
 }
 
-/** Removes all of the user's data from the phone, unsent changes included. */
 export async function signOut(device: DeviceAdapters): Promise<void> {
   const { session } = useSessionStore.getState();
   if (!session) return;
-  await deactivateSession(device);
-  await deleteUserStorage(session.user.id);
+  await eraseSession(device, session);
   await revokeSession(device.secureStorage, session.sessionToken);
+}
+
+export async function deleteAccount(device: DeviceAdapters): Promise<void> {
+  const { session } = useSessionStore.getState();
+  if (!session) return;
+  // Another request can receive its 401 before this response arrives; that is not an expiry.
+  attachCredentials(session, () => undefined);
+  try {
+    await httpClient.delete('/me');
+  } catch (error) {
+    // Without a response the deletion may have succeeded, which the next 401 then confirms.
+    attachCredentials(session, () =>
+      isOutage(error) ? eraseSession(device, session) : expireSession(device),
+    );
+    if (error instanceof ApiError && error.status === 401) await expireSession(device);
+    throw error;
+  }
+  await eraseSession(device, session);
 }

@@ -1,21 +1,24 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { SignOutSheet } from '@/components/signIn/SignOutSheet';
-import { Button } from '@/components/ui/Button';
+import { AccountSection } from '@/components/settings/AccountSection';
+import { GeneralSection } from '@/components/settings/GeneralSection';
+import { NotificationSection } from '@/components/settings/NotificationSection';
+import { ProfileSection } from '@/components/settings/ProfileSection';
+import { OfflineBanner } from '@/components/shell/OfflineBanner';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 
 export default function SettingsScreen() {
   const { t } = useTranslation();
-  const [isSigningOut, setIsSigningOut] = useState(false);
   return (
     <DetailScreen title={t('common.settings')}>
-      <Button
-        variant="secondary"
-        label={t('signIn.signOut.action')}
-        onPress={() => setIsSigningOut(true)}
-      />
-      <SignOutSheet isOpen={isSigningOut} onClose={() => setIsSigningOut(false)} />
+      <OfflineBanner message={t('settings.needsConnection')} />
+      <View>
+        <ProfileSection />
+        <NotificationSection />
+        <GeneralSection />
+        <AccountSection />
+      </View>
     </DetailScreen>
   );
 }

@@ -22,6 +22,8 @@ export const profile = defineSection({
       advisor: 'Advisor',
     },
     finishSetup: 'Save and continue',
+    editTitle: 'Edit profile',
+    saved: 'Profile saved.',
     errors: {
       profile_incomplete: 'Complete your profile first.',
     },
@@ -47,6 +49,8 @@ export const profile = defineSection({
       advisor: 'アドバイザー',
     },
     finishSetup: '保存して始める',
+    editTitle: 'プロフィールを編集',
+    saved: 'プロフィールを保存しました。',
     errors: {
       profile_incomplete: '先にプロフィールを登録してください。',
     },

@@ -1,0 +1,41 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { fetchItems, httpClient } from '@/core/api/httpClient';
+import type { Schemas } from '@/core/api/types';
+import { queryClient } from '@/core/sync/queryClient';
+import { PROFILE_QUERY_KEY } from '@/domains/profile/queries';
+import { type Role, useSessionStore } from '@/domains/session/store';
+
+export type Member = Schemas['MemberRead'];
+type MemberList = Schemas['MemberSearchResult'];
+
+const MEMBERS_QUERY_KEY = ['members'];
+
+async function fetchMembers(query: string, signal: AbortSignal): Promise<MemberList> {
+  if (query === '') return { items: await fetchItems<Member>('/members'), hasMore: false };
+  return (await httpClient.get<MemberList>('/members/search', { params: { query }, signal })).data;
+}
+
+/** The users who match `query`, or the staff and advisors while it is empty. */
+export function useMembers(query: string): UseQueryResult<MemberList> {
+  return useQuery({
+    queryKey: [...MEMBERS_QUERY_KEY, query],
+    queryFn: ({ signal }) => fetchMembers(query, signal),
+    placeholderData: keepPreviousData,
+    // Other people's data leaves memory with the screen.
+    gcTime: 0,
+  });
+}
+
+export async function changeMemberRole(memberId: string, role: Role): Promise<void> {
+  await httpClient.put(`/members/${memberId}/role`, { role });
+  const isOwnRole = memberId === useSessionStore.getState().session?.user.id;
+  await queryClient.invalidateQueries({
+    queryKey: isOwnRole ? PROFILE_QUERY_KEY : MEMBERS_QUERY_KEY,
+  });
+}
+
+/** A user who has not set up a profile has only an address. */
+export function getMemberName(member: Member): string {
+  return member.displayName ?? member.email;
+}
