@@ -1,14 +1,16 @@
 /** Settings of the deployment: its configuration and its feature flags. */
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { httpClient } from '@/core/api/httpClient';
 import type { Schemas } from '@/core/api/types';
 import { useDependencies } from '@/core/dependencies';
+import { updateQueryData } from '@/core/sync/queryClient';
 
 export type Flags = Schemas['FlagsRead'];
+export type Feature = Schemas['Feature'];
 type CampusConfig = Schemas['CampusConfig'];
 
-export const FLAGS_QUERY_KEY = ['flags'];
+const FLAGS_QUERY_KEY = ['flags'];
 
 const DEFAULT_FLAGS: Flags = {
   events: true,
@@ -18,15 +20,25 @@ const DEFAULT_FLAGS: Flags = {
   articles: true,
 };
 
-export function useFlags(): Flags {
-  const { data } = useQuery({
+export const FEATURES = Object.keys(DEFAULT_FLAGS) as Feature[];
+
+export function useFlagsQuery(): UseQueryResult<Flags> {
+  return useQuery({
     queryKey: FLAGS_QUERY_KEY,
     queryFn: async () => (await httpClient.get<Flags>('/flags')).data,
     meta: { persistence: 'essential' },
     // Many screens read the flags; a foreground, a reconnection or a live update refreshes them.
     staleTime: Infinity,
   });
-  return data ?? DEFAULT_FLAGS;
+}
+
+export function useFlags(): Flags {
+  return useFlagsQuery().data ?? DEFAULT_FLAGS;
+}
+
+export async function setFlag(feature: Feature, enabled: boolean): Promise<void> {
+  const response = await httpClient.put<Flags>(`/flags/${feature}`, { enabled });
+  await updateQueryData(FLAGS_QUERY_KEY, () => response.data);
 }
 
 export function useCampusConfig(): CampusConfig | undefined {

@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Box } from '@/components/ui/Box';
+import { ListRow } from '@/components/ui/ListRow';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import type { Schemas } from '@/core/api/types';
+import { joinDetails } from '@/core/text';
+import { formatEventTime, formatEventVenue } from '@/domains/events/format';
+import { getCheckInProgress } from '@/domains/staff/checkInProgress';
+import { spacing } from '@/tokens';
+
+/** Opens the roster, or the event itself if it has none. */
+export function TodayEventRow({ event }: { event: Schemas['ConsoleEvent'] }) {
+  const { t } = useTranslation();
+  const progress = getCheckInProgress(event);
+  const rowProps = {
+    title: event.title,
+    subtitle: joinDetails(formatEventTime(event), formatEventVenue(event)),
+  };
+
+  if (!progress) {
+    return (
+      <ListRow {...rowProps} onPress={() => router.push(`/console/events/${event.id}`)}>
+        <Box isRow style={styles.status}>
+          <Badge label={t('staff.home.noRoster')} />
+        </Box>
+      </ListRow>
+    );
+  }
+  return (
+    <ListRow {...rowProps} onPress={() => router.push(`/console/events/${event.id}/roster`)}>
+      <Box gap="sm" style={styles.status}>
+        <ProgressBar
+          label={t('staff.home.checkIn')}
+          value={progress.attendedCount}
+          max={progress.occupiedCount}
+        />
+        <Box isRow isWrapping gap="xs" justify="space-between">
+          <Text variant="captionStrong" color="blue">
+            {progress.occupiedCount > 0
+              ? t('staff.home.checkedIn', { ...progress })
+              : t('staff.home.noReservations')}
+          </Text>
+          {event.waitlistCount > 0 && (
+            <Badge
+              tone="amber"
+              label={t('staff.home.waitlisted', { count: event.waitlistCount })}
+            />
+          )}
+        </Box>
+      </Box>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({ status: { paddingTop: spacing.xs } });

@@ -1,0 +1,35 @@
+import Coffee from 'lucide-react-native/icons/coffee';
+import { useTranslation } from 'react-i18next';
+
+import { TodayEventRow } from './TodayEventRow';
+
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import type { Schemas } from '@/core/api/types';
+
+export function TodayEvents({ events }: { events: Schemas['ConsoleEvent'][] }) {
+  const { t } = useTranslation();
+  const count = events.length;
+  return (
+    <>
+      <SectionLabel
+        title={t('staff.home.today')}
+        detail={count > 0 ? t('staff.home.eventCount', { count }) : undefined}
+      />
+      <RowGroup>
+        {count === 0 && (
+          <ListRow
+            title={t('staff.home.noEvents.title')}
+            subtitle={t('staff.home.noEvents.message')}
+            leading={<IconTile icon={Coffee} />}
+          />
+        )}
+        {events.map((event) => (
+          <TodayEventRow key={event.id} event={event} />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
