@@ -2,11 +2,11 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, func
+from sqlalchemy import CheckConstraint, ForeignKey, Index, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from shirube.database import Base, PrimaryKey
-from shirube.search.columns import create_search_column
+from shirube.search.columns import create_ngram_index, create_search_column
 
 
 class AdvisorMessageTopic(StrEnum):
@@ -26,6 +26,8 @@ class AdvisorMessage(Base):
     __tablename__ = "advisor_messages"
     __table_args__ = (
         CheckConstraint("status = 'draft' OR published_at IS NOT NULL", name="published_at_set"),
+        Index(None, "updated_at", postgresql_where=text("status = 'draft'")),
+        create_ngram_index("advisor_messages"),
     )
 
     id: Mapped[PrimaryKey]
@@ -45,6 +47,7 @@ class AdvisorMessage(Base):
     updated_at: Mapped[datetime] = mapped_column(
         server_default=func.clock_timestamp(), onupdate=func.clock_timestamp()
     )
+    search_title: Mapped[str] = create_search_column("title")
     search_text: Mapped[str] = create_search_column("title", "strip_markdown(body)")
 
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, select, true
+from sqlalchemy import ColumnElement, Select, exists, literal, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shirube.advisor_messages.models import (
@@ -20,6 +20,10 @@ from shirube.users.schemas import UserRead
 MessageSelect = Select[*tuple[object, ...]]
 
 IS_MESSAGE_PUBLISHED = AdvisorMessage.status == AdvisorMessageStatus.PUBLISHED
+# The value is inlined, because a generic plan cannot match a parameter to a partial index.
+IS_MESSAGE_DRAFT = AdvisorMessage.status == literal(
+    AdvisorMessageStatus.DRAFT.value, literal_execute=True
+)
 NEWEST_MESSAGE_FIRST = (AdvisorMessage.published_at.desc(), AdvisorMessage.id)
 LAST_EDITED_FIRST = (AdvisorMessage.updated_at.desc(), AdvisorMessage.id)
 
@@ -76,7 +80,7 @@ async def list_published_messages(
 async def list_draft_messages(
     session: AsyncSession, reader_id: UUID, page: int
 ) -> Page[AdvisorMessageRead]:
-    statement = select_messages(reader_id).where(~IS_MESSAGE_PUBLISHED).order_by(*LAST_EDITED_FIRST)
+    statement = select_messages(reader_id).where(IS_MESSAGE_DRAFT).order_by(*LAST_EDITED_FIRST)
     return build_page(await fetch_messages(session, limit_to_page(statement, page)), page)
 
 

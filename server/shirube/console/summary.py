@@ -6,12 +6,13 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from shirube.advisor_messages.models import AdvisorMessage, AdvisorMessageStatus
+from shirube.advisor_messages.queries import IS_MESSAGE_DRAFT
 from shirube.console.event_lists import list_today_events
 from shirube.console.schemas import ConsoleSummary
 from shirube.events.models import Event, EventStatus
 from shirube.flags.models import Feature
-from shirube.reports.models import Report, ReportStatus
+from shirube.reports.models import ReportStatus
+from shirube.reports.queries import build_status_condition
 
 
 async def get_summary(
@@ -27,9 +28,7 @@ async def get_summary(
         today_events=await list_today_events(session, time_zone) if has_events else None,
         draft_event_count=await count_rows(Feature.EVENTS, Event.status == EventStatus.DRAFT),
         submitted_report_count=await count_rows(
-            Feature.REPORTS, Report.status == ReportStatus.SUBMITTED
+            Feature.REPORTS, build_status_condition(ReportStatus.SUBMITTED)
         ),
-        draft_message_count=await count_rows(
-            Feature.ADVISOR_MESSAGES, AdvisorMessage.status == AdvisorMessageStatus.DRAFT
-        ),
+        draft_message_count=await count_rows(Feature.ADVISOR_MESSAGES, IS_MESSAGE_DRAFT),
     )

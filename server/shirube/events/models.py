@@ -1,7 +1,8 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 
-from sqlalchemy import CheckConstraint, func
+from sqlalchemy import CheckConstraint, ColumnElement, Computed, func
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from shirube.database import Base, PrimaryKey
@@ -52,7 +53,7 @@ class Event(Base):
     reserve_deadline: Mapped[datetime]
     # False while reserve_deadline is the default, which follows starts_at.
     has_custom_deadline: Mapped[bool] = mapped_column(server_default="false")
-    status: Mapped[EventStatus]
+    status: Mapped[EventStatus] = mapped_column(index=True)
     cancel_reason: Mapped[str | None]
     # Null until students could first see the event.
     published_at: Mapped[datetime | None]
@@ -65,8 +66,19 @@ class Event(Base):
     updated_at: Mapped[datetime] = mapped_column(
         server_default=func.clock_timestamp(), onupdate=func.clock_timestamp()
     )
+    # Indexed instead of updated_at. It changes once a day, so the updates of a rush write no
+    # index entry while they hold the row lock.
+    updated_on: Mapped[date] = mapped_column(
+        Computed("(updated_at AT TIME ZONE 'UTC')::date", persisted=True), index=True, deferred=True
+    )
+    search_title: Mapped[str] = create_search_column("title")
     search_text: Mapped[str] = create_search_column("title", "venue", "description")
 
-    @property
+    @hybrid_property
     def remaining_capacity(self) -> int | None:
         return None if self.capacity is None else self.capacity - self.occupied_count
+
+    @remaining_capacity.inplace.expression
+    @classmethod
+    def _build_remaining_capacity(cls) -> ColumnElement[int | None]:
+        return cls.capacity - cls.occupied_count

@@ -2,7 +2,7 @@
 
 from datetime import UTC, datetime
 
-from sqlalchemy import select, text
+from sqlalchemy import and_, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shirube.events.models import Event, EventStatus
@@ -14,22 +14,26 @@ SELECT_SYNC_CURSOR = text("""
     SELECT least(now(), min(xact_start)) FROM pg_stat_activity
     WHERE datname = current_database() AND backend_type = 'client backend'
 """)
+# Plain rows, because building an ORM object for each of hundreds of events dominates the request.
+SELECT_EVENT_FIELDS = select(*(getattr(Event, name) for name in EventRead.model_fields)).order_by(
+    Event.starts_at, Event.id
+)
 
 
 async def sync_events(session: AsyncSession, updated_since: datetime | None) -> EventSync:
     synced_at = (await session.scalars(SELECT_SYNC_CURSOR)).one()  # Must precede the rows.
     if updated_since is None:
-        condition = (Event.ends_at > datetime.now(UTC)) & (Event.status != EventStatus.DRAFT)
+        condition = and_(Event.ends_at > datetime.now(UTC), Event.status != EventStatus.DRAFT)
     else:
-        condition = (Event.updated_at >= updated_since) & Event.published_at.is_not(None)
-    statement = select(Event).where(condition).order_by(Event.starts_at, Event.id)
-    events = (await session.scalars(statement)).all()
+        condition = and_(
+            Event.updated_on >= updated_since.astimezone(UTC).date(),
+            Event.updated_at >= updated_since,
+            Event.published_at.is_not(None),
+        )
+    rows = await session.execute(SELECT_EVENT_FIELDS.where(condition))
+    events = [EventRead.model_validate(row._asdict()) for row in rows]
     return EventSync(
-        items=[
-            EventRead.model_validate(event)
-            for event in events
-            if event.status is not EventStatus.DRAFT
-        ],
+        items=[event for event in events if event.status is not EventStatus.DRAFT],
         removed_ids=[event.id for event in events if event.status is EventStatus.DRAFT],
         synced_at=synced_at,
     )

@@ -4,10 +4,11 @@ import re
 import unicodedata
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, func, literal_column, or_, select
+from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shirube.members.schemas import MAX_SEARCH_RESULTS, MemberRead, MemberSearchResult
+from shirube.search.matching import match_indexed_text
 from shirube.users.models import CONSOLE_ROLES, User
 
 EMAIL_TAG = re.compile(r"\+[^@\s]*(?=@)")
@@ -25,16 +26,6 @@ def split_query(query: str) -> list[str]:
     return EMAIL_TAG.sub("", unicodedata.normalize("NFKC", query).lower()).split()
 
 
-def build_term_condition(term: str) -> ColumnElement[bool]:
-    # Spaces are removed because a Japanese name is typed with or without one.
-    display_name = func.replace(func.normalize(User.display_name, literal_column("NFKC")), " ", "")
-    return or_(
-        User.email.contains(term, autoescape=True),
-        User.student_no.contains(term.upper(), autoescape=True),
-        display_name.icontains(term, autoescape=True),
-    )
-
-
 async def search_members(session: AsyncSession, query: str) -> MemberSearchResult:
     """Find the users who match every term of `query`; an exact identifier sorts first."""
     terms = split_query(query)
@@ -44,7 +35,7 @@ async def search_members(session: AsyncSession, query: str) -> MemberSearchResul
     is_exact_match = or_(User.email == identifier, User.student_no == identifier.upper())
     result = await session.scalars(
         select(User)
-        .where(*(build_term_condition(term) for term in terms))
+        .where(*(match_indexed_text(User.search_text, term) for term in terms))
         .order_by(is_exact_match.is_(True).desc(), User.display_name, User.email)
         .limit(MAX_SEARCH_RESULTS + 1)
     )

@@ -1,15 +1,19 @@
 import datetime as dt
 from enum import StrEnum
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, func, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, event, func, text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from shirube.database import Base, CreatedAt, PrimaryKey
-from shirube.search.columns import create_search_column
+from shirube.search.columns import create_ngram_index, create_search_column
 from shirube.step_kind import StepKind
 
 IS_PUBLISHED = text("status = 'published'")
+# The title that the app shows for a report is its industry and its company category.
+TITLE_SOURCES = ("get_industry_names(industry)", "company_category")
+EPOCH = dt.date(1970, 1, 1)
 
 
 class Industry(StrEnum):
@@ -39,11 +43,12 @@ class ReportStatus(StrEnum):
 
 class ReportStep(Base):
     __tablename__ = "report_steps"
-    # Covers the timeline statistics, which read the first date of each kind in each report.
-    __table_args__ = (Index(None, "report_id", "kind", "date"),)
 
-    id: Mapped[PrimaryKey]
-    report_id: Mapped[UUID] = mapped_column(ForeignKey("reports.id", ondelete="CASCADE"))
+    # With a client-side default, SQLAlchemy inserts all of a report's steps in one statement.
+    id: Mapped[PrimaryKey] = mapped_column(default=uuid4)
+    report_id: Mapped[UUID] = mapped_column(
+        ForeignKey("reports.id", ondelete="CASCADE"), index=True
+    )
     # The 0-based index in the report.
     order: Mapped[int]
     kind: Mapped[StepKind] = mapped_column(server_default=StepKind.OTHER.value)
@@ -51,7 +56,6 @@ class ReportStep(Base):
     date: Mapped[dt.date | None]
     place: Mapped[str]
     action: Mapped[str]
-    search_text: Mapped[str] = create_search_column("place", "action")
 
 
 class Report(Base):
@@ -62,6 +66,7 @@ class Report(Base):
         Index(None, "industry", "published_at", "id", postgresql_where=IS_PUBLISHED),
         Index(None, "grad_year", "published_at", "id", postgresql_where=IS_PUBLISHED),
         Index(None, "submitted_at", postgresql_where=text("status = 'submitted'")),
+        create_ngram_index("reports", IS_PUBLISHED),
         CheckConstraint(
             "status = 'draft' OR (industry IS NOT NULL AND grad_year IS NOT NULL)",
             name="complete_unless_draft",
@@ -88,8 +93,27 @@ class Report(Base):
     updated_at: Mapped[dt.datetime] = mapped_column(
         server_default=func.clock_timestamp(), onupdate=func.clock_timestamp()
     )
-    search_text: Mapped[str] = create_search_column("company_category", "message")
+    # summarize_steps writes these two columns, so that search and the timeline read no steps.
+    step_text: Mapped[str] = mapped_column(server_default="", deferred=True)
+    # For each kind, the days from EPOCH to its earliest step.
+    first_step_days: Mapped[dict[StepKind, int]] = mapped_column(
+        JSONB, server_default="{}", deferred=True
+    )
+    search_title: Mapped[str] = create_search_column(*TITLE_SOURCES)
+    search_text: Mapped[str] = create_search_column(*TITLE_SOURCES, "message", "step_text")
 
+    # Assign a new list to change the steps; summarize_steps does not see an edit in place.
     steps: Mapped[list[ReportStep]] = relationship(
         order_by=ReportStep.order, cascade="all, delete-orphan", passive_deletes=True, lazy="raise"
     )
+
+
+@event.listens_for(Report.steps, "bulk_replace")
+def summarize_steps(report: Report, steps: list[ReportStep], initiator: object) -> None:
+    report.step_text = "\n".join(f"{step.place}\n{step.action}" for step in steps)
+    first_step_days: dict[StepKind, int] = {}
+    for step in steps:
+        if step.date is not None:
+            day = (step.date - EPOCH).days
+            first_step_days[step.kind] = min(day, first_step_days.get(step.kind, day))
+    report.first_step_days = first_step_days

@@ -9,13 +9,13 @@ from sqlalchemy import ColumnElement, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shirube.errors import InvalidFieldError
+from shirube.pagination import PAGE_SIZE
 from shirube.reports.models import Report, ReportStatus
 from shirube.reports.queries import build_status_condition, fetch_report, fetch_reports
 from shirube.reports.request_schemas import ReportFilter, ReportPageQuery
 from shirube.reports.schemas import ReportPage, ReportRead
 from shirube.schemas import Instant
 
-PAGE_SIZE = 20
 CURSOR_ADAPTER: TypeAdapter[tuple[datetime | None, UUID]] = TypeAdapter(tuple[Instant, UUID])
 
 

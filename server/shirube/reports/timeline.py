@@ -2,11 +2,11 @@
 
 from datetime import date, datetime
 
-from sqlalchemy import Subquery, func, select
+from sqlalchemy import Integer, RowMapping, Subquery, cast, func, select
 from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from shirube.reports.models import Report, ReportStep
+from shirube.reports.models import EPOCH, Report
 from shirube.reports.reading import build_filter_conditions
 from shirube.reports.request_schemas import ReportFilter
 from shirube.reports.schemas import ReportTimeline, StepQuartiles
@@ -33,38 +33,36 @@ def build_step_quartiles(kind: StepKind, writer_count: int, offsets: list[float]
     )
 
 
-def select_first_offsets(report_filter: ReportFilter, graduation_month: int) -> Subquery:
-    """Select a row per writer and a column per kind; a row per pair spills the hash to disk."""
-    day_offset = ReportStep.date - func.make_date(Report.grad_year, graduation_month, 1)
+def select_writers(report_filter: ReportFilter, graduation_month: int) -> Subquery:
+    """Select a row per writer, with its report count and the first day offset of each kind."""
+    graduation_day = func.make_date(Report.grad_year, graduation_month, 1) - EPOCH
+    first_offsets = [
+        func.min(cast(Report.first_step_days[kind.value], Integer) - graduation_day).label(
+            kind.value
+        )
+        for kind in StepKind
+    ]
     # A writer counts once however many reports they wrote; an orphaned report is its own writer.
     writer_id = func.coalesce(Report.author_id, Report.id)
-    columns = [
-        func.min(day_offset).filter(ReportStep.kind == kind).label(kind.value) for kind in StepKind
-    ]
     return (
-        select(*columns)
-        .join_from(ReportStep, Report)
+        select(func.count().label("report_count"), *first_offsets)
         .where(*build_filter_conditions(report_filter))
         .group_by(writer_id)
         .subquery()
     )
 
 
-async def list_step_quartiles(
+async def fetch_statistics(
     session: AsyncSession, report_filter: ReportFilter, graduation_month: int
-) -> list[StepQuartiles]:
-    columns = select_first_offsets(report_filter, graduation_month).columns
+) -> RowMapping:
+    columns = select_writers(report_filter, graduation_month).columns
     percentiles = func.percentile_cont(array([0.25, 0.5, 0.75]))
     statement = select(
+        func.coalesce(func.sum(columns.report_count), 0).label("report_count"),
         *(func.count(columns[kind]).label(f"{kind}_count") for kind in StepKind),
         *(percentiles.within_group(columns[kind]).label(f"{kind}_quartiles") for kind in StepKind),
     )
-    row = (await session.execute(statement)).mappings().one()
-    return [
-        build_step_quartiles(kind, row[f"{kind}_count"], row[f"{kind}_quartiles"])
-        for kind in StepKind
-        if row[f"{kind}_count"] >= MIN_WRITER_COUNT
-    ]
+    return (await session.execute(statement)).mappings().one()
 
 
 def get_reader_day_offset(grad_year: int | None, settings: Settings) -> int | None:
@@ -80,12 +78,15 @@ async def get_report_timeline(
     report_filter: ReportFilter,
     reader_grad_year: int | None,
 ) -> ReportTimeline:
-    count_statement = select(func.count(Report.id)).where(*build_filter_conditions(report_filter))
-    report_count = (await session.scalars(count_statement)).one()
+    row = await fetch_statistics(session, report_filter, settings.graduation_month)
     return ReportTimeline(
-        report_count=report_count,
+        report_count=row["report_count"],
         min_writer_count=MIN_WRITER_COUNT,
         graduation_month=settings.graduation_month,
         reader_day_offset=get_reader_day_offset(reader_grad_year, settings),
-        items=await list_step_quartiles(session, report_filter, settings.graduation_month),
+        items=[
+            build_step_quartiles(kind, row[f"{kind}_count"], row[f"{kind}_quartiles"])
+            for kind in StepKind
+            if row[f"{kind}_count"] >= MIN_WRITER_COUNT
+        ],
     )

@@ -1,3 +1,5 @@
+from datetime import UTC, datetime
+
 from shirube.events.queries import lock_event
 from tests.support.factories import create_event, get_future_instant
 from tests.support.requests import cancel_reservation, fetch_items, get_error, reserve_event
@@ -78,3 +80,13 @@ async def test_change_committed_after_a_later_sync_is_not_skipped(student, sessi
     sync = await sync_events(student, sync_during_transaction)
 
     assert [item["title"] for item in sync["items"]] == ["Committed late"]
+
+
+async def test_cursor_whose_local_date_follows_the_utc_date_skips_no_change(student, session):
+    event = await create_event(session, title="Changed")
+    event.updated_at = datetime(2026, 5, 1, 20, tzinfo=UTC)
+    await session.commit()
+
+    events = await fetch_items(student, "/events", updatedSince="2026-05-02T04:00:00+09:00")
+
+    assert [event["title"] for event in events] == ["Changed"]

@@ -2,8 +2,16 @@ import pytest
 
 from shirube.search.schemas import MAX_GROUP_SIZE
 from tests.support.advisor_messages import create_message
+from tests.support.articles import create_article
 from tests.support.factories import create_event
-from tests.support.reports import build_step, get_ids, publish_report
+from tests.support.reports import (
+    build_step,
+    get_ids,
+    post_action,
+    publish_report,
+    put_report,
+    submit_report,
+)
 from tests.support.requests import get_invalid_fields
 from tests.support.search import count_search_results, fetch_search_results
 
@@ -125,3 +133,29 @@ async def test_group_size_is_bounded(student, session):
 @pytest.mark.parametrize("query", ["", "　", "a\x00", "a" * 101])
 async def test_invalid_query_is_refused(student, query):
     assert get_invalid_fields(await student.get("/search", params={"query": query})) == ["query"]
+
+
+@pytest.mark.parametrize(
+    ("query", "title", "expected_counts"),
+    [
+        pytest.param("𠮷", "𠮷田さん", {"articles": 1}, id="one supplementary character"),
+        pytest.param("接", "模擬面接", {"articles": 1}, id="last character"),
+        pytest.param("b", "Plan B", {"articles": 1}, id="one Latin letter"),
+        pytest.param("模擬面接", "模擬面接会", {"articles": 1}, id="longer than an n-gram"),
+        pytest.param("接面", "模擬面接", {}, id="characters in another order"),
+        pytest.param("面接官", "面接と接官", {}, id="n-grams that are not adjacent"),
+    ],
+)
+async def test_indexed_text_matches_as_a_substring(student, session, query, title, expected_counts):
+    await create_article(session, title=title, body="")
+
+    assert await count_search_results(student, query) == expected_counts
+
+
+async def test_search_follows_an_edit_of_the_steps(student, offer_holder, staff):
+    draft = await submit_report(offer_holder, status="draft", steps=[build_step(place="Osaka")])
+    await put_report(offer_holder, draft, steps=[build_step(place="Sendai")])
+    await post_action(staff, draft, "approve")
+
+    assert await count_search_results(student, "osaka") == {}
+    assert await count_search_results(student, "sendai") == {"reports": 1}

@@ -55,6 +55,12 @@ def upgrade() -> None:
             server_default=sa.text("clock_timestamp()"),
             nullable=False,
         ),
+        sa.Column(
+            "updated_on",
+            sa.Date(),
+            sa.Computed("(updated_at AT TIME ZONE 'UTC')::date", persisted=True),
+            nullable=False,
+        ),
         sa.CheckConstraint(
             "NOT reservable OR host_body IN ('career_center', 'coop')",
             name=op.f("ck_events_reservable_host"),
@@ -67,6 +73,8 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
     )
     op.create_index(op.f("ix_events_ends_at"), "events", ["ends_at"], unique=False)
+    op.create_index(op.f("ix_events_status"), "events", ["status"], unique=False)
+    op.create_index(op.f("ix_events_updated_on"), "events", ["updated_on"], unique=False)
     op.create_table(
         "feature_flags",
         sa.Column(
@@ -330,3 +338,4 @@ def upgrade() -> None:
         op.f("ix_device_tokens_session_id"), "device_tokens", ["session_id"], unique=False
     )
     op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
+    op.create_index(op.f("ix_users_role"), "users", ["role"], unique=False)

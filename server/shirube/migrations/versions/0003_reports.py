@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects.postgresql import JSONB
 
 revision = "0003"
 down_revision = "0002"
@@ -53,6 +54,8 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("step_text", sa.Text(), server_default="", nullable=False),
+        sa.Column("first_step_days", JSONB(), server_default="{}", nullable=False),
         sa.Column("reject_reason", sa.Text(), nullable=True),
         sa.Column("version", sa.Integer(), server_default="0", nullable=False),
         sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
@@ -140,9 +143,4 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_report_steps")),
     )
-    op.create_index(
-        op.f("ix_report_steps_report_id_kind_date"),
-        "report_steps",
-        ["report_id", "kind", "date"],
-        unique=False,
-    )
+    op.create_index(op.f("ix_report_steps_report_id"), "report_steps", ["report_id"], unique=False)

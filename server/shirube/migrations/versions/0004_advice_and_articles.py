@@ -50,3 +50,9 @@ def upgrade() -> None:
         sa.Column("host_body", sa.String(32), nullable=False),
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=False, index=True),
     )
+    op.create_index(
+        op.f("ix_advisor_messages_updated_at"),
+        "advisor_messages",
+        ["updated_at"],
+        postgresql_where=sa.text("status = 'draft'"),
+    )
