@@ -1,6 +1,9 @@
 import { DEMO_EMAILS, getFutureInstant } from '../support/api';
 import { expect, getButton, getVisibleText, test } from '../support/fixtures';
 
+// The server allows 20 s for fetching a feed and 40 s for parsing it.
+const IMPORT_TIMEOUT_MS = 60_000;
+
 test('a student who is granted the advisor role gets the Staff tab', async ({
   page,
   api,
@@ -71,7 +74,7 @@ test('Refresh now shows the result of the new import', async ({ page, api, openA
 
   await getButton(page, 'Refresh now').last().click();
 
-  await expect(getVisibleText(page, '1 unchanged')).toBeVisible();
+  await expect(getVisibleText(page, '1 unchanged')).toBeVisible({ timeout: IMPORT_TIMEOUT_MS });
 });
 
 test('a kept event leaves the decisions and stays published', async ({ page, api, openApp }) => {
