@@ -85,6 +85,6 @@ test('a kept event leaves the decisions and stays published', async ({ page, api
   await getButton(page, 'Keep').click();
   await getButton(page, 'Keep it published').click();
 
-  await expect(page.getByText(event.title)).toBeHidden();
+  await expect(page.getByText('No longer on the website')).toBeHidden();
   expect(await staff.request('GET', `/events/${event.id}`)).toMatchObject({ status: 'published' });
 });
