@@ -94,6 +94,7 @@ test('event edits', async ({ page, api, openApp, capture, t }) => {
   await openApp(staff, `${path}/edit`);
   await capacityInput.fill('1');
   await saveButton.click();
+  await scrollToHeading(page, t('staffEvents.form.sections.reservations'));
   await capture('event-form-capacity-refused');
   await capacityInput.fill('100');
   await page.getByLabel(t('staffEvents.fields.venue'), { exact: true }).fill('Main Hall 201');
@@ -116,6 +117,7 @@ test('event edit conflict', async ({ page, api, openApp, capture, t }) => {
   await page.getByLabel(t('staffEvents.fields.venue'), { exact: true }).fill('Main Hall 201');
   await staff.request('PATCH', `/events/${event.id}`, { venue: 'Library 3F', capacity: 40 });
   await getButton(page, t('staffEvents.form.saveChanges')).click();
+  await getButton(page, t('staffEvents.conflict.save')).waitFor();
   await capture('event-form-conflict');
   await staff.request('DELETE', `/events/${event.id}`);
 });

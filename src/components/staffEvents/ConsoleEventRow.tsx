@@ -27,6 +27,7 @@ export function ConsoleEventRow({ event, now }: { event: ConsoleEvent; now: numb
       leading={<DateTile event={event} />}
       title={event.title}
       subtitle={subtitle}
+      trailing={null}
       onPress={() => router.push(`/console/events/${event.id}`)}
     >
       <Box isRow isWrapping style={styles.tags}>

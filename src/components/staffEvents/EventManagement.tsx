@@ -25,13 +25,14 @@ import { Text } from '@/components/ui/Text';
 import { useNow } from '@/core/clock';
 import { hasEnded } from '@/domains/events/availability';
 import type { CampusEvent } from '@/domains/events/types';
-import { hasRoster } from '@/domains/staffEvents/rules';
+import { getPublishedVersion, hasRoster } from '@/domains/staffEvents/rules';
 
 export function EventManagement({ event, updatedAt }: { event: CampusEvent; updatedAt: number }) {
   const { t } = useTranslation();
   const now = useNow();
   const isDraft = event.status === 'draft';
-  const showsCapacity = event.reservable && event.status !== 'cancelled' && !hasEnded(event, now);
+  const isCancelled = event.status === 'cancelled';
+  const isUpcoming = !isCancelled && !hasEnded(event, now);
 
   const rosterButton = hasRoster(event) && (
     <Button
@@ -60,14 +61,13 @@ export function EventManagement({ event, updatedAt }: { event: CampusEvent; upda
       <Text role="heading" variant="title">
         {event.title}
       </Text>
-      {isDraft ? (
-        <Banner icon={EyeOff} title={t('staffEvents.manage.draftNotice')} />
-      ) : (
-        <EventNotice event={event} now={now} />
-      )}
+      {isDraft && <Banner icon={EyeOff} title={t('staffEvents.manage.draftNotice')} />}
+      {(isCancelled || isUpcoming) && <EventNotice event={event} now={now} />}
       {hasRoster(event) && <ReservationCounts event={event} />}
       <EventFacts event={event} reminderAt={undefined} />
-      {showsCapacity && <CapacityCard event={{ ...event, status: 'published' }} now={now} />}
+      {isUpcoming && event.reservable && (
+        <CapacityCard event={getPublishedVersion(event)} now={now} />
+      )}
       <AttachmentEditor parentPath={`/events/${event.id}`} />
       <ManagementActions event={event} now={now} />
     </DetailScreen>

@@ -11,6 +11,7 @@ import { showToast } from '@/core/toast';
 import { getAvailability, hasEnded } from '@/domains/events/availability';
 import type { CampusEvent } from '@/domains/events/types';
 import { updateEvent } from '@/domains/staffEvents/queries';
+import { getPublishedVersion } from '@/domains/staffEvents/rules';
 
 export function PublishButton({ event, now }: { event: CampusEvent; now: number }) {
   const { t } = useTranslation();
@@ -19,7 +20,7 @@ export function PublishButton({ event, now }: { event: CampusEvent; now: number 
 
   function findWarning(): string | null {
     if (hasEnded(event, now)) return t('staffEvents.publish.endedWarning');
-    const isClosed = getAvailability({ ...event, status: 'published' }, now) === 'closed';
+    const isClosed = getAvailability(getPublishedVersion(event), now) === 'closed';
     return isClosed ? t('staffEvents.deadlinePassed') : null;
   }
 

@@ -12,6 +12,11 @@ export function getDefaultDeadline(startsAt: string): string {
   return moment(startsAt).subtract(DEFAULT_DEADLINE_OFFSET_HOURS, 'hours').toISOString();
 }
 
+/** The event as students will see it. */
+export function getPublishedVersion(event: CampusEvent): CampusEvent {
+  return { ...event, status: 'published' };
+}
+
 /** Reservations outlive the switch that allowed them. */
 export function hasRoster(event: CampusEvent): boolean {
   const reservationCount = event.occupiedCount + event.waitlistCount;

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
-import { t } from 'i18next';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
@@ -80,9 +79,9 @@ export function useEventEditor(
     fieldByErrorCode: { capacity_below_occupied: 'capacity' },
   });
 
-  // The invalid field of this long form may be off screen.
   const { errors, isDirty, isSubmitted } = form.formState;
-  const isRejected = isSubmitted && Object.keys(errors).length > 0;
+  // A date field cannot take the focus, so its error may be off screen and is repeated.
+  const dateError = errors.startsAt ?? errors.endsAt ?? errors.reserveDeadline;
 
   async function sendFields(base: EditBase, fields: EventFields, isConfirmed: boolean) {
     if (!base.event) {
@@ -132,7 +131,7 @@ export function useEventEditor(
     form,
     isSubmitting,
     hasUnsavedChanges: isDirty && !isStored,
-    errorMessage: isRejected ? t('common.errors.invalid_fields') : errorMessage,
+    errorMessage: isSubmitted && dateError ? dateError.message : errorMessage,
     preview,
     conflict,
     saveEvent: () => submitForm(currentBase),
