@@ -3,6 +3,7 @@
 import json
 
 import pytest
+import requests
 import schemathesis
 from hypothesis import given
 from schemathesis import GenerationMode, checks
@@ -62,8 +63,11 @@ def list_requests(route, case, sample_data):
         "method": route.method,
         "url": route.build_request(sample_data)["url"],
         "params": generated["params"],
-        "files": generated.get("files") or None,
     }
+    if route.files:
+        # Unlike httpx2, the client of Schemathesis can encode a form field of any type.
+        form = requests.Request(url="http://test", files=generated.get("files")).prepare()
+        return [request | {"content": form.body, "headers": dict(form.headers)}]
     if "json" not in generated:
         return [request]
     bodies = [generated["json"]]
@@ -76,12 +80,10 @@ def list_requests(route, case, sample_data):
 async def test_responses_conform_to_the_document(role, start_session, sample_data, cases_by_label):
     for route in ROUTES:
         cases = cases_by_label.get(route.label, [])
-        requests = [
+        case_requests = [
             (case, request) for case in cases for request in list_requests(route, case, sample_data)
         ]
         client = await start_session()
         # A refused role reaches no service, so one request shows all that it can get.
-        for case, request in requests if role in route.roles else requests[:1]:
-            http_request = client.build_request(**request)
-            await http_request.aread()  # Schemathesis reads the body, also of a multipart stream.
-            case.validate_response(await client.send(http_request), checks=CHECKS)
+        for case, request in case_requests if role in route.roles else case_requests[:1]:
+            case.validate_response(await client.request(**request), checks=CHECKS)
