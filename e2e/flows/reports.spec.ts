@@ -87,8 +87,8 @@ test('acceptance 9: a submitted report is hidden from readers until staff approv
   await openApp(reader, '/reports');
   await getReportRow(page, companyCategory).click();
   await expect(page.getByRole('listitem')).toHaveText([
-    /9 Apr 2025 · Interview.*First interview.*Online/,
-    /2 May 2025 · Offer.*Received the offer.*Online/,
+    /9 Apr 2025.*Interview.*First interview.*Online/,
+    /2 May 2025.*Offer.*Received the offer.*Online/,
   ]);
 });
 

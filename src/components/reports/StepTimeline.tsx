@@ -7,7 +7,6 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { STEP_KIND_STYLES } from '@/components/ui/stepKindStyles';
 import { formatDate } from '@/core/dates';
-import { joinDetails } from '@/core/text';
 import { createThemedStyles, useColors } from '@/core/theme';
 import type { ReportStep } from '@/domains/reports/types';
 import { radius, size, spacing } from '@/tokens';
@@ -16,7 +15,6 @@ function TimelineStep({ step, isLast }: { step: ReportStep; isLast: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { icon, tone } = STEP_KIND_STYLES[step.kind];
-  const kindLabel = step.kind !== 'other' && t(`common.stepKinds.${step.kind}`);
   return (
     <Box role="listitem" accessible isRow gap="md" align="stretch">
       <Box align="center">
@@ -26,12 +24,16 @@ function TimelineStep({ step, isLast }: { step: ReportStep; isLast: boolean }) {
         {!isLast && <View style={styles.connector} />}
       </Box>
       <Box isFlexible gap="xxs" style={!isLast && styles.spacedContent}>
-        <Text variant="captionStrong" color={tone}>
-          {joinDetails(
-            step.date ? formatDate(step.date, 'date') : t('reports.writer.noDate'),
-            kindLabel,
+        <Box isRow isWrapping style={styles.dateLine}>
+          <Text variant="captionStrong" color={tone}>
+            {step.date ? formatDate(step.date, 'date') : t('reports.writer.noDate')}
+          </Text>
+          {step.kind !== 'other' && (
+            <Text variant="caption" color={tone}>
+              {t(`common.stepKinds.${step.kind}`)}
+            </Text>
           )}
-        </Text>
+        </Box>
         {!!step.action && <Text>{step.action}</Text>}
         {!!step.place && (
           <Text variant="caption" color="mutedText">
@@ -58,5 +60,6 @@ export function StepTimeline({ steps }: { steps: ReportStep[] }) {
 const useStyles = createThemedStyles((colors) => ({
   marker: { padding: spacing.sm, borderRadius: radius.pill },
   connector: { flex: 1, width: spacing.xxs, backgroundColor: colors.separator },
+  dateLine: { columnGap: spacing.sm },
   spacedContent: { paddingBottom: spacing.lg },
 }));
