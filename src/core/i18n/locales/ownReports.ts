@@ -64,9 +64,9 @@ export const ownReports = defineSection({
     statuses: {
       draft: { label: '下書き', date: '{{date}}に保存', description: 'あなただけが見られます。' },
       submitted: {
-        label: '確認待ち',
+        label: '審査待ち',
         date: '{{date}}に提出',
-        description: 'スタッフの確認が終わるとお知らせします。変更するには取り下げてください。',
+        description: 'スタッフの審査が終わるとお知らせします。変更するには取り下げてください。',
       },
       published: {
         label: '公開中',
@@ -82,7 +82,7 @@ export const ownReports = defineSection({
     withdraw: {
       label: '取り下げる',
       title: 'この体験記を取り下げますか？',
-      message: '下書きに戻り、あなただけが見られる状態になります。公開には再度の確認が必要です。',
+      message: '下書きに戻り、あなただけが見られる状態になります。公開には再審査が必要です。',
       confirm: '取り下げて下書きに戻す',
     },
     delete: {

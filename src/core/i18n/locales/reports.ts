@@ -90,7 +90,7 @@ export const reports = defineSection({
     },
     empty: {
       title: '体験記はまだありません',
-      message: '内定した先輩の体験記は、スタッフの確認後にここに掲載されます。',
+      message: '内定した先輩の体験記は、スタッフの審査後にここに掲載されます。',
     },
     noMatch: { title: '該当する体験記がありません', message: '業界や卒業年を変えてみてください。' },
     chart: {
@@ -117,7 +117,7 @@ export const reports = defineSection({
       report_not_found: 'この体験記は見つかりません。',
       report_not_editable:
         'この体験記は提出済みです。変更するには「自分の体験記」で取り下げてください。入力した内容は残っています。',
-      own_report: '自分の体験記は、ほかのスタッフに確認を依頼してください。',
+      own_report: '自分の体験記は、ほかのスタッフに審査を依頼してください。',
       date_out_of_order: '前のステップ以降の日付にしてください。',
     },
     industries: {
