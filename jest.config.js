@@ -17,7 +17,7 @@ function createProject(platform) {
     },
     // These packages publish ES modules or untranspiled JSX.
     transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@?expo|@shopify/flash-list|standard-navigation))',
+      '/node_modules/(?!(@?react-native|@?expo|@shopify/flash-list|standard-navigation|markdown-it-cjk-friendly|get-east-asian-width))',
     ],
   };
 }
