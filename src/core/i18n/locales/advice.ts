@@ -1,3 +1,170 @@
 import { defineSection } from '../defineSection';
 
-export const advice = defineSection({ en: {}, ja: {} });
+export const advice = defineSection({
+  en: {
+    contextLine: 'Advisor messages',
+    topic: 'Topic',
+    allTopics: 'All',
+    topics: {
+      entry_sheet: 'Entry sheet',
+      interview: 'Interview',
+      manners: 'Manners',
+      aptitude_test: 'Aptitude test',
+      other: 'Other',
+    },
+    new: 'NEW',
+    readingTime: '{{minutes}} min read',
+    unnamedAuthor: 'Career advisor',
+    draftNotice: "This is a draft. Students can't see it.",
+    empty: {
+      title: 'No messages yet',
+      message: "Advice from the career center's advisors will appear here.",
+    },
+    noMatch: {
+      title: 'Nothing on this topic yet',
+      message: 'Our advisors post regularly, so check back soon.',
+      action: 'Show all topics',
+    },
+    console: {
+      title: 'Advisor messages',
+      write: 'Write a message',
+      published: {
+        label: 'Published',
+        emptyTitle: 'Nothing published yet',
+        emptyMessage: 'Students read what you publish in the Advice tab.',
+      },
+      drafts: {
+        label: 'Drafts',
+        emptyTitle: 'No drafts',
+        emptyMessage: 'Only staff and advisors can see a draft.',
+      },
+    },
+    editor: {
+      titles: { draft: 'Edit draft', published: 'Edit message' },
+      modes: { write: 'Write', preview: 'Preview' },
+      title: 'Title',
+      topicRequired: 'Choose a topic.',
+      body: 'Message',
+      bodyPlaceholder: 'The first paragraph is also the summary in the list.',
+      bodyHint: 'Markdown works: ## Heading, **bold**, - list, [link](https://…) and tables.',
+      flyerHint: 'To add images or PDFs, save a draft first.',
+      emptyPreview: {
+        title: 'Nothing to preview yet',
+        message: 'What you write appears here as students will see it.',
+      },
+      saveDraft: 'Save draft',
+      publish: 'Publish',
+      saved: {
+        draft: 'Saved as a draft.',
+        published: 'Saved. Students can read it now.',
+      },
+      needsConnection: 'Keep writing. Saving needs a connection.',
+    },
+    conflict: {
+      title: 'Someone else saved first',
+      message: 'Your text is still here. Saving again replaces theirs in the fields you changed.',
+      action: 'See theirs',
+      sheetTitle: 'The saved version',
+    },
+    unpublish: {
+      action: 'Unpublish',
+      title: 'Unpublish this message?',
+      message: 'Students will no longer see it. You can publish it again from Drafts.',
+      confirm: 'Move to drafts',
+    },
+    delete: {
+      action: 'Delete draft',
+      title: 'Delete this draft?',
+      message: "Its text and flyers can't be restored.",
+      confirm: 'Delete',
+      done: 'Draft deleted.',
+    },
+    errors: {
+      advisor_message_not_found: 'This message is no longer available.',
+      advisor_message_published: 'This message has been published. Unpublish it before deleting.',
+    },
+  },
+  ja: {
+    contextLine: 'アドバイザーから',
+    topic: 'テーマ',
+    allTopics: 'すべて',
+    topics: {
+      entry_sheet: 'エントリーシート',
+      interview: '面接',
+      manners: 'マナー',
+      aptitude_test: '適性検査',
+      other: 'その他',
+    },
+    new: '新着',
+    readingTime: '約{{minutes}}分',
+    unnamedAuthor: 'キャリアアドバイザー',
+    draftNotice: '下書きです。学生には表示されません。',
+    empty: {
+      title: 'アドバイスはまだありません',
+      message: 'キャリアセンターのアドバイザーからのメッセージがここに届きます。',
+    },
+    noMatch: {
+      title: 'このテーマはまだありません',
+      message: 'アドバイスは定期的に追加されます。',
+      action: 'すべてのテーマを見る',
+    },
+    console: {
+      title: 'アドバイスの管理',
+      write: '新しく書く',
+      published: {
+        label: '公開中',
+        emptyTitle: '公開中のアドバイスはありません',
+        emptyMessage: '公開すると、学生の「アドバイス」タブに表示されます。',
+      },
+      drafts: {
+        label: '下書き',
+        emptyTitle: '下書きはありません',
+        emptyMessage: '下書きはスタッフとアドバイザーだけが見られます。',
+      },
+    },
+    editor: {
+      titles: { draft: '下書きを編集', published: 'アドバイスを編集' },
+      modes: { write: '編集', preview: 'プレビュー' },
+      title: 'タイトル',
+      topicRequired: 'テーマを選んでください。',
+      body: '本文',
+      bodyPlaceholder: '最初の段落は、一覧の紹介文にも使われます。',
+      bodyHint: 'Markdown が使えます：## 見出し、**太字**、- 箇条書き、[リンク](https://…)、表',
+      flyerHint: '画像や PDF は、下書きを保存すると添付できます。',
+      emptyPreview: {
+        title: 'まだ何も書かれていません',
+        message: '学生にどう見えるかを、ここで確認できます。',
+      },
+      saveDraft: '下書き保存',
+      publish: '公開する',
+      saved: {
+        draft: '下書きとして保存しました。',
+        published: '保存しました。学生に公開されています。',
+      },
+      needsConnection: '入力は続けられます。保存には通信が必要です。',
+    },
+    conflict: {
+      title: 'ほかの人が先に保存しました',
+      message: '入力内容は残っています。もう一度保存すると、変更した項目を上書きします。',
+      action: '相手の内容を見る',
+      sheetTitle: '保存されている内容',
+    },
+    unpublish: {
+      action: '公開を停止',
+      title: '公開を停止しますか？',
+      message: '学生には表示されなくなります。「下書き」からいつでも再公開できます。',
+      confirm: '下書きに戻す',
+    },
+    delete: {
+      action: '下書きを削除',
+      title: 'この下書きを削除しますか？',
+      message: '本文と添付ファイルは元に戻せません。',
+      confirm: '削除する',
+      done: '下書きを削除しました。',
+    },
+    errors: {
+      advisor_message_not_found: 'このアドバイスは公開されていないか、削除されました。',
+      advisor_message_published: 'このアドバイスは公開中です。公開を停止してから削除してください。',
+    },
+  },
+});

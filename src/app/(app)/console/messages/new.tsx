@@ -1,3 +1,5 @@
-export default function PendingScreen() {
-  return null;
+import { MessageEditor } from '@/components/advice/MessageEditor';
+
+export default function NewMessageScreen() {
+  return <MessageEditor />;
 }

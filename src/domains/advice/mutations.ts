@@ -1,0 +1,42 @@
+import type { MessageValues } from './form';
+import { cacheMessage, MESSAGE_LISTS_QUERY_KEY } from './queries';
+import type { AdvisorMessage, MessageStatus } from './types';
+
+import { hasErrorCode } from '@/core/api/errors';
+import { httpClient } from '@/core/api/httpClient';
+import { queryClient } from '@/core/sync/queryClient';
+
+function storeMessage(message: AdvisorMessage): AdvisorMessage {
+  cacheMessage(message);
+  void queryClient.invalidateQueries({ queryKey: MESSAGE_LISTS_QUERY_KEY });
+  return message;
+}
+
+/** Creates the message if `messageId` is undefined. */
+export async function saveMessage(
+  messageId: string | undefined,
+  values: MessageValues,
+  status: MessageStatus,
+): Promise<AdvisorMessage> {
+  const body = { ...values, status };
+  const response = messageId
+    ? await httpClient.patch<AdvisorMessage>(`/advisor-messages/${messageId}`, body)
+    : await httpClient.post<AdvisorMessage>('/advisor-messages', body);
+  return storeMessage(response.data);
+}
+
+export async function reloadMessage(messageId: string): Promise<AdvisorMessage> {
+  const response = await httpClient.get<AdvisorMessage>(`/advisor-messages/${messageId}`);
+  return storeMessage(response.data);
+}
+
+export async function deleteDraft(messageId: string): Promise<void> {
+  try {
+    await httpClient.delete(`/advisor-messages/${messageId}`);
+  } catch (error) {
+    // Another user or an attempt whose response was lost has already deleted it.
+    if (!hasErrorCode(error, 'advisor_message_not_found')) throw error;
+  } finally {
+    void queryClient.invalidateQueries({ queryKey: MESSAGE_LISTS_QUERY_KEY });
+  }
+}

@@ -1,0 +1,67 @@
+import { useEffect } from 'react';
+
+import type { AdvisorMessage, MessageStatus, Topic } from './types';
+
+import { httpClient } from '@/core/api/httpClient';
+import { useIsOffline } from '@/core/connectivity';
+import { queryClient, updateQueryData } from '@/core/sync/queryClient';
+import { type ItemDetail, updateListedItem, useItemDetail } from '@/core/sync/useItemDetail';
+import { type PagedList, usePagedList } from '@/core/sync/usePagedList';
+
+export const MESSAGE_LISTS_QUERY_KEY = ['advisor-messages', 'list'];
+
+function getDetailQueryKey(messageId: string): string[] {
+  return ['advisor-messages', 'detail', messageId];
+}
+
+export function useMessageList(
+  status: MessageStatus,
+  topic: Topic | null = null,
+): PagedList<AdvisorMessage> {
+  return usePagedList({
+    queryKey: [...MESSAGE_LISTS_QUERY_KEY, status, topic],
+    path: status === 'draft' ? '/advisor-messages/drafts' : '/advisor-messages',
+    params: { topic },
+    isPersisted: true,
+  });
+}
+
+/** Until a topic's own list has loaded, returns the matching messages of the unfiltered list. */
+export function usePublishedMessages(topic: Topic | null): PagedList<AdvisorMessage> {
+  const unfilteredList = useMessageList('published');
+  const topicList = useMessageList('published', topic);
+  const matches = unfilteredList.data?.filter((message) => message.topic === topic);
+  if (topicList.data || !matches?.length) return topicList;
+  return { ...topicList, data: matches, dataUpdatedAt: unfilteredList.dataUpdatedAt };
+}
+
+export function useMessage(messageId: string): ItemDetail<AdvisorMessage> {
+  return useItemDetail({
+    id: messageId,
+    queryKey: getDetailQueryKey(messageId),
+    path: `/advisor-messages/${messageId}`,
+    listsQueryKey: MESSAGE_LISTS_QUERY_KEY,
+  });
+}
+
+export function cacheMessage(message: AdvisorMessage): void {
+  const queryKey = getDetailQueryKey(message.id);
+  // A response that is still in flight may predate `message`.
+  void queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, message);
+}
+
+async function markMessageRead(messageId: string): Promise<void> {
+  await httpClient.put(`/advisor-messages/${messageId}/read`);
+  const markRead = (message: AdvisorMessage) => ({ ...message, isRead: true });
+  await updateListedItem(MESSAGE_LISTS_QUERY_KEY, messageId, markRead);
+  await updateQueryData(getDetailQueryKey(messageId), markRead);
+}
+
+/** Offline, the message stays unread; the receipt is sent if it is still open on reconnection. */
+export function useReadReceipt({ id, isRead, status }: AdvisorMessage): void {
+  const shouldSend = !useIsOffline() && !isRead && status === 'published';
+  useEffect(() => {
+    if (shouldSend) markMessageRead(id).catch(() => undefined);
+  }, [id, shouldSend]);
+}
