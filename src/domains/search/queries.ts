@@ -1,0 +1,57 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import { parseTerms } from './folding';
+
+import { httpClient } from '@/core/api/httpClient';
+import type { Schemas } from '@/core/api/types';
+import { useIsOffline } from '@/core/connectivity';
+import type { QueryState } from '@/core/sync/queryState';
+import { countCharacters } from '@/core/text';
+
+/** The server's limit. FIELD_LIMITS covers bodies only, and this is a query parameter. */
+export const MAX_QUERY_LENGTH = 100;
+const DEBOUNCE_MS = 250;
+const RESULT_RETENTION_MS = 300_000;
+
+export interface SearchResponse {
+  /** The query that `results` answer, which lags behind the input while the user types. */
+  query: string;
+  results: Schemas['SearchResults'];
+}
+
+export function normalizeQuery(input: string): string {
+  return input.replace(/\s+/g, ' ').trim();
+}
+
+export function getQueryValidity(query: string): 'empty' | 'tooLong' | 'valid' {
+  if (countCharacters(query) > MAX_QUERY_LENGTH) return 'tooLong';
+  return parseTerms(query).length === 0 ? 'empty' : 'valid';
+}
+
+function useDebouncedQuery(query: string): string | null {
+  const [debouncedQuery, setDebouncedQuery] = useState<string | null>(null);
+  useEffect(() => {
+    const timer = setTimeout(setDebouncedQuery, DEBOUNCE_MS, query);
+    return () => clearTimeout(timer);
+  }, [query]);
+  return debouncedQuery;
+}
+
+/** Online, the previous results stay visible until those of the valid `query` arrive. */
+export function useSearch(query: string): QueryState<SearchResponse> {
+  const isOffline = useIsOffline();
+  return useQuery({
+    queryKey: ['search', query],
+    queryFn: async ({ signal }): Promise<SearchResponse> => {
+      const response = await httpClient.get<Schemas['SearchResults']>('/search', {
+        params: { query },
+        signal,
+      });
+      return { query, results: response.data };
+    },
+    enabled: useDebouncedQuery(query) === query && !isOffline,
+    placeholderData: isOffline ? undefined : keepPreviousData,
+    gcTime: RESULT_RETENTION_MS,
+  });
+}
