@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { EntrySheet } from './EntrySheet';
 import { NoEntries } from './NoEntries';
+import { RemainingNoShowButton } from './RemainingNoShowButton';
 import { RosterRow } from './RosterRow';
 import { RosterSummary } from './RosterSummary';
 
@@ -14,9 +15,11 @@ import { SearchInput } from '@/components/ui/SearchInput';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SectionList } from '@/components/ui/SectionList';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { groupIntoSections, type SectionItem } from '@/core/sections';
+import { useNow } from '@/core/clock';
+import { groupIntoSections, type SectionHeader, type SectionItem } from '@/core/sections';
 import { useMarkAttendance, usePendingAttendance } from '@/domains/roster/attendance';
 import {
+  canMarkRemainingNoShow,
   filterByGroup,
   getGroup,
   type Roster,
@@ -30,6 +33,7 @@ import { spacing } from '@/tokens';
 /** Shows one group, or the matches of a search in every group, directly under the search field. */
 export function RosterList({ roster, updatedAt }: { roster: Roster; updatedAt: number }) {
   const { t } = useTranslation();
+  const now = useNow();
   const { event } = roster;
   const entries = usePendingAttendance(roster.entries);
   const markAttendance = useMarkAttendance();
@@ -57,6 +61,16 @@ export function RosterList({ roster, updatedAt }: { roster: Roster; updatedAt: n
     setOpenEntryId(entry.id);
   }
 
+  function renderGroupHeader({ key, rowCount }: SectionHeader<RosterGroup>) {
+    if (isSearching) {
+      return <SectionLabel title={t(`roster.groups.${key}`)} detail={String(rowCount)} />;
+    }
+    if (key === 'confirmed' && canMarkRemainingNoShow({ event, entries }, now)) {
+      return <RemainingNoShowButton event={event} entries={entries} />;
+    }
+    return <View style={styles.spacer} />;
+  }
+
   return (
     <>
       <SectionList
@@ -64,13 +78,7 @@ export function RosterList({ roster, updatedAt }: { roster: Roster; updatedAt: n
         data={groupIntoSections(rows, getGroup)}
         keyboardDismissMode="on-drag"
         getRowKey={(entry) => entry.id}
-        renderHeader={({ key, rowCount }) =>
-          isSearching ? (
-            <SectionLabel title={t(`roster.groups.${key}`)} detail={String(rowCount)} />
-          ) : (
-            <View style={styles.spacer} />
-          )
-        }
+        renderHeader={renderGroupHeader}
         renderRow={(entry) => (
           <RosterRow
             event={event}

@@ -13,8 +13,9 @@ import X from 'lucide-react-native/icons/x';
 import type { ScanResultCardProps } from './ScanResultCard';
 
 import { getErrorMessage, isOutage } from '@/core/api/errors';
+import { formatDate } from '@/core/dates';
 import { joinDetails } from '@/core/text';
-import { formatEventSummary } from '@/domains/events/format';
+import { getFirstDay } from '@/domains/events/format';
 import type { CheckIn, CheckInResult } from '@/domains/roster/checkIn';
 import { formatEntryDetails, formatEntryName } from '@/domains/roster/format';
 import type { Tone } from '@/tokens';
@@ -32,7 +33,9 @@ function getOutcomeMessage({ outcome, entry, otherEvent }: CheckInResult): strin
   if (outcome === 'checked_in') return entry?.note;
   return t(`roster.scan.explanations.${outcome}`, {
     position: entry?.position ?? '',
-    event: otherEvent ? joinDetails(otherEvent.title, formatEventSummary(otherEvent)) : '',
+    event: otherEvent
+      ? joinDetails(otherEvent.title, formatDate(getFirstDay(otherEvent), 'day'))
+      : '',
   });
 }
 

@@ -128,7 +128,7 @@ export const roster = defineSection({
     editEvent: 'イベントを編集',
     searchPlaceholder: '氏名・学籍番号で検索',
     deletedAccount: '退会したユーザー',
-    checkedInAt: '{{time}} 受付',
+    checkedInAt: '受付 {{time}}',
     position: '{{position}}番',
     attendedToggle: '出席：{{name}}',
     markFailed: '{{name}}さんの出欠を保存できませんでした。{{reason}}',

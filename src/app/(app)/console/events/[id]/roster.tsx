@@ -1,12 +1,18 @@
+import { router } from 'expo-router';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useTranslation } from 'react-i18next';
+
 import { RosterActions } from '@/components/roster/RosterActions';
-import { RosterFooter } from '@/components/roster/RosterFooter';
 import { RosterList } from '@/components/roster/RosterList';
 import { RosterLoader } from '@/components/roster/RosterLoader';
+import { Button } from '@/components/ui/Button';
+import { Footer } from '@/components/ui/Footer';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { acceptsAttendance } from '@/domains/roster/entries';
 
 export default function RosterScreen() {
+  const { t } = useTranslation();
   return (
     <RosterLoader>
       {(roster, updatedAt) => {
@@ -15,7 +21,15 @@ export default function RosterScreen() {
           <Screen hasBottomBar={hasFooter}>
             <TopBar actions={<RosterActions eventId={roster.event.id} />} />
             <RosterList roster={roster} updatedAt={updatedAt} />
-            {hasFooter && <RosterFooter {...roster} />}
+            {hasFooter && (
+              <Footer>
+                <Button
+                  icon={ScanLine}
+                  label={t('roster.scan.title')}
+                  onPress={() => router.push(`/console/events/${roster.event.id}/scan`)}
+                />
+              </Footer>
+            )}
           </Screen>
         );
       }}
