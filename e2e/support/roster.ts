@@ -1,0 +1,26 @@
+import type { Page } from '@playwright/test';
+
+import type { Api } from './api';
+
+/** Reserves the event for a new student, and returns the student with the text of the ticket. */
+export async function createTicketHolder(
+  api: Api,
+  eventId: string,
+  displayName: string,
+  details: object = {},
+) {
+  const student = await api.createStudent({ displayName });
+  const reservation = await student.request('POST', `/events/${eventId}/reservation`, details);
+  return { ...student, ticketText: `shirube:ticket:${reservation.id}` };
+}
+
+export async function scanTicket(page: Page, ticketText: string) {
+  await page.getByLabel('Ticket text').fill(ticketText);
+  await page.getByLabel('Ticket text').press('Enter');
+}
+
+export async function uploadFile(page: Page, buttonName: string, name: string, buffer: Buffer) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: buttonName }).click();
+  await (await fileChooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
+}
