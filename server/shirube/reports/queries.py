@@ -1,14 +1,43 @@
 """Loading reports with their steps."""
 
 from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, literal, select
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    Row,
+    Select,
+    func,
+    inspect,
+    literal,
+    literal_column,
+    select,
+)
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm import selectinload
 
 from shirube.reports.errors import ReportNotFoundError
-from shirube.reports.models import Report, ReportStatus
+from shirube.reports.models import Report, ReportStatus, ReportStep
+
+# The attributes of a Report, with each step as a dictionary.
+ReportRow = Row[*tuple[Any, ...]]
+
+REPORT_COLUMNS = [
+    attribute.class_attribute
+    for attribute in inspect(Report).column_attrs
+    if not attribute.deferred
+]
+ORDERED_STEPS: aggregate_order_by[Any] = aggregate_order_by(
+    literal_column(ReportStep.__tablename__), ReportStep.order
+)
+STEPS = (
+    select(func.coalesce(func.json_agg(ORDERED_STEPS), func.json_build_array(), type_=JSON))
+    .where(ReportStep.report_id == Report.id)
+    .label("steps")
+)
 
 
 def build_status_condition(status: ReportStatus) -> ColumnElement[bool]:
@@ -16,15 +45,15 @@ def build_status_condition(status: ReportStatus) -> ColumnElement[bool]:
     return Report.status == literal(status.value, literal_execute=True)
 
 
-async def fetch_reports(session: AsyncSession, statement: Select[Report]) -> Sequence[Report]:
+async def fetch_reports(session: AsyncSession, statement: Select[Report]) -> Sequence[ReportRow]:
+    """Read plain rows, because building an ORM object for each step dominates a list request."""
     # One statement, so one snapshot: a second query could read steps edited after a withdrawal.
-    reports = await session.scalars(statement.options(joinedload(Report.steps)))
-    return reports.unique().all()
+    return (await session.execute(statement.with_only_columns(*REPORT_COLUMNS, STEPS))).all()
 
 
 async def fetch_report(
     session: AsyncSession, report_id: UUID, condition: ColumnElement[bool]
-) -> Report:
+) -> ReportRow:
     reports = await fetch_reports(session, select(Report).where(Report.id == report_id, condition))
     if not reports:
         raise ReportNotFoundError(report_id)

@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shirube.errors import InvalidFieldError
 from shirube.pagination import PAGE_SIZE
 from shirube.reports.models import Report, ReportStatus
-from shirube.reports.queries import build_status_condition, fetch_report, fetch_reports
+from shirube.reports.queries import ReportRow, build_status_condition, fetch_report, fetch_reports
 from shirube.reports.request_schemas import ReportFilter, ReportPageQuery
 from shirube.reports.schemas import ReportPage, ReportRead
 from shirube.schemas import Instant
@@ -19,7 +19,7 @@ from shirube.schemas import Instant
 CURSOR_ADAPTER: TypeAdapter[tuple[datetime | None, UUID]] = TypeAdapter(tuple[Instant, UUID])
 
 
-def encode_cursor(report: Report) -> str:
+def encode_cursor(report: ReportRow) -> str:
     return urlsafe_b64encode(CURSOR_ADAPTER.dump_json((report.published_at, report.id))).decode()
 
 
@@ -56,5 +56,5 @@ async def list_published_reports(session: AsyncSession, query: ReportPageQuery) 
     )
 
 
-async def get_published_report(session: AsyncSession, report_id: UUID) -> Report:
+async def get_published_report(session: AsyncSession, report_id: UUID) -> ReportRow:
     return await fetch_report(session, report_id, Report.status == ReportStatus.PUBLISHED)

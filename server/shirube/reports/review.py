@@ -11,14 +11,14 @@ from shirube.notifications.models import NotificationKind
 from shirube.notifications.service import create_notifications
 from shirube.reports.errors import OwnReportReviewError, ReportNotSubmittedError
 from shirube.reports.models import Report, ReportStatus
-from shirube.reports.queries import build_status_condition, fetch_reports, lock_report
+from shirube.reports.queries import ReportRow, build_status_condition, fetch_reports, lock_report
 from shirube.reports.request_schemas import ReportDecision, ReportRejection
 from shirube.versioning import validate_version
 
 REVIEW_QUEUE_SIZE = 100
 
 
-async def list_review_queue(session: AsyncSession) -> Sequence[Report]:
+async def list_review_queue(session: AsyncSession) -> Sequence[ReportRow]:
     return await fetch_reports(
         session,
         select(Report)

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shirube.reports.errors import ReportNotEditableError
 from shirube.reports.models import Report, ReportStatus, ReportStep
-from shirube.reports.queries import fetch_report, fetch_reports, lock_report
+from shirube.reports.queries import ReportRow, fetch_report, fetch_reports, lock_report
 from shirube.reports.request_schemas import ReportBody, ReportSubmission
 from shirube.users.service import lock_caller
 
@@ -94,10 +94,10 @@ async def delete_report(session: AsyncSession, author_id: UUID, report_id: UUID)
     await session.commit()
 
 
-async def list_own_reports(session: AsyncSession, author_id: UUID) -> Sequence[Report]:
+async def list_own_reports(session: AsyncSession, author_id: UUID) -> Sequence[ReportRow]:
     statement = select(Report).where(Report.author_id == author_id)
     return await fetch_reports(session, statement.order_by(Report.updated_at.desc()))
 
 
-async def get_own_report(session: AsyncSession, author_id: UUID, report_id: UUID) -> Report:
+async def get_own_report(session: AsyncSession, author_id: UUID, report_id: UUID) -> ReportRow:
     return await fetch_report(session, report_id, Report.author_id == author_id)
