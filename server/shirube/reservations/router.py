@@ -6,7 +6,7 @@ from shirube.auth.dependencies import CurrentCaller, require_feature
 from shirube.context import Context, Session
 from shirube.flags.models import Feature
 from shirube.notifications.dependencies import DELIVER_NOTIFICATIONS
-from shirube.reservations import service
+from shirube.reservations import booking, service
 from shirube.reservations.schemas import ReservationCreate, ReservationRead
 from shirube.schemas import ItemList
 
@@ -18,7 +18,7 @@ async def create_reservation(
     event_id: UUID, caller: CurrentCaller, context: Context, body: ReservationCreate | None = None
 ) -> ReservationRead:
     fields = body or ReservationCreate()
-    return await service.create_reservation(context.database, caller.user, event_id, fields)
+    return await booking.create_reservation(context.database, caller.user, event_id, fields)
 
 
 @router.delete("/events/{event_id}/reservation", dependencies=[DELIVER_NOTIFICATIONS])

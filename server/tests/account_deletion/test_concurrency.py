@@ -6,8 +6,9 @@ from sqlalchemy import select
 from shirube.events.queries import lock_event
 from shirube.notifications.models import NotificationKind
 from shirube.notifications.service import notify_about_event
+from shirube.reservations.booking import BookingRequest, apply_requests
 from shirube.reservations.models import Reservation
-from shirube.reservations.service import INSERT_RESERVATION
+from shirube.reservations.schemas import ReservationCreate
 from tests.support.factories import create_event
 from tests.support.locks import start_blocked_task
 from tests.support.requests import fetch_event, reserve_event
@@ -17,8 +18,8 @@ async def test_reservation_committed_during_the_deletion_is_released(
     student, other_student, session, database
 ):
     event = await create_event(session, capacity=1)
-    parameters = {"event_id": event.id, "user_id": student.user.id, "now": datetime.now(UTC)}
-    await session.execute(INSERT_RESERVATION, parameters | {"contact_phone": None, "note": ""})
+    request = BookingRequest(student.user.id, ReservationCreate(), datetime.now(UTC))
+    await apply_requests(session, event.id, [request])
     deletion = await start_blocked_task(student.delete("/me"), database)
 
     await session.commit()
