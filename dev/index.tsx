@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 
 import { DemoAccountPicker } from './DemoAccountPicker';
 import { browserAdapters } from './adapters';
-import { loadBrowserFonts } from './browserFonts';
+import { applyBrowserStyles } from './browserStyles';
 
 const DEV_SERVER_PORT = 8000;
 const isBrowser = Platform.OS === 'web';
@@ -34,5 +34,5 @@ function DevelopmentApp() {
   );
 }
 
-if (isBrowser) loadBrowserFonts();
+if (isBrowser) applyBrowserStyles();
 registerRootComponent(DevelopmentApp);

@@ -15,6 +15,7 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 // Jest has no layout engine; these sizes give FlashList a screen of about nine rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

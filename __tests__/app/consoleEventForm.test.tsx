@@ -5,7 +5,6 @@ import { buildEvent } from '@testing/factories';
 import { pressButton, receiveChangeSignal, typeText } from '@testing/interactions';
 import { advanceTime, createTestApp } from '@testing/renderApp';
 
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 const SILENT_PREVIEW = { notifiedCount: 0, promotedCount: 0 };
 

@@ -15,7 +15,6 @@ import {
 } from '@testing/scheduleApp';
 import { buildItem } from '@testing/scheduleFactories';
 
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 function listServerTitles(api) {
   return [...api.scheduleItems.values()].map((item) => item.title);

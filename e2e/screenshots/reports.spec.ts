@@ -25,7 +25,7 @@ test('report list', async ({ page, api, openApp, setApiReachable, capture, t }) 
   await page.getByRole('radio', { name: t('reports.industries.food') }).click();
   await capture('reports-too-few');
   const year = new Date().getFullYear() + 5;
-  await chooseOption(page, t('reports.filters.allYears'), t('reports.classOf', { year }));
+  await chooseOption(page, t('reports.filters.allYears'), t('profile.gradYearOption', { year }));
   await capture('reports-no-match');
   await setApiReachable(false);
   await page.reload();

@@ -27,9 +27,11 @@ export async function startApiServer() {
     ['-m', 'dev', '--temporary', '--host', '127.0.0.1', '--port', String(port)],
     { cwd: 'server', stdio: ['ignore', 'ignore', 'pipe'] },
   );
+  // Covers a failed start, after which `stop` is never called.
+  process.once('exit', () => child.kill());
   let log = '';
   child.stderr.on('data', (chunk) => (log += chunk));
-  await expect.poll(() => log, { timeout: 60_000 }).toContain('Uvicorn running');
+  await expect.poll(() => log, { timeout: 100_000 }).toContain('Uvicorn running');
 
   return {
     url: `http://127.0.0.1:${port}`,

@@ -1,6 +1,6 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
-import { type Colors, colorSchemes } from '@/tokens';
+import { type Colors, colorSchemes, size } from '@/tokens';
 
 export function useSchemeName(): 'light' | 'dark' {
   return useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -8,6 +8,10 @@ export function useSchemeName(): 'light' | 'dark' {
 
 export function useColors(): Colors {
   return colorSchemes[useSchemeName()];
+}
+
+export function useIsCompact(): boolean {
+  return useWindowDimensions().width < size.compactWidth;
 }
 
 /** Builds a style sheet once per colour scheme, and returns the hook that selects one. */

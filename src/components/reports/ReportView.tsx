@@ -25,7 +25,7 @@ export function ReportView({ report }: { report: ReportContent }) {
             tone={INDUSTRY_STYLES[industry].tone}
           />
         )}
-        {gradYear !== null && <Badge label={t('reports.classOf', { year: gradYear })} />}
+        {gradYear !== null && <Badge label={t('profile.gradYearOption', { year: gradYear })} />}
       </Box>
       <Text role="heading" variant="title">
         {companyCategory || t('reports.untitled')}

@@ -15,5 +15,5 @@ export function listIndustryOptions(t: TFunction): Option<Industry>[] {
 }
 
 export function listGradYearOptions(t: TFunction, now: number): Option<number>[] {
-  return listGradYears(now).map((year) => ({ value: year, label: t('reports.classOf', { year }) }));
+  return listGradYears(now).map((year) => ({ value: year, label: t('profile.gradYearOption', { year }) }));
 }

@@ -1,24 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Box } from '@/components/ui/Box';
-import { Card } from '@/components/ui/Card';
+import { CountTile } from '@/components/ui/CountTile';
 import { Text } from '@/components/ui/Text';
 import { formatEventSummary } from '@/domains/events/format';
 import { countByStatus, type Roster } from '@/domains/roster/entries';
-import { radius, spacing } from '@/tokens';
-
-function CountTile({ label, count }: { label: string; count: number }) {
-  return (
-    <Card accessible aria-label={`${label}: ${count}`} style={styles.tile}>
-      <Text variant="title">{count}</Text>
-      <Text variant="caption" color="mutedText">
-        {label}
-      </Text>
-    </Card>
-  );
-}
 
 export function RosterSummary({ event, entries }: Roster) {
   const { t } = useTranslation();
@@ -50,7 +37,3 @@ export function RosterSummary({ event, entries }: Roster) {
     </Box>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: 0, minWidth: '25%', padding: spacing.md, borderRadius: radius.button },
-});

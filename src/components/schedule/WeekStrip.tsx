@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { DayCell } from './DayCell';
 
@@ -14,6 +14,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatDate } from '@/core/dates';
+import { useIsCompact } from '@/core/theme';
 import { type AgendaEntry, listEntriesBetween } from '@/domains/schedule/agenda';
 import {
   addDays,
@@ -34,7 +35,7 @@ interface WeekStripProps {
 export function WeekStrip({ entries, today, selectedDay, onSelect }: WeekStripProps) {
   const { t } = useTranslation();
   const [isChoosingDate, setIsChoosingDate] = useState(false);
-  const isCompact = useWindowDimensions().width < size.compactWidth;
+  const isCompact = useIsCompact();
   const weekStart = getWeekStart(selectedDay, today);
   const month = formatDate(selectedDay, 'month');
   const arrows = [

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { OfflineBanner } from './OfflineBanner';
 
@@ -14,7 +14,8 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useUser } from '@/domains/session/store';
-import { size, spacing } from '@/tokens';
+import { useIsCompact } from '@/core/theme';
+import { spacing } from '@/tokens';
 
 interface TabScreenProps {
   title: string;
@@ -30,7 +31,7 @@ interface TabScreenProps {
 export function TabScreen({ title, contextLine, updatedAt, action, children }: TabScreenProps) {
   const { t } = useTranslation();
   const user = useUser();
-  const isCompact = useWindowDimensions().width < size.compactWidth;
+  const isCompact = useIsCompact();
   return (
     <Screen hasBottomBar>
       <Box gap="md" style={styles.header}>

@@ -1,15 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Box } from '@/components/ui/Box';
-import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
+import { CountTile } from '@/components/ui/CountTile';
 import type { CampusEvent } from '@/domains/events/types';
 import { countByStatus } from '@/domains/roster/entries';
 import { useRosterQuery } from '@/domains/roster/queries';
-import { radius, spacing } from '@/tokens';
-
-const UNKNOWN_COUNT = '–';
 
 export function ReservationCounts({ event }: { event: CampusEvent }) {
   const { t } = useTranslation();
@@ -17,22 +12,13 @@ export function ReservationCounts({ event }: { event: CampusEvent }) {
   const counts = [
     ['reserved', event.occupiedCount],
     ['waitlisted', event.waitlistCount],
-    ['attended', entries ? countByStatus(entries).attended : UNKNOWN_COUNT],
+    ['attended', entries && countByStatus(entries).attended],
   ] as const;
   return (
     <Box isRow isWrapping gap="sm" align="stretch">
       {counts.map(([name, count]) => (
-        <Card key={name} accessible style={styles.tile}>
-          <Text variant="title">{count}</Text>
-          <Text variant="caption" color="mutedText">
-            {t(`staffEvents.manage.counts.${name}`)}
-          </Text>
-        </Card>
+        <CountTile key={name} label={t(`staffEvents.manage.counts.${name}`)} count={count} />
       ))}
     </Box>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: 0, minWidth: '25%', padding: spacing.md, borderRadius: radius.button },
-});

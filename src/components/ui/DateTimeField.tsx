@@ -11,6 +11,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 import { formatDate } from '@/core/dates';
+import { useIsCompact } from '@/core/theme';
 
 interface DateTimeFieldProps extends FieldProps {
   /** The path of a field that holds an ISO 8601 instant. */
@@ -24,6 +25,7 @@ export function DateTimeField({ name, isDateOnly, onChanged, ...fieldProps }: Da
   const { t } = useTranslation();
   const { field, fieldState } = useController({ name });
   const [openMode, setOpenMode] = useState<'date' | 'time' | null>(null);
+  const isCompact = useIsCompact();
   const styles = useControlStyles();
   const controlStyle = [styles.control, fieldState.invalid && styles.invalid];
   const labels = {
@@ -47,7 +49,7 @@ export function DateTimeField({ name, isDateOnly, onChanged, ...fieldProps }: Da
           onPress={() => setOpenMode('date')}
           style={[controlStyle, styles.value]}
         >
-          <Icon icon={Calendar} color="mutedText" />
+          {!isCompact && <Icon icon={Calendar} color="mutedText" />}
           <Text style={styles.value}>{dateText}</Text>
         </Touchable>
         {!isDateOnly && (

@@ -5,6 +5,7 @@ import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
 
 import { useColors } from '@/core/theme';
+import { opacity } from '@/tokens';
 
 interface SwitchRowProps {
   title: string;
@@ -25,6 +26,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
       aria-checked={value}
       disabled={isDisabled}
       onPress={() => onChange(!value)}
+      style={isDisabled && { opacity: opacity.disabled }}
     >
       <ListRow
         {...rowProps}

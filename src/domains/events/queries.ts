@@ -11,6 +11,8 @@ import { useFlags } from '@/domains/campus/queries';
 
 /** Invalidating this key also refreshes every query whose key starts with it. */
 export const EVENTS_QUERY_KEY = ['events'];
+/** The prefix of the console's queries, so that a change to any event refreshes them. */
+export const CONSOLE_QUERY_KEY = [...EVENTS_QUERY_KEY, 'console'];
 
 async function syncEvents(): Promise<EventCache> {
   const cache = queryClient.getQueryData<EventCache>(EVENTS_QUERY_KEY);

@@ -16,7 +16,7 @@ export function formatReportSummary({ gradYear, steps }: Report): string {
   const stepCount = t('reports.stepCount', { count: steps.length });
   const monthCount = Math.round(moment(steps.at(-1)?.date).diff(steps[0]?.date, 'months', true));
   return joinDetails(
-    t('reports.classOf', { year: gradYear }),
+    t('profile.gradYearOption', { year: gradYear }),
     monthCount > 0 ? t('reports.stepsOverMonths', { stepCount, count: monthCount }) : stepCount,
   );
 }

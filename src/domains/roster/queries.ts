@@ -5,10 +5,9 @@ import type { Roster, RosterEntry } from './entries';
 import { httpClient } from '@/core/api/httpClient';
 import type { Schemas } from '@/core/api/types';
 import { queryClient, updateQueryData } from '@/core/sync/queryClient';
-import { EVENTS_QUERY_KEY } from '@/domains/events/queries';
+import { CONSOLE_QUERY_KEY } from '@/domains/events/queries';
 import { NO_STORE_HEADERS } from '@/domains/files/transfer';
 
-const CONSOLE_QUERY_KEY = [...EVENTS_QUERY_KEY, 'console'];
 
 function getRosterQueryKey(eventId: string): string[] {
   return [...CONSOLE_QUERY_KEY, 'roster', eventId];

@@ -6,12 +6,12 @@ import type { Schemas } from '@/core/api/types';
 import { queryClient } from '@/core/sync/queryClient';
 import { useRefetchOnScreenFocus } from '@/core/sync/useRefetchOnScreenFocus';
 import { useFlags } from '@/domains/campus/queries';
-import { EVENTS_QUERY_KEY } from '@/domains/events/queries';
+import { CONSOLE_QUERY_KEY } from '@/domains/events/queries';
 import { PROFILE_QUERY_KEY } from '@/domains/profile/queries';
 
 export type ConsoleSummary = Schemas['ConsoleSummary'];
 
-const SUMMARY_QUERY_KEY = [...EVENTS_QUERY_KEY, 'console', 'summary'];
+const SUMMARY_QUERY_KEY = [...CONSOLE_QUERY_KEY, 'summary'];
 
 async function fetchSummary(): Promise<ConsoleSummary> {
   try {

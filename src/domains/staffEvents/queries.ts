@@ -8,7 +8,7 @@ import type { ItemList, Schemas } from '@/core/api/types';
 import { queryClient } from '@/core/sync/queryClient';
 import type { QueryState } from '@/core/sync/queryState';
 import { type PagedList, usePagedList } from '@/core/sync/usePagedList';
-import { EVENTS_QUERY_KEY, useEvents } from '@/domains/events/queries';
+import { CONSOLE_QUERY_KEY, EVENTS_QUERY_KEY, useEvents } from '@/domains/events/queries';
 import type { CampusEvent } from '@/domains/events/types';
 
 export type ConsoleEvent = Schemas['ConsoleEvent'];
@@ -18,7 +18,6 @@ type EventUpdate = Schemas['EventUpdate'];
 
 export const EVENT_GROUPS: EventGroup[] = ['upcoming', 'drafts', 'past'];
 
-const CONSOLE_QUERY_KEY = [...EVENTS_QUERY_KEY, 'console'];
 const LISTS_QUERY_KEY = [...CONSOLE_QUERY_KEY, 'list'];
 
 function getDetailQueryKey(eventId: string): string[] {

@@ -8,7 +8,6 @@ export const reports = defineSection({
   en: {
     contextLine: 'From seniors with offers',
     industry: 'Industry',
-    classOf: 'Class of {{year}}',
     untitled: 'Untitled report',
     messageHeading: 'To younger students',
     openHint: 'Opens the report',
@@ -75,7 +74,6 @@ export const reports = defineSection({
   ja: {
     contextLine: '内定した先輩から',
     industry: '業界',
-    classOf: '{{year}}年卒',
     untitled: '無題の体験記',
     messageHeading: '後輩へのメッセージ',
     openHint: '体験記を開きます',

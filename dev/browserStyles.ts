@@ -14,8 +14,13 @@ const FONT_FILES = [
   { ...typography.mono, url: JetBrainsMono_700Bold },
 ];
 
-/** Declares the font families that a phone build embeds. In a browser, an asset is its URL. */
-export function loadBrowserFonts(): void {
+// react-native-web ignores thumbColor on a switch that is on, and draws it teal.
+const SWITCH_THUMB_RULE = 'div:has(+ input[role="switch"]) { background-color: white !important }';
+
+/** Makes the preview look like a phone build. */
+export function applyBrowserStyles(): void {
+  document.head.appendChild(document.createElement('style')).textContent = SWITCH_THUMB_RULE;
+  // In a browser, a font asset is its URL.
   for (const { fontFamily, fontWeight, url } of FONT_FILES) {
     document.fonts.add(new FontFace(fontFamily, `url(${url})`, { weight: fontWeight }));
   }
