@@ -49,5 +49,5 @@ module.exports = defineConfig([
   },
   // Playwright reads a fixture's dependencies from its destructuring pattern.
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
-  { files: ['*.js', 'dev/*.js'], languageOptions: { globals: globals.node } },
+  { files: ['*.js', '{dev,benchmarks}/*.js'], languageOptions: { globals: globals.node } },
 ]);

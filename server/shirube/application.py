@@ -8,6 +8,7 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from shirube.body_limit import BodyLimitMiddleware
+from shirube.cache_control import NoStoreMiddleware
 from shirube.context import AppContext, get_app_context
 from shirube.error_handlers import register_error_handlers
 from shirube.errors import ErrorResponse
@@ -39,6 +40,7 @@ def create_api() -> FastAPI:
     register_error_handlers(app)
     app.add_middleware(GZipMiddleware, compresslevel=4)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     return app
 
 

@@ -11,8 +11,9 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 # Contention on one event row lowers throughput as connections are added, so the pools are small.
 POOL_SIZE = 5
-POOL_TIMEOUT_SECONDS = 5
-LOCK_TIMEOUT_SECONDS = 3
+# A request can wait for both pools and a lock; the sum stays under the app's 10 s timeout.
+POOL_TIMEOUT_SECONDS = 3
+LOCK_TIMEOUT_SECONDS = 2
 
 PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, server_default=func.gen_random_uuid())]
 CreatedAt = Annotated[datetime, mapped_column(server_default=func.clock_timestamp())]
@@ -45,12 +46,15 @@ def get_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_pooled_engine(database_url: str, isolation_level: str) -> AsyncEngine:
+def create_pooled_engine(
+    database_url: str, isolation_level: str, *, pool_pre_ping: bool
+) -> AsyncEngine:
     return create_async_engine(
         get_driver_url(database_url),
         isolation_level=isolation_level,
         pool_size=POOL_SIZE,
         max_overflow=0,
+        pool_pre_ping=pool_pre_ping,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
         connect_args={
@@ -63,13 +67,16 @@ def create_pooled_engine(database_url: str, isolation_level: str) -> AsyncEngine
 class Database:
     """Two pools on one database.
 
-    `create_session` serves transactions. `autocommit_engine` serves single statements on hot
-    paths, where BEGIN and COMMIT would triple the round trips.
+    `create_session` serves transactions. `autocommit_engine` serves authentication and the
+    health check: single reads that never wait behind a lock, and that BEGIN, COMMIT or a ping
+    would slow by a round trip each.
     """
 
     def __init__(self, database_url: str) -> None:
-        self.engine = create_pooled_engine(database_url, "READ COMMITTED")
-        self.autocommit_engine = create_pooled_engine(database_url, "AUTOCOMMIT")
+        self.engine = create_pooled_engine(database_url, "READ COMMITTED", pool_pre_ping=True)
+        self.autocommit_engine = create_pooled_engine(
+            database_url, "AUTOCOMMIT", pool_pre_ping=False
+        )
         self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
 
     async def close(self) -> None:

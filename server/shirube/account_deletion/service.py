@@ -50,8 +50,7 @@ async def lock_related_events(session: AsyncSession, user_id: UUID) -> Sequence[
 def is_attendance_history(reservation: Reservation, event: Event) -> bool:
     if reservation.status is ReservationStatus.WAITLISTED:
         return False
-    is_marked = reservation.status in (ReservationStatus.ATTENDED, ReservationStatus.NO_SHOW)
-    return is_marked or event.starts_at <= datetime.now(UTC)
+    return reservation.is_attendance_marked or event.starts_at <= datetime.now(UTC)
 
 
 async def erase_reservations(session: AsyncSession, user_id: UUID, events: Sequence[Event]) -> None:

@@ -25,7 +25,6 @@ FILE_RESPONSES: dict[int | str, dict[str, Any]] = {
     200: {"content": {media_type.value: {} for media_type in MediaType}}
 }
 FILE_HEADERS = {
-    "Cache-Control": "private, max-age=86400",
     "Vary": "Authorization",
     "X-Content-Type-Options": "nosniff",
 }

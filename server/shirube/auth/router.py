@@ -50,5 +50,5 @@ async def get_link_page(
     """Consume nothing, because mail scanners open links before the user does."""
     return HTMLResponse(
         render_link_page(locale, token, str(context.settings.website_url)),
-        headers={"Cache-Control": "no-store", "Referrer-Policy": "no-referrer"},
+        headers={"Referrer-Policy": "no-referrer"},
     )

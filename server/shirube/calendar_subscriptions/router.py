@@ -48,4 +48,4 @@ async def get_calendar(secret: str, context: Context) -> Response:
         entries = await list_entries(session, user, context.settings.time_zone)
     # Serialization is CPU-bound, so it holds neither a connection nor the event loop.
     content = await run_in_threadpool(serialize_calendar, user.id, entries)
-    return Response(content, media_type="text/calendar", headers={"Cache-Control": "no-store"})
+    return Response(content, media_type="text/calendar")

@@ -45,3 +45,7 @@ class Reservation(Base):
     position: Mapped[int | None]
     checked_in_at: Mapped[datetime | None]
     created_at: Mapped[CreatedAt]
+
+    @property
+    def is_attendance_marked(self) -> bool:
+        return self.status in (ReservationStatus.ATTENDED, ReservationStatus.NO_SHOW)

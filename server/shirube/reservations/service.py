@@ -30,8 +30,7 @@ async def cancel_reservation(session: AsyncSession, user_id: UUID, event_id: UUI
     reservation = await find_held_reservation(session, user_id, event_id)
     if reservation is None:
         raise errors.ReservationNotFoundError(f"no reservation is held for event_id={event_id}")
-    is_marked = reservation.status in (ReservationStatus.ATTENDED, ReservationStatus.NO_SHOW)
-    if is_marked or event.starts_at <= datetime.now(UTC):
+    if reservation.is_attendance_marked or event.starts_at <= datetime.now(UTC):
         raise errors.CancellationClosedError(
             f"event_id={event_id} has started or attendance is already marked"
         )

@@ -69,6 +69,5 @@ async def export_roster(
     )
     headers = {
         "Content-Disposition": export.build_content_disposition(roster.event, time_zone),
-        "Cache-Control": "no-store",
     }
     return Response(content, media_type=export.XLSX_MEDIA_TYPE, headers=headers)

@@ -1,6 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
 import Send from 'lucide-react-native/icons/send';
 import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +15,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { TextField } from '@/components/ui/TextField';
 import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
-import type { Schemas } from '@/core/api/types';
 import { useIsOffline } from '@/core/connectivity';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { goBack } from '@/core/navigation';
@@ -35,8 +36,14 @@ export function AnnouncementForm({ event, entries }: Roster) {
   });
   const recipientCount = countRecipients(entries);
 
-  async function saveAnnouncement(values: Schemas['AnnouncementCreate']) {
-    showToast(t('roster.announcement.sent', { count: await sendAnnouncement(event.id, values) }));
+  // A retry of the same text reuses its identifier, so that students receive it once.
+  const [idByMessage] = useState(() => new Map<string, string>());
+
+  async function saveAnnouncement({ message }: { message: string }) {
+    const id = idByMessage.get(message) ?? randomUUID();
+    idByMessage.set(message, id);
+    const count = await sendAnnouncement(event.id, { id, message });
+    showToast(t('roster.announcement.sent', { count }));
   }
 
   return (

@@ -7,7 +7,6 @@ import { hasErrorCode } from '@/core/api/errors';
 import { fetchItems, httpClient } from '@/core/api/httpClient';
 import type { FileAdapter } from '@/core/device/types';
 import { updateQueryData } from '@/core/sync/queryClient';
-import { deleteFilesAtSessionEnd } from '@/domains/files/temporaryFiles';
 import { TRANSFER_TIMEOUT_MS } from '@/domains/files/transfer';
 
 function getQueryKey(parentPath: string): string[] {
@@ -29,7 +28,6 @@ export async function pickAndUploadAttachment(
   files: FileAdapter,
   parentPath: string,
 ): Promise<void> {
-  deleteFilesAtSessionEnd(files);
   const file = await files.pickFile(MEDIA_TYPES);
   if (!file) return;
   const { byteCount = 0, formData } = file;

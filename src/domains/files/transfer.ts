@@ -1,7 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { AxiosResponseHeaders } from 'axios';
 
-import { deleteFilesAtSessionEnd } from './temporaryFiles';
 
 import { getErrorMessage } from '@/core/api/errors';
 import { httpClient } from '@/core/api/httpClient';
@@ -11,9 +10,6 @@ import { showToast } from '@/core/toast';
 
 /** Allows a file of the maximum size on a slow mobile connection. */
 export const TRANSFER_TIMEOUT_MS = 120_000;
-
-/** Keeps a response out of the platform's HTTP disk cache. */
-export const NO_STORE_HEADERS = { 'Cache-Control': 'no-store' };
 
 /** An error body arrives as bytes too, and `ApiError` needs its code. */
 function parseErrorBody(body: ArrayBuffer, headers: AxiosResponseHeaders): unknown {
@@ -33,7 +29,6 @@ function parseFileName(contentDisposition: string): string {
 async function downloadFile(path: string): Promise<SharedFile> {
   const { data, headers } = await httpClient.get<ArrayBuffer>(path, {
     responseType: 'arraybuffer',
-    headers: NO_STORE_HEADERS,
     timeout: TRANSFER_TIMEOUT_MS,
     transformResponse: parseErrorBody,
   });
@@ -50,7 +45,6 @@ export function useFileShare(path: string): UseMutationResult<void, Error, void>
   return useMutation({
     async mutationFn() {
       const file = await downloadFile(path);
-      deleteFilesAtSessionEnd(files);
       await files.shareFile(file);
     },
     onError: (error) => showToast(getErrorMessage(error)),

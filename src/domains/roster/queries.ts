@@ -6,7 +6,6 @@ import { httpClient } from '@/core/api/httpClient';
 import type { Schemas } from '@/core/api/types';
 import { queryClient, updateQueryData } from '@/core/sync/queryClient';
 import { CONSOLE_QUERY_KEY } from '@/domains/events/queries';
-import { NO_STORE_HEADERS } from '@/domains/files/transfer';
 
 
 function getRosterQueryKey(eventId: string): string[] {
@@ -18,9 +17,7 @@ function toRoster({ event, items }: Schemas['Roster']): Roster {
 }
 
 async function fetchRoster(eventId: string): Promise<Roster> {
-  const response = await httpClient.get<Schemas['Roster']>(`/events/${eventId}/reservations`, {
-    headers: NO_STORE_HEADERS,
-  });
+  const response = await httpClient.get<Schemas['Roster']>(`/events/${eventId}/reservations`);
   return toRoster(response.data);
 }
 

@@ -26,6 +26,7 @@ async function deactivateSession(device: DeviceAdapters): Promise<void> {
   setCredentials(null);
   useSessionStore.setState({ session: null });
   closeChangeQueue();
+  device.files.deleteTemporaryFiles();
   await Promise.all([
     device.secureStorage.deleteItem(STORAGE_KEY),
     deleteCache(),

@@ -10,9 +10,6 @@ import { files } from './files';
 import { haptics } from './haptics';
 import { notifications } from './notifications';
 
-// The previous process may have been killed before it deleted its files.
-files.deleteTemporaryFiles();
-
 export const nativeAdapters: DeviceAdapters = {
   secureStorage: {
     getItem: SecureStore.getItemAsync,

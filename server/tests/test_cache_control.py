@@ -1,0 +1,2 @@
+async def test_response_forbids_caching(student):
+    assert (await student.get("/me")).headers["cache-control"] == "no-store"
