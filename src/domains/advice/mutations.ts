@@ -12,17 +12,23 @@ function storeMessage(message: AdvisorMessage): AdvisorMessage {
   return message;
 }
 
-/** Creates the message if `messageId` is undefined. */
-export async function saveMessage(
-  messageId: string | undefined,
+/** A retry with the same `id` updates the message that the first attempt created. */
+export async function createMessage(
+  id: string,
   values: MessageValues,
   status: MessageStatus,
 ): Promise<AdvisorMessage> {
-  const body = { ...values, status };
-  const response = messageId
-    ? await httpClient.patch<AdvisorMessage>(`/advisor-messages/${messageId}`, body)
-    : await httpClient.post<AdvisorMessage>('/advisor-messages', body);
-  return storeMessage(response.data);
+  const body = { ...values, id, status };
+  return storeMessage((await httpClient.post<AdvisorMessage>('/advisor-messages', body)).data);
+}
+
+export async function updateMessage(
+  messageId: string,
+  values: MessageValues,
+  status: MessageStatus,
+): Promise<AdvisorMessage> {
+  const path = `/advisor-messages/${messageId}`;
+  return storeMessage((await httpClient.patch<AdvisorMessage>(path, { ...values, status })).data);
 }
 
 export async function reloadMessage(messageId: string): Promise<AdvisorMessage> {

@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { getMessageValues, messageFormSchema, type MessageValues, rebaseEdits } from './form';
-import { reloadMessage, saveMessage } from './mutations';
+import { createMessage, reloadMessage, updateMessage } from './mutations';
 import type { AdvisorMessage, MessageStatus } from './types';
 
 import { hasErrorCode } from '@/core/api/errors';
@@ -29,6 +30,7 @@ export function useMessageForm(
     resolver: zodResolver(messageFormSchema),
     defaultValues: message ? getMessageValues(message) : { title: '', body: '' },
   });
+  const [newMessageId] = useState(randomUUID);
   const savedMessage = useRef<AdvisorMessage>(null);
   const [requestedStatus, setRequestedStatus] = useState<MessageStatus | null>(null);
   const [hasConflict, setHasConflict] = useState(false);
@@ -57,7 +59,7 @@ export function useMessageForm(
       setRequestedStatus(status);
       setHasConflict(false);
       try {
-        savedMessage.current = await saveMessage(message?.id, values, status);
+        savedMessage.current = message ? await updateMessage(message.id, values, status) : await createMessage(newMessageId, values, status);
       } catch (error) {
         if (message && hasErrorCode(error, 'version_conflict')) {
           await rebaseOnLatestVersion(message.id);

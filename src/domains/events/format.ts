@@ -1,28 +1,30 @@
 import { t } from 'i18next';
-import moment, { type Moment } from 'moment';
+import moment from 'moment';
 
 import type { CampusEvent } from './types';
 
 import { formatDate, formatTimeRange } from '@/core/dates';
 import { joinDetails } from '@/core/text';
 
+const HALF_DAY_MS = 12 * 60 * 60 * 1000;
+
 /**
  * An instant on the event's first day. An all-day event starts at campus midnight; noon of that
  * day has the same date on a device up to 12 hours away.
  */
-export function getFirstDay(event: CampusEvent): Moment {
-  return moment(event.startsAt).add(event.allDay ? 12 : 0, 'hours');
+export function getFirstDay(event: CampusEvent): number {
+  return Date.parse(event.startsAt) + (event.allDay ? HALF_DAY_MS : 0);
 }
 
 /** An instant on the last day of an all-day event, which ends at campus midnight. */
-export function getLastDay(event: CampusEvent): Moment {
-  return moment(event.endsAt).subtract(12, 'hours');
+export function getLastDay(event: CampusEvent): number {
+  return Date.parse(event.endsAt) - HALF_DAY_MS;
 }
 
 export function formatEventTime(event: CampusEvent): string {
   if (!event.allDay) return formatTimeRange(event.startsAt, event.endsAt);
   const lastDay = getLastDay(event);
-  return lastDay.isAfter(getFirstDay(event), 'day')
+  return moment(lastDay).isAfter(getFirstDay(event), 'day')
     ? t('events.allDayUntil', { date: formatDate(lastDay, 'day') })
     : t('events.allDay');
 }

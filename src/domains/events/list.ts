@@ -1,5 +1,3 @@
-import moment from 'moment';
-
 import { acceptsReservations, hasEnded } from './availability';
 import { getFirstDay } from './format';
 import type { CampusEvent, HostBody } from './types';
@@ -37,14 +35,17 @@ export function filterEvents(
   );
 }
 
+/** Runs for every event, and Date is much cheaper than moment's startOf. */
+function getMonday(instant: number): number {
+  const date = new Date(instant);
+  const daysSinceMonday = (date.getDay() + 6) % 7;
+  return new Date(date.getFullYear(), date.getMonth(), date.getDate() - daysSinceMonday).getTime();
+}
+
 /** Keys each section by its Monday. A running event counts for the current week. */
 export function groupEventsByWeek(
   events: CampusEvent[],
   now: number,
 ): SectionItem<number, CampusEvent>[] {
-  return groupIntoSections(events, (event) =>
-    moment(Math.max(getFirstDay(event).valueOf(), now))
-      .startOf('isoWeek')
-      .valueOf(),
-  );
+  return groupIntoSections(events, (event) => getMonday(Math.max(getFirstDay(event), now)));
 }

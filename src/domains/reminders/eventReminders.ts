@@ -1,9 +1,9 @@
 import { t } from 'i18next';
 
+import type { Reminder } from './reconciliation';
 import { getDayBeforeTime, getDeadlineReminderTime } from './times';
 
 import { formatDate } from '@/core/dates';
-import type { LocalNotification } from '@/core/device/types';
 import { acceptsReservations } from '@/domains/events/availability';
 import { formatEventSummary, getFirstDay } from '@/domains/events/format';
 import type { CampusEvent } from '@/domains/events/types';
@@ -18,12 +18,14 @@ export interface EventReminderInput {
   now: number;
 }
 
-function buildDayBeforeReminder(event: CampusEvent, reminderTime: string): LocalNotification {
+function buildDayBeforeReminder(event: CampusEvent, reminderTime: string): Reminder {
   return {
     id: `event:${event.id}`,
     fireAt: getDayBeforeTime(getFirstDay(event), reminderTime),
+formatText: () => ({
     title: t('notifications.reminders.dayBefore', { title: event.title }),
     body: formatEventSummary(event),
+}),
     target: { eventId: event.id },
   };
 }
@@ -32,20 +34,22 @@ function buildDeadlineReminder(
   event: CampusEvent,
   reminderTime: string,
   now: number,
-): LocalNotification {
+): Reminder {
   return {
     id: `reserve-deadline:${event.id}`,
     fireAt: getDeadlineReminderTime(event.reserveDeadline, reminderTime, now),
+formatText: () => ({
     title: t('notifications.reminders.reserveDeadline', { title: event.title }),
     body: t('events.detail.reserveBy', { time: formatDate(event.reserveDeadline, 'dayAndTime') }),
+}),
     target: { eventId: event.id },
   };
 }
 
 /** The future reminders of favourited, confirmed and linked events. */
-export function buildEventReminders(input: EventReminderInput): LocalNotification[] {
+export function buildEventReminders(input: EventReminderInput): Reminder[] {
   const { events, favoriteIds, reservations, linkedEventIds, reminderTime, now } = input;
-  const reminders: LocalNotification[] = [];
+  const reminders: Reminder[] = [];
   for (const event of events) {
     if (event.status !== 'published') continue;
     const isFavorite = favoriteIds.has(event.id);

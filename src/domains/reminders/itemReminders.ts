@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 
+import type { Reminder } from './reconciliation';
 import { getDayBeforeTime, getDeadlineReminderTime } from './times';
 
 import { formatDate, formatTimeRange } from '@/core/dates';
@@ -18,27 +19,31 @@ export interface ItemReminderInput {
   now: number;
 }
 
-function buildReminder(item: ScheduleItem, reminderTime: string, now: number): LocalNotification {
+function buildReminder(item: ScheduleItem, reminderTime: string, now: number): Reminder {
   const { title, company, startsAt, endsAt, place } = item;
   const identity = { id: ID_PREFIX + item.id, target: { scheduleItemId: item.id } };
   if (item.isDeadline) {
     return {
       ...identity,
       fireAt: getDeadlineReminderTime(startsAt, reminderTime, now),
+formatText: () => ({
       title: t('schedule.dueReminder', { title }),
       body: joinDetails(company, t('schedule.dueAt', { time: formatDate(startsAt, 'dayAndTime') })),
+}),
     };
   }
   return {
     ...identity,
     fireAt: getDayBeforeTime(startsAt, reminderTime),
+formatText: () => ({
     title: t('notifications.reminders.dayBefore', { title }),
     body: joinDetails(company, formatTimeRange(startsAt, endsAt), place),
+}),
   };
 }
 
 /** The future reminders of the items that are not marked done. */
-export function buildItemReminders(input: ItemReminderInput): LocalNotification[] {
+export function buildItemReminders(input: ItemReminderInput): Reminder[] {
   const { items, events, reminderTime, now } = input;
   const eventIds = new Set(events.map((event) => event.id));
   return items

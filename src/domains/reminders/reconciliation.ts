@@ -4,6 +4,11 @@ import { createSerializer } from '@/core/sync/serialize';
 // iOS keeps only 64 pending notifications.
 const MAX_SCHEDULED_COUNT = 60;
 
+export interface Reminder extends Omit<LocalNotification, 'title' | 'body'> {
+  /** Deferred, because formatting is slow and only the nearest reminders are scheduled. */
+  formatText(): Pick<LocalNotification, 'title' | 'body'>;
+}
+
 const runExclusively = createSerializer();
 
 function getSignature({ id, fireAt, title, body }: LocalNotification): string {
@@ -21,18 +26,22 @@ function findMissing(notifications: LocalNotification[], others: LocalNotificati
  */
 export function reconcileReminders(
   adapter: NotificationAdapter,
-  reminders: LocalNotification[],
+  reminders: Reminder[],
   isSourceUnloaded: (pending: LocalNotification) => boolean = () => false,
 ): Promise<void> {
   return runExclusively(async () => {
     const now = Date.now();
     // Android's inexact alarms can be late; one that is already due must still fire.
     const pending = (await adapter.listScheduled()).filter(({ fireAt }) => fireAt > now);
-    const candidates = [...pending.filter(isSourceUnloaded), ...reminders];
+    const retained = pending
+      .filter(isSourceUnloaded)
+      .map(({ title, body, ...fields }) => ({ ...fields, formatText: () => ({ title, body }) }));
+    const candidates = [...retained, ...reminders];
     const expected = [...new Map(candidates.map((reminder) => [reminder.id, reminder])).values()]
       .filter((reminder) => reminder.fireAt > now)
       .sort((left, right) => left.fireAt - right.fireAt)
-      .slice(0, MAX_SCHEDULED_COUNT);
+      .slice(0, MAX_SCHEDULED_COUNT)
+.map(({ formatText, ...fields }) => ({ ...fields, ...formatText() }));
     for (const obsolete of findMissing(pending, expected)) await adapter.cancel(obsolete.id);
     for (const missing of findMissing(expected, pending)) await adapter.schedule(missing);
   });

@@ -4,10 +4,10 @@ const LAST_CALL_HOURS = 2;
 
 /** `reminderTime` ("HH:mm") on the calendar day before `instant`, in the device's time zone. */
 export function getDayBeforeTime(instant: MomentInput, reminderTime: string): number {
-  const [hour, minute] = reminderTime.split(':').map(Number);
-  // Noon exists on every day, whereas the time of `instant` may fall in a daylight-saving gap.
-  const previousNoon = moment(instant).hour(12).subtract(1, 'day');
-  return previousNoon.set({ hour, minute, second: 0, millisecond: 0 }).valueOf();
+  const [hour = 0, minute = 0] = reminderTime.split(':').map(Number);
+  // Runs for every reminder, and Date is much cheaper than moment's setters.
+  const date = moment(instant).toDate();
+  return new Date(date.getFullYear(), date.getMonth(), date.getDate() - 1, hour, minute).getTime();
 }
 
 /** The day before `deadline`, or shortly before it once that time has passed. */

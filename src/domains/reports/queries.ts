@@ -1,13 +1,13 @@
 /** Published reports, as every reader sees them. */
-import { type InfiniteData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { EMPTY_FILTER, matchesFilter, type ReportFilter } from './filter';
 import type { Report, ReportTimeline } from './types';
 
 import { httpClient } from '@/core/api/httpClient';
-import type { ItemList } from '@/core/api/types';
 import { queryClient } from '@/core/sync/queryClient';
-import { type QueryState, withoutRefusedData } from '@/core/sync/queryState';
+import type { QueryState } from '@/core/sync/queryState';
+import { useItemDetail } from '@/core/sync/useItemDetail';
 import { type PagedList, usePagedList } from '@/core/sync/usePagedList';
 import { useUser } from '@/domains/session/store';
 
@@ -37,22 +37,14 @@ export function useReports(filter: ReportFilter): PagedList<Report> {
   return { ...list, data: matches, dataUpdatedAt: unfilteredList.dataUpdatedAt };
 }
 
-function findListedReport(reportId: string): Report | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<ItemList<Report>>>({ queryKey: LISTS_QUERY_KEY })
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((report) => report.id === reportId);
-}
-
 /** Shows the copy in any loaded list at once, and asks the server whether it is still published. */
 export function useReport(reportId: string): QueryState<Report> {
-  const { data, error, refetch } = useQuery({
+  return useItemDetail({
+    id: reportId,
     queryKey: [...PUBLISHED_QUERY_KEY, 'detail', reportId],
-    queryFn: async () => (await httpClient.get<Report>(`/reports/${reportId}`)).data,
-    meta: { persistence: 'evictable' },
+    path: `/reports/${reportId}`,
+    listsQueryKey: LISTS_QUERY_KEY,
   });
-  return withoutRefusedData({ data: data ?? findListedReport(reportId), error, refetch });
 }
 
 export function useReportTimeline(filter: ReportFilter): UseQueryResult<ReportTimeline> {

@@ -59,7 +59,7 @@ function buildEventEntry(event: CampusEvent): AgendaEntry {
   const range = parseTimeRange(event);
   const dayRange = getDayRange(
     event.allDay
-      ? { startsAt: getFirstDay(event).valueOf(), endsAt: getLastDay(event).valueOf() }
+      ? { startsAt: getFirstDay(event), endsAt: getLastDay(event) }
       : range,
   );
   const place = formatEventVenue(event);
