@@ -16,7 +16,15 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: true } },
     rules: {
       'import/no-named-as-default-member': 'off',
-      'import/order': ['error', { alphabetize: { order: 'asc' }, 'newlines-between': 'always', groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']], pathGroups: [{ pattern: '@{,testing}/**', group: 'internal' }] }],
+      'import/order': [
+        'error',
+        {
+          alphabetize: { order: 'asc' },
+          'newlines-between': 'always',
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '@{,testing}/**', group: 'internal' }],
+        },
+      ],
       'import/no-restricted-paths': [
         'error',
         {

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { getFutureInstant } from './factories';
-
 import type { AdvisorMessage } from '@/domains/advice/types';
 import type { Article } from '@/domains/articles/queries';
+
+import { getFutureInstant } from './factories';
 
 /** A published, unread message. */
 export function buildMessage(overrides: Partial<AdvisorMessage> = {}): AdvisorMessage {

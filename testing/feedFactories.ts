@@ -1,6 +1,6 @@
-import { getFutureInstant } from './factories';
-
 import type { ImportResult } from '@/domains/feeds/queries';
+
+import { getFutureInstant } from './factories';
 
 export function buildImportResult(overrides: Partial<ImportResult> = {}): ImportResult {
   return {

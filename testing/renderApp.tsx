@@ -1,10 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
 
-import { buildSession } from './factories';
-import { createFakeApi } from './fakeApi';
-import { createFakeDevice } from './fakeDevice';
-
 import { AppProviders } from '@/components/shell/AppProviders';
 import { setCredentials } from '@/core/api/httpClient';
 import { closeChangeQueue } from '@/core/sync/changeQueue';
@@ -12,10 +8,14 @@ import { queryClient } from '@/core/sync/queryClient';
 import { hideToast } from '@/core/toast';
 import { type User, useSessionStore } from '@/domains/session/store';
 
+import { buildSession } from './factories';
+import { createFakeApi } from './fakeApi';
+import { createFakeDevice } from './fakeDevice';
+
 const environment = { apiUrl: 'https://shirube.test', websiteUrl: 'https://career.test/' };
 
 /** Drops everything that a killed process loses; storage and the fakes remain. */
-export function resetMemoryState() {
+function resetMemoryState() {
   queryClient.clear();
   closeChangeQueue();
   setCredentials(null);

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { getFutureInstant } from './factories';
-
 import type { OwnReport, QueuedReport, Report, ReportTimeline } from '@/domains/reports/types';
+
+import { getFutureInstant } from './factories';
 
 export function buildStep(overrides: Partial<Report['steps'][number]> = {}) {
   return {

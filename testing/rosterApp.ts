@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildEvent, getFutureInstant } from './factories';
-import { createTestApp } from './renderApp';
-
 import type { CampusEvent } from '@/domains/events/types';
 import type { RosterEntry } from '@/domains/roster/entries';
+
+import { buildEvent, getFutureInstant } from './factories';
+import { createTestApp } from './renderApp';
 
 const EVENT_ID = randomUUID();
 

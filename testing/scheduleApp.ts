@@ -1,10 +1,10 @@
 import { act, screen } from 'expo-router/testing-library';
 
-import { pressButton, typeText } from './interactions';
-import { advanceTime, createTestApp } from './renderApp';
-
 import { queryClient } from '@/core/sync/queryClient';
 import type { ScheduleItem } from '@/domains/schedule/types';
+
+import { pressButton, typeText } from './interactions';
+import { advanceTime, createTestApp } from './renderApp';
 
 const HEALTH_CHECK_INTERVAL_MS = 5000;
 

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { getFutureInstant, HOUR_MS } from './factories';
-
 import { type AgendaSources, buildAgenda } from '@/domains/schedule/agenda';
 import { DEFAULT_FIELDS } from '@/domains/schedule/items';
 import type { ScheduleItem } from '@/domains/schedule/types';
+
+import { getFutureInstant, HOUR_MS } from './factories';
 
 /** A one-hour plan or a deadline, three days ahead unless `startsAt` is given. */
 export function buildItem(overrides: Partial<ScheduleItem> = {}): ScheduleItem {

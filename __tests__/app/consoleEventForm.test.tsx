@@ -5,7 +5,6 @@ import { buildEvent } from '@testing/factories';
 import { pressButton, receiveChangeSignal, typeText } from '@testing/interactions';
 import { advanceTime, createTestApp } from '@testing/renderApp';
 
-
 const SILENT_PREVIEW = { notifiedCount: 0, promotedCount: 0 };
 
 function readBodies(requests: { data?: string }[]) {

@@ -6,7 +6,6 @@ import { pressButton, typeText } from '@testing/interactions';
 import { advanceTime, createTestApp } from '@testing/renderApp';
 import { buildOwnReport, buildStep } from '@testing/reportFactories';
 
-
 const NEW_REPORT_PATH = '/my-reports/new';
 
 async function openEditor(report?: OwnReport) {

@@ -13,7 +13,6 @@ import {
 } from '@testing/scheduleApp';
 import { buildItem } from '@testing/scheduleFactories';
 
-
 const FAR_START = '2099-01-13T12:20:00+09:00';
 const FAR_REMINDER = { fireAt: Date.parse('2099-01-12T18:00:00+09:00') };
 

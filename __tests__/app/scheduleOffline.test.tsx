@@ -15,7 +15,6 @@ import {
 } from '@testing/scheduleApp';
 import { buildItem } from '@testing/scheduleFactories';
 
-
 function listServerTitles(api) {
   return [...api.scheduleItems.values()].map((item) => item.title);
 }

@@ -1,8 +1,8 @@
+import { buildImportResult } from '@testing/feedFactories';
+
 import { DEMO_EMAILS } from '../support/api';
 import { getButton } from '../support/fixtures';
 import { test } from '../support/screenshots';
-
-import { buildImportResult } from '@testing/feedFactories';
 
 test('staff home', async ({ page, api, openApp, capture, t }) => {
   await openApp(await api.signIn(DEMO_EMAILS.staff), '/staff');

@@ -1,8 +1,8 @@
 import { createInstance, type TFunction } from 'i18next';
 
-import { test as baseTest } from './fixtures';
-
 import { resources } from '@/core/i18n/resources';
+
+import { test as baseTest } from './fixtures';
 
 const ANIMATION_SETTLE_MS = 700;
 

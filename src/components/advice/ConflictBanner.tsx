@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { MessageContent } from './MessageContent';
-
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { formatDate } from '@/core/dates';
 import type { AdvisorMessage } from '@/domains/advice/types';
+
+import { MessageContent } from './MessageContent';
 
 /** Explains a version conflict, and shows what the other user saved. */
 export function ConflictBanner({ latestMessage }: { latestMessage: AdvisorMessage }) {

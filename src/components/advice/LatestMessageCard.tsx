@@ -1,9 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Byline } from './Byline';
-import { TOPIC_STYLES } from './topicStyles';
-
 import { Badge } from '@/components/ui/Badge';
 import { Box } from '@/components/ui/Box';
 import { Card } from '@/components/ui/Card';
@@ -13,6 +10,9 @@ import { formatDate } from '@/core/dates';
 import { joinDetails } from '@/core/text';
 import { getMessageDate } from '@/domains/advice/dates';
 import type { AdvisorMessage } from '@/domains/advice/types';
+
+import { Byline } from './Byline';
+import { TOPIC_STYLES } from './topicStyles';
 
 export function LatestMessageCard({ message }: { message: AdvisorMessage }) {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { Byline } from './Byline';
-import { TOPIC_STYLES } from './topicStyles';
-
 import { Markdown } from '@/components/markdown/Markdown';
 import { Badge } from '@/components/ui/Badge';
 import { Box } from '@/components/ui/Box';
 import { Text } from '@/components/ui/Text';
 import type { Topic } from '@/domains/advice/types';
+
+import { Byline } from './Byline';
+import { TOPIC_STYLES } from './topicStyles';
 
 interface MessageContentProps {
   title: string;

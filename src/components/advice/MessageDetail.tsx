@@ -3,8 +3,6 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
-import { MessageContent } from './MessageContent';
-
 import { AttachmentList } from '@/components/attachments/AttachmentList';
 import { OfflineBanner } from '@/components/shell/OfflineBanner';
 import { Banner } from '@/components/ui/Banner';
@@ -16,6 +14,8 @@ import { getMessageDate } from '@/domains/advice/dates';
 import { useReadReceipt } from '@/domains/advice/queries';
 import type { AdvisorMessage } from '@/domains/advice/types';
 import { hasConsoleAccess, useUser } from '@/domains/session/store';
+
+import { MessageContent } from './MessageContent';
 
 interface MessageDetailProps {
   message: AdvisorMessage;

@@ -3,12 +3,6 @@ import { useEffect, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ConflictBanner } from './ConflictBanner';
-import { DeleteDraftButton } from './DeleteDraftButton';
-import { MessageActions } from './MessageActions';
-import { MessageFields } from './MessageFields';
-import { MessagePreview } from './MessagePreview';
-
 import { AttachmentEditor } from '@/components/attachments/AttachmentEditor';
 import { OfflineBanner } from '@/components/shell/OfflineBanner';
 import { FormScreen } from '@/components/ui/FormScreen';
@@ -19,6 +13,12 @@ import { showToast } from '@/core/toast';
 import { messageFormSchema } from '@/domains/advice/form';
 import type { AdvisorMessage, MessageStatus } from '@/domains/advice/types';
 import { useMessageForm } from '@/domains/advice/useMessageForm';
+
+import { ConflictBanner } from './ConflictBanner';
+import { DeleteDraftButton } from './DeleteDraftButton';
+import { MessageActions } from './MessageActions';
+import { MessageFields } from './MessageFields';
+import { MessagePreview } from './MessagePreview';
 
 const MODES = ['write', 'preview'] as const;
 

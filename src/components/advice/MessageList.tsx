@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TOPIC_STYLES } from './topicStyles';
-
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { NextPageSpinner } from '@/components/ui/NextPageSpinner';
@@ -15,6 +13,8 @@ import type { PagedList } from '@/core/sync/usePagedList';
 import { joinDetails } from '@/core/text';
 import { getMessageDate, groupMessagesByMonth } from '@/domains/advice/dates';
 import type { AdvisorMessage } from '@/domains/advice/types';
+
+import { TOPIC_STYLES } from './topicStyles';
 
 interface MessageListProps {
   query: PagedList<AdvisorMessage>;

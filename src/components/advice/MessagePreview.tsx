@@ -2,8 +2,6 @@ import Eye from 'lucide-react-native/icons/eye';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { MessageContent } from './MessageContent';
-
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useNow } from '@/core/clock';
 import { formatDate } from '@/core/dates';
@@ -11,6 +9,8 @@ import { normalizeText } from '@/core/text';
 import type { MessageValues } from '@/domains/advice/form';
 import type { AdvisorMessage } from '@/domains/advice/types';
 import { useUser } from '@/domains/session/store';
+
+import { MessageContent } from './MessageContent';
 
 /** The values of the surrounding form as students will read them. */
 export function MessagePreview({ message }: { message: AdvisorMessage | undefined }) {

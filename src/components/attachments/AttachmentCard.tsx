@@ -5,8 +5,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { AttachmentImage } from './AttachmentImage';
-
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
@@ -16,6 +14,8 @@ import { getAttachmentPath } from '@/domains/attachments/queries';
 import { type Attachment, formatAttachmentDetails, isImage } from '@/domains/attachments/rules';
 import { useFileShare } from '@/domains/files/transfer';
 import { radius } from '@/tokens';
+
+import { AttachmentImage } from './AttachmentImage';
 
 // Reserves space until the image reports its size.
 const DEFAULT_ASPECT_RATIO = 4 / 3;

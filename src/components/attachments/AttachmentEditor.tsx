@@ -2,8 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useTranslation } from 'react-i18next';
 
-import { EditableAttachmentRow } from './EditableAttachmentRow';
-
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
@@ -19,6 +17,8 @@ import {
   MAX_ATTACHMENT_COUNT,
   MAX_BYTE_COUNT,
 } from '@/domains/attachments/rules';
+
+import { EditableAttachmentRow } from './EditableAttachmentRow';
 
 /** Saves each change at once, independently of the form around it. */
 export function AttachmentEditor({ parentPath }: { parentPath: string }) {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { AttachmentCard } from './AttachmentCard';
-
 import { Box } from '@/components/ui/Box';
 import { Text } from '@/components/ui/Text';
 import { useAttachments } from '@/domains/attachments/queries';
+
+import { AttachmentCard } from './AttachmentCard';
 
 /** Flyers are supplementary, so nothing is rendered until the server has listed some. */
 export function AttachmentList({ parentPath }: { parentPath: string }) {

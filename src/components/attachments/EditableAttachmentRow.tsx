@@ -3,8 +3,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AttachmentImage } from './AttachmentImage';
-
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
@@ -14,6 +12,8 @@ import { createThemedStyles } from '@/core/theme';
 import { deleteAttachment, getAttachmentPath } from '@/domains/attachments/queries';
 import { type Attachment, formatAttachmentDetails, isImage } from '@/domains/attachments/rules';
 import { radius, size } from '@/tokens';
+
+import { AttachmentImage } from './AttachmentImage';
 
 interface EditableAttachmentRowProps {
   parentPath: string;

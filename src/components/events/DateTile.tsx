@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { HOST_TONES } from './hostTones';
-
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/core/dates';
 import { useColors } from '@/core/theme';
 import { getFirstDay } from '@/domains/events/format';
 import type { CampusEvent } from '@/domains/events/types';
 import { radius, size } from '@/tokens';
+
+import { HOST_TONES } from './hostTones';
 
 export function DateTile({ event }: { event: CampusEvent }) {
   const tone = event.status === 'cancelled' ? 'neutral' : HOST_TONES[event.hostBody];

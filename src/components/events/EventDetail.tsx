@@ -1,13 +1,6 @@
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
-import { CapacityCard } from './CapacityCard';
-import { EventActions, hasReservationButton } from './EventActions';
-import { EventFacts } from './EventFacts';
-import { EventNotice } from './EventNotice';
-import { FavoriteButton } from './FavoriteButton';
-import { HOST_TONES } from './hostTones';
-
 import { AttachmentList } from '@/components/attachments/AttachmentList';
 import { PermissionBanner } from '@/components/notifications/PermissionBanner';
 import { ReservationCard } from '@/components/reservations/ReservationCard';
@@ -28,6 +21,13 @@ import type { CampusEvent } from '@/domains/events/types';
 import { useFavoriteIds } from '@/domains/favorites/queries';
 import { useNextReminderTime } from '@/domains/reminders/useNextReminderTime';
 import { useReservations } from '@/domains/reservations/queries';
+
+import { CapacityCard } from './CapacityCard';
+import { EventActions, hasReservationButton } from './EventActions';
+import { EventFacts } from './EventFacts';
+import { EventNotice } from './EventNotice';
+import { FavoriteButton } from './FavoriteButton';
+import { HOST_TONES } from './hostTones';
 
 export function EventDetail({ event }: { event: CampusEvent }) {
   const { t } = useTranslation();

@@ -3,11 +3,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { DateTile } from './DateTile';
-import { FavoriteButton } from './FavoriteButton';
-import { getEventBadge } from './eventBadge';
-import { HOST_TONES } from './hostTones';
-
 import { Badge } from '@/components/ui/Badge';
 import { Box } from '@/components/ui/Box';
 import { Text } from '@/components/ui/Text';
@@ -18,6 +13,11 @@ import type { CampusEvent } from '@/domains/events/types';
 import { useIsFavoriteWaitingToSync } from '@/domains/favorites/queries';
 import type { Reservation } from '@/domains/reservations/rules';
 import { spacing } from '@/tokens';
+
+import { DateTile } from './DateTile';
+import { FavoriteButton } from './FavoriteButton';
+import { getEventBadge } from './eventBadge';
+import { HOST_TONES } from './hostTones';
 
 interface EventRowProps {
   event: CampusEvent;

@@ -3,8 +3,6 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Rss from 'lucide-react-native/icons/rss';
 import { useTranslation } from 'react-i18next';
 
-import { ImportResultSummary } from './ImportResultSummary';
-
 import { HOST_TONES } from '@/components/events/hostTones';
 import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
@@ -15,6 +13,8 @@ import { getErrorMessage } from '@/core/api/errors';
 import { useIsOffline } from '@/core/connectivity';
 import { showToast } from '@/core/toast';
 import { type Feed, refreshFeed } from '@/domains/feeds/queries';
+
+import { ImportResultSummary } from './ImportResultSummary';
 
 export function FeedCard({ feed }: { feed: Feed }) {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import Rss from 'lucide-react-native/icons/rss';
 import { useTranslation } from 'react-i18next';
 
-import { FeedCard } from './FeedCard';
-
 import { Box } from '@/components/ui/Box';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { Feed } from '@/domains/feeds/queries';
+
+import { FeedCard } from './FeedCard';
 
 export function FeedList({ feeds }: { feeds: Feed[] }) {
   const { t } = useTranslation();

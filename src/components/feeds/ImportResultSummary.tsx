@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { SkippedItems } from './SkippedItems';
-
 import { Badge } from '@/components/ui/Badge';
 import { Box } from '@/components/ui/Box';
 import { Text } from '@/components/ui/Text';
@@ -9,6 +7,8 @@ import { useNow } from '@/core/clock';
 import { formatTimestamp } from '@/core/dates';
 import { formatImportResult } from '@/domains/feeds/format';
 import type { ImportResult } from '@/domains/feeds/queries';
+
+import { SkippedItems } from './SkippedItems';
 
 export function ImportResultSummary({ result }: { result: ImportResult }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import MarkdownDisplay from 'react-native-markdown-display';
 
-import { markdownParser } from './parser';
-import { MARKDOWN_RULES } from './rules';
-
 import { createThemedStyles } from '@/core/theme';
 import { typography } from '@/tokens';
+
+import { markdownParser } from './parser';
+import { MARKDOWN_RULES } from './rules';
 
 /** Renders `source` in the app's theme, without images or HTML. */
 export function Markdown({ source }: { source: string }) {

@@ -2,12 +2,12 @@ import type { TextStyle } from 'react-native';
 import { Text as NativeText } from 'react-native';
 import type { ASTNode, RenderFunction, RenderRules } from 'react-native-markdown-display';
 
-import { CodeBlock, Divider, Heading, ListItem, Quote, Table, TableCell, TableRow } from './blocks';
-
 import { Box } from '@/components/ui/Box';
 import { Text } from '@/components/ui/Text';
 import { openExternalUrl } from '@/core/links';
 import type { TextVariant } from '@/tokens';
+
+import { CodeBlock, Divider, Heading, ListItem, Quote, Table, TableCell, TableRow } from './blocks';
 
 const VARIANT_BY_BLOCK_TYPE: Record<string, TextVariant> = {
   heading1: 'heading',

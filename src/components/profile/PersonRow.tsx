@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ROLE_TONES } from './roleTones';
-
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Box } from '@/components/ui/Box';
@@ -10,6 +8,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/core/text';
 import { getMemberName, type Member } from '@/domains/members/queries';
+
+import { ROLE_TONES } from './roleTones';
 
 /** A user's name, address, role and student details. */
 export function PersonRow({ person, onPress }: { person: Member; onPress(): void }) {

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { IdentityFields } from './IdentityFields';
-
 import { ChipField } from '@/components/ui/ChipField';
 import { SelectField } from '@/components/ui/SelectField';
 import { useNow } from '@/core/clock';
 import { SELECTABLE_ROLES } from '@/domains/profile/form';
 import { listGradYears } from '@/domains/profile/gradYear';
 import { hasConsoleAccess, type Role } from '@/domains/session/store';
+
+import { IdentityFields } from './IdentityFields';
 
 /** The fields of `profileFormSchema`. */
 export function ProfileFields({ role }: { role: Role }) {

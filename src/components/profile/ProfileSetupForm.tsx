@@ -4,8 +4,6 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ProfileFields } from './ProfileFields';
-
 import { SignOutSheet } from '@/components/signIn/SignOutSheet';
 import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
@@ -17,6 +15,8 @@ import { getProfileValues, profileFormSchema } from '@/domains/profile/form';
 import { updateProfile } from '@/domains/profile/queries';
 import type { User } from '@/domains/session/store';
 import { spacing } from '@/tokens';
+
+import { ProfileFields } from './ProfileFields';
 
 export function ProfileSetupForm({ user }: { user: User }) {
   const { t } = useTranslation();

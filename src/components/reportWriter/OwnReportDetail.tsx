@@ -2,10 +2,6 @@ import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
-import { DeleteReportButton } from './DeleteReportButton';
-import { WithdrawButton } from './WithdrawButton';
-import { STATUS_STYLES } from './statusStyles';
-
 import { ReportView } from '@/components/reports/ReportView';
 import { OfflineBanner } from '@/components/shell/OfflineBanner';
 import { Banner } from '@/components/ui/Banner';
@@ -13,6 +9,10 @@ import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { isEditable } from '@/domains/reports/rules';
 import type { OwnReport } from '@/domains/reports/types';
+
+import { DeleteReportButton } from './DeleteReportButton';
+import { WithdrawButton } from './WithdrawButton';
+import { STATUS_STYLES } from './statusStyles';
 
 export function OwnReportDetail({ report }: { report: OwnReport }) {
   const { t } = useTranslation();

@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { STATUS_STYLES } from './statusStyles';
-
 import { Badge } from '@/components/ui/Badge';
 import { Box } from '@/components/ui/Box';
 import { IconTile } from '@/components/ui/IconTile';
@@ -14,6 +12,8 @@ import { useLocalEdit } from '@/domains/reports/localEdits';
 import { canWriteReports, isEditable } from '@/domains/reports/rules';
 import type { OwnReport } from '@/domains/reports/types';
 import { useUser } from '@/domains/session/store';
+
+import { STATUS_STYLES } from './statusStyles';
 
 export function OwnReportRow({ report }: { report: OwnReport }) {
   const { t } = useTranslation();

@@ -3,8 +3,6 @@ import Award from 'lucide-react-native/icons/award';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ReportForm } from './ReportForm';
-
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -12,6 +10,8 @@ import { deleteLocalEdit, useLocalEdit } from '@/domains/reports/localEdits';
 import { canWriteReports } from '@/domains/reports/rules';
 import type { OwnReport } from '@/domains/reports/types';
 import { useUser } from '@/domains/session/store';
+
+import { ReportForm } from './ReportForm';
 
 /** Opens the form of `report`, or of a new report for null, with the typing stored on the phone. */
 export function ReportEditor({ report }: { report: OwnReport | null }) {

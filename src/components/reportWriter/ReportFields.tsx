@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { StepsField } from './StepsField';
-
 import { listGradYearOptions, listIndustryOptions } from '@/components/reports/pickerOptions';
 import { SelectField } from '@/components/ui/SelectField';
 import { TextField } from '@/components/ui/TextField';
 import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
 import { useNow } from '@/core/clock';
 import { size } from '@/tokens';
+
+import { StepsField } from './StepsField';
 
 const limits = FIELD_LIMITS.ReportSubmission;
 

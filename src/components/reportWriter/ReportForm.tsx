@@ -4,12 +4,6 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { DeleteReportButton } from './DeleteReportButton';
-import { ReportFields } from './ReportFields';
-import { ReportPreview } from './ReportPreview';
-import { RestoredEditBanner } from './RestoredEditBanner';
-import { STATUS_STYLES } from './statusStyles';
-
 import { OfflineBanner } from '@/components/shell/OfflineBanner';
 import { Banner } from '@/components/ui/Banner';
 import { Box } from '@/components/ui/Box';
@@ -21,6 +15,12 @@ import { hideToast, showToast } from '@/core/toast';
 import type { LocalEdit } from '@/domains/reports/localEdits';
 import type { OwnReport, ReportContent } from '@/domains/reports/types';
 import { useReportForm } from '@/domains/reports/useReportForm';
+
+import { DeleteReportButton } from './DeleteReportButton';
+import { ReportFields } from './ReportFields';
+import { ReportPreview } from './ReportPreview';
+import { RestoredEditBanner } from './RestoredEditBanner';
+import { STATUS_STYLES } from './statusStyles';
 
 interface ReportFormProps {
   report: OwnReport | null;

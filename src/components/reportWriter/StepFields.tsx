@@ -3,8 +3,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { StepDateField } from './StepDateField';
-
 import { Box } from '@/components/ui/Box';
 import { IconButton } from '@/components/ui/IconButton';
 import { SelectField } from '@/components/ui/SelectField';
@@ -13,6 +11,8 @@ import { TextField } from '@/components/ui/TextField';
 import { STEP_KIND_STYLES, STEP_KINDS } from '@/components/ui/stepKindStyles';
 import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
 import { spacing } from '@/tokens';
+
+import { StepDateField } from './StepDateField';
 
 const limits = FIELD_LIMITS.SubmissionStep;
 

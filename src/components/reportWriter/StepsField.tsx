@@ -4,9 +4,6 @@ import { useState } from 'react';
 import { useFieldArray, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { StepFields } from './StepFields';
-import { StepSummary } from './StepSummary';
-
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
@@ -16,6 +13,9 @@ import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
 import { hideToast, showToast } from '@/core/toast';
 import type { ReportFormValues } from '@/domains/reports/form';
 import { EMPTY_STEP, listOutOfOrderIndexes, sortStepsByDate } from '@/domains/reports/steps';
+
+import { StepFields } from './StepFields';
+import { StepSummary } from './StepSummary';
 
 const { minItems, maxItems } = FIELD_LIMITS.ReportSubmission.steps;
 

@@ -3,8 +3,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { IndustryTile } from './IndustryTile';
-
 import { Box } from '@/components/ui/Box';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -13,6 +11,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { formatReportSummary, formatReportTitle } from '@/domains/reports/format';
 import type { Report } from '@/domains/reports/types';
 import { spacing } from '@/tokens';
+
+import { IndustryTile } from './IndustryTile';
 
 export function ReportCard({ report }: { report: Report }) {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { listGradYearOptions, listIndustryOptions } from './pickerOptions';
-
 import { HorizontalScroller } from '@/components/ui/HorizontalScroller';
 import { SelectChip } from '@/components/ui/SelectChip';
 import { useNow } from '@/core/clock';
 import type { ReportFilter } from '@/domains/reports/filter';
+
+import { listGradYearOptions, listIndustryOptions } from './pickerOptions';
 
 interface ReportFiltersProps {
   filter: ReportFilter;

@@ -1,9 +1,6 @@
 import Quote from 'lucide-react-native/icons/quote';
 import { useTranslation } from 'react-i18next';
 
-import { StepTimeline } from './StepTimeline';
-import { INDUSTRY_STYLES } from './industryStyles';
-
 import { Badge } from '@/components/ui/Badge';
 import { Box } from '@/components/ui/Box';
 import { Card } from '@/components/ui/Card';
@@ -11,6 +8,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { ReportContent } from '@/domains/reports/types';
 import { size } from '@/tokens';
+
+import { StepTimeline } from './StepTimeline';
+import { INDUSTRY_STYLES } from './industryStyles';
 
 /** The reader's view of a report, which the writer's preview and the review screen also show. */
 export function ReportView({ report }: { report: ReportContent }) {

@@ -2,9 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { TimelineChart, TimelineChartSkeleton, TimelineLegend } from './TimelineChart';
-import { TimelineText } from './TimelineText';
-
 import { Box } from '@/components/ui/Box';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -14,6 +11,9 @@ import { useReportTimeline } from '@/domains/reports/queries';
 import { listChartedSteps } from '@/domains/reports/timeline';
 import type { ReportTimeline } from '@/domains/reports/types';
 import { spacing } from '@/tokens';
+
+import { TimelineChart, TimelineChartSkeleton, TimelineLegend } from './TimelineChart';
+import { TimelineText } from './TimelineText';
 
 function TimelineContent({ timeline }: { timeline: ReportTimeline }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 
-import { INDUSTRIES, INDUSTRY_STYLES } from './industryStyles';
-
 import type { Option } from '@/components/ui/OptionSheet';
 import { listGradYears } from '@/domains/profile/gradYear';
 import type { Industry } from '@/domains/reports/types';
+
+import { INDUSTRIES, INDUSTRY_STYLES } from './industryStyles';
 
 export function listIndustryOptions(t: TFunction): Option<Industry>[] {
   return INDUSTRIES.map((value) => ({
@@ -15,5 +15,8 @@ export function listIndustryOptions(t: TFunction): Option<Industry>[] {
 }
 
 export function listGradYearOptions(t: TFunction, now: number): Option<number>[] {
-  return listGradYears(now).map((year) => ({ value: year, label: t('profile.gradYearOption', { year }) }));
+  return listGradYears(now).map((year) => ({
+    value: year,
+    label: t('profile.gradYearOption', { year }),
+  }));
 }

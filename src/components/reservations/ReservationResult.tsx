@@ -3,14 +3,14 @@ import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 
-import { TicketCard } from './TicketCard';
-
 import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { StatusMark } from '@/components/ui/StatusMark';
 import { Text } from '@/components/ui/Text';
 import type { ReservedEvent } from '@/domains/reservations/rules';
+
+import { TicketCard } from './TicketCard';
 
 /** The screen after a reservation, which is also the ticket. */
 export function ReservationResult({ event, reservation }: ReservedEvent) {

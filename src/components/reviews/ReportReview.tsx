@@ -3,8 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { RejectSheet } from './RejectSheet';
-
 import { ReportView } from '@/components/reports/ReportView';
 import { OfflineBanner } from '@/components/shell/OfflineBanner';
 import { Banner } from '@/components/ui/Banner';
@@ -17,6 +15,8 @@ import { goBack } from '@/core/navigation';
 import { showToast } from '@/core/toast';
 import { type Decision, sendDecision } from '@/domains/reports/review';
 import type { QueuedReport } from '@/domains/reports/types';
+
+import { RejectSheet } from './RejectSheet';
 
 interface ReportReviewProps {
   /** The version on screen. */

@@ -1,9 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CancellationForm } from './CancellationForm';
-import { EntryFacts } from './EntryFacts';
-
 import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
@@ -15,6 +12,9 @@ import {
   type RosterEntry,
 } from '@/domains/roster/entries';
 import { formatEntryName } from '@/domains/roster/format';
+
+import { CancellationForm } from './CancellationForm';
+import { EntryFacts } from './EntryFacts';
 
 const ATTENDANCE_STATUSES: AttendanceStatus[] = ['confirmed', 'attended', 'no_show'];
 

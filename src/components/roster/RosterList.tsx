@@ -3,12 +3,6 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { EntrySheet } from './EntrySheet';
-import { NoEntries } from './NoEntries';
-import { RemainingNoShowButton } from './RemainingNoShowButton';
-import { RosterRow } from './RosterRow';
-import { RosterSummary } from './RosterSummary';
-
 import { OfflineBanner } from '@/components/shell/OfflineBanner';
 import { Box } from '@/components/ui/Box';
 import { SearchInput } from '@/components/ui/SearchInput';
@@ -29,6 +23,12 @@ import {
   searchEntries,
 } from '@/domains/roster/entries';
 import { spacing } from '@/tokens';
+
+import { EntrySheet } from './EntrySheet';
+import { NoEntries } from './NoEntries';
+import { RemainingNoShowButton } from './RemainingNoShowButton';
+import { RosterRow } from './RosterRow';
+import { RosterSummary } from './RosterSummary';
 
 /** Shows one group, or the matches of a search in every group, directly under the search field. */
 export function RosterList({ roster, updatedAt }: { roster: Roster; updatedAt: number }) {

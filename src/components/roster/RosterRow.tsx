@@ -2,8 +2,6 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AttendanceToggle } from './AttendanceToggle';
-
 import { Badge } from '@/components/ui/Badge';
 import { Box } from '@/components/ui/Box';
 import { Icon } from '@/components/ui/Icon';
@@ -14,6 +12,8 @@ import type { MarkAttendance } from '@/domains/roster/attendance';
 import { canMarkAttendance, type RosterEntry } from '@/domains/roster/entries';
 import { formatEntryDetails, formatEntryName } from '@/domains/roster/format';
 import { size, spacing } from '@/tokens';
+
+import { AttendanceToggle } from './AttendanceToggle';
 
 interface RosterRowProps {
   event: CampusEvent;

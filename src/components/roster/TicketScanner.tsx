@@ -1,10 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { CameraGate } from './CameraGate';
-import { ScanResultCard } from './ScanResultCard';
-import { Viewfinder } from './Viewfinder';
-import { describeScan } from './scanResult';
-
 import { OfflineBanner } from '@/components/shell/OfflineBanner';
 import { Box } from '@/components/ui/Box';
 import { DetailScreen } from '@/components/ui/DetailScreen';
@@ -12,6 +7,11 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useCheckIn } from '@/domains/roster/checkIn';
 import { countByStatus, filterByGroup, type Roster } from '@/domains/roster/entries';
+
+import { CameraGate } from './CameraGate';
+import { ScanResultCard } from './ScanResultCard';
+import { Viewfinder } from './Viewfinder';
+import { describeScan } from './scanResult';
 
 export function TicketScanner({ event, entries }: Roster) {
   const { t } = useTranslation();

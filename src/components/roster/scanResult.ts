@@ -10,8 +10,6 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 
-import type { ScanResultCardProps } from './ScanResultCard';
-
 import { getErrorMessage, isOutage } from '@/core/api/errors';
 import { formatDate } from '@/core/dates';
 import { joinDetails } from '@/core/text';
@@ -19,6 +17,8 @@ import { getFirstDay } from '@/domains/events/format';
 import type { CheckIn, CheckInResult } from '@/domains/roster/checkIn';
 import { formatEntryDetails, formatEntryName } from '@/domains/roster/format';
 import type { Tone } from '@/tokens';
+
+import type { ScanResultCardProps } from './ScanResultCard';
 
 const OUTCOME_STYLES: Record<CheckInResult['outcome'], { icon: LucideIcon; tone: Tone }> = {
   checked_in: { icon: Check, tone: 'green' },

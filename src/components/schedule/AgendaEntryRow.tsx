@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { EntryRow } from './EntryRow';
-import { getEntryTone } from './entryTone';
-
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/core/dates';
 import { joinDetails } from '@/core/text';
 import { useColors } from '@/core/theme';
 import type { AgendaRow } from '@/domains/schedule/agenda';
 import { radius, spacing } from '@/tokens';
+
+import { EntryRow } from './EntryRow';
+import { getEntryTone } from './entryTone';
 
 const TIME_COLUMN_WIDTH = 40;
 const OTHER_DAY_MARK = '…';

@@ -3,11 +3,6 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AgendaEntryRow } from './AgendaEntryRow';
-import { DayLabel } from './DayLabel';
-import { DeadlineList } from './DeadlineList';
-import { WeekStrip } from './WeekStrip';
-
 import { Box } from '@/components/ui/Box';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -17,6 +12,11 @@ import { type AgendaEntry, groupEntriesByDay } from '@/domains/schedule/agenda';
 import { getDay } from '@/domains/schedule/days';
 import { listOpenDeadlines } from '@/domains/schedule/deadlines';
 import { findOverlappingEntries } from '@/domains/schedule/overlaps';
+
+import { AgendaEntryRow } from './AgendaEntryRow';
+import { DayLabel } from './DayLabel';
+import { DeadlineList } from './DeadlineList';
+import { WeekStrip } from './WeekStrip';
 
 interface AgendaListProps {
   entries: AgendaEntry[];

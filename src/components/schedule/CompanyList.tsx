@@ -4,8 +4,6 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { EntryRow } from './EntryRow';
-
 import { Badge } from '@/components/ui/Badge';
 import { Box } from '@/components/ui/Box';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -22,6 +20,8 @@ import { type CompanyProgress, listCompanyProgress } from '@/domains/schedule/co
 import { isOverdue } from '@/domains/schedule/deadlines';
 import { useSavedItemsQuery } from '@/domains/schedule/queries';
 import { spacing } from '@/tokens';
+
+import { EntryRow } from './EntryRow';
 
 interface CompanyListProps {
   entries: AgendaEntry[];

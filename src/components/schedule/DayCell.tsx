@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getEntryTone } from './entryTone';
-
 import { Box } from '@/components/ui/Box';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -10,6 +8,8 @@ import { formatDate } from '@/core/dates';
 import { createThemedStyles, useColors } from '@/core/theme';
 import type { AgendaEntry } from '@/domains/schedule/agenda';
 import { radius, spacing } from '@/tokens';
+
+import { getEntryTone } from './entryTone';
 
 const MAX_DOT_COUNT = 3;
 const DOT_DIAMETER = 6;

@@ -2,9 +2,6 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { CountdownRing } from './CountdownRing';
-import { DoneCheckbox } from './DoneCheckbox';
-
 import { Box } from '@/components/ui/Box';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -13,6 +10,9 @@ import { formatDate } from '@/core/dates';
 import type { ItemEntry } from '@/domains/schedule/agenda';
 import { getCountdown } from '@/domains/schedule/deadlines';
 import { spacing } from '@/tokens';
+
+import { CountdownRing } from './CountdownRing';
+import { DoneCheckbox } from './DoneCheckbox';
 
 const CARD_WIDTH = 256;
 const INITIAL_CARD_COUNT = 3;

@@ -4,8 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DoneCheckbox } from './DoneCheckbox';
-
 import { getReservationBadge } from '@/components/events/eventBadge';
 import { Badge, type BadgeProps } from '@/components/ui/Badge';
 import { Box } from '@/components/ui/Box';
@@ -18,6 +16,8 @@ import { type AgendaEntry, hasItem, isCancelled } from '@/domains/schedule/agend
 import { isOverdue } from '@/domains/schedule/deadlines';
 import { getRefusalMessage } from '@/domains/schedule/items';
 import { size, spacing } from '@/tokens';
+
+import { DoneCheckbox } from './DoneCheckbox';
 
 interface EntryRowProps {
   entry: AgendaEntry;

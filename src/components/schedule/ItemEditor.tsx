@@ -4,8 +4,6 @@ import { useEffect, useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ItemFields } from './ItemFields';
-
 import { OfflineBanner } from '@/components/shell/OfflineBanner';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -26,6 +24,8 @@ import {
 import { getLinkedFields, getRefusalMessage, MAX_ITEM_COUNT } from '@/domains/schedule/items';
 import type { ScheduleItem } from '@/domains/schedule/types';
 import { useAgenda } from '@/domains/schedule/useAgenda';
+
+import { ItemFields } from './ItemFields';
 
 export function ItemEditor({ item, isNew }: { item: ScheduleItem; isNew?: boolean }) {
   const { t } = useTranslation();

@@ -1,10 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { CompanyField } from './CompanyField';
-import { LinkedEventCard } from './LinkedEventCard';
-import { TimeFields } from './TimeFields';
-
 import { ChipField } from '@/components/ui/ChipField';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -15,6 +11,10 @@ import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
 import type { CampusEvent } from '@/domains/events/types';
 import type { AgendaEntry } from '@/domains/schedule/agenda';
 import type { ItemFormValues } from '@/domains/schedule/form';
+
+import { CompanyField } from './CompanyField';
+import { LinkedEventCard } from './LinkedEventCard';
+import { TimeFields } from './TimeFields';
 
 const limits = FIELD_LIMITS.ScheduleItemWrite;
 

@@ -2,8 +2,6 @@ import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
 
-import { EventOverlapBanner } from './EventOverlapBanner';
-
 import { DateTile } from '@/components/events/DateTile';
 import { Banner } from '@/components/ui/Banner';
 import { Box } from '@/components/ui/Box';
@@ -12,6 +10,8 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { formatEventSummary } from '@/domains/events/format';
 import type { CampusEvent } from '@/domains/events/types';
+
+import { EventOverlapBanner } from './EventOverlapBanner';
 
 /** Replaces the title, time and place fields of an item that follows an event. */
 export function LinkedEventCard({ event }: { event: CampusEvent }) {

@@ -1,12 +1,12 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { OverlapBanner } from './OverlapBanner';
-
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { type AgendaEntry, parseTimeRange } from '@/domains/schedule/agenda';
 import { type ItemFormValues, moveEnd } from '@/domains/schedule/form';
 import { findEntriesOverlapping } from '@/domains/schedule/overlaps';
+
+import { OverlapBanner } from './OverlapBanner';
 
 /** The due time of a deadline, or the start and end of a plan with what it overlaps. */
 export function TimeFields({ otherEntries }: { otherEntries: AgendaEntry[] }) {

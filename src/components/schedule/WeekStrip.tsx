@@ -5,8 +5,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { DayCell } from './DayCell';
-
 import { Box } from '@/components/ui/Box';
 import { Card } from '@/components/ui/Card';
 import { DateTimePrompt } from '@/components/ui/DateTimePrompt';
@@ -24,6 +22,8 @@ import {
   listWeekDays,
 } from '@/domains/schedule/days';
 import { size, spacing } from '@/tokens';
+
+import { DayCell } from './DayCell';
 
 interface WeekStripProps {
   entries: AgendaEntry[];

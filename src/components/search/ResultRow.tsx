@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { HighlightedText } from './HighlightedText';
-import type { SearchResult } from './resultGroups';
-
 import { Box } from '@/components/ui/Box';
 import { IconTile } from '@/components/ui/IconTile';
 import { Touchable } from '@/components/ui/Touchable';
 import { buildSnippet } from '@/domains/search/highlight';
 import { spacing } from '@/tokens';
+
+import { HighlightedText } from './HighlightedText';
+import type { SearchResult } from './resultGroups';
 
 interface ResultRowProps {
   result: SearchResult;

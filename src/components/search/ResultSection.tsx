@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ResultRow } from './ResultRow';
-import type { ResultGroup } from './resultGroups';
-
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
+
+import { ResultRow } from './ResultRow';
+import type { ResultGroup } from './resultGroups';
 
 const COLLAPSED_ROW_COUNT = 3;
 

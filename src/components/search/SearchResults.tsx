@@ -2,16 +2,16 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OfflineSearch } from './OfflineSearch';
-import { ResultSection } from './ResultSection';
-import { buildResultGroups } from './resultGroups';
-
 import { OfflineBanner } from '@/components/shell/OfflineBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { useIsOffline } from '@/core/connectivity';
 import { parseTerms } from '@/domains/search/folding';
 import { useSearch } from '@/domains/search/queries';
+
+import { OfflineSearch } from './OfflineSearch';
+import { ResultSection } from './ResultSection';
+import { buildResultGroups } from './resultGroups';
 
 interface SearchResultsProps {
   query: string;

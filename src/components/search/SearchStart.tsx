@@ -2,8 +2,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 
-import { OfflineSearch } from './OfflineSearch';
-
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -15,6 +13,8 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useIsOffline } from '@/core/connectivity';
 import { showToast } from '@/core/toast';
 import { useRecentQueries } from '@/domains/search/recentQueries';
+
+import { OfflineSearch } from './OfflineSearch';
 
 const SUGGESTION_KEYS = ['interview', 'entrySheet', 'aptitudeTest', 'internship'] as const;
 

@@ -55,7 +55,7 @@ function describeReport(report: Schemas['ReportRead']): SearchResult {
     id: report.id,
     tile: INDUSTRY_STYLES[report.industry],
     title: joinDetails(t(`reports.industries.${report.industry}`), report.companyCategory),
-    subtitle: t('reports.classOf', { year: report.gradYear }),
+    subtitle: t('profile.gradYearOption', { year: report.gradYear }),
     getBody: () =>
       joinDetails(report.message, ...report.steps.flatMap((step) => [step.action, step.place])),
     openDetail: () => router.push(`/reports/${report.id}`),

@@ -8,13 +8,13 @@ import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CreateButton } from './CreateButton';
-
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { createThemedStyles } from '@/core/theme';
 import { radius, size, spacing } from '@/tokens';
+
+import { CreateButton } from './CreateButton';
 
 interface TabDefinition {
   labelKey: 'events' | 'schedule' | 'reports' | 'advice' | 'staff';

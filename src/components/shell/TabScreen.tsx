@@ -4,8 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { OfflineBanner } from './OfflineBanner';
-
 import { InboxButton } from '@/components/notifications/InboxButton';
 import { Avatar } from '@/components/ui/Avatar';
 import { Box } from '@/components/ui/Box';
@@ -13,9 +11,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useUser } from '@/domains/session/store';
 import { useIsCompact } from '@/core/theme';
+import { useUser } from '@/domains/session/store';
 import { spacing } from '@/tokens';
+
+import { OfflineBanner } from './OfflineBanner';
 
 interface TabScreenProps {
   title: string;

@@ -1,13 +1,13 @@
 import Coffee from 'lucide-react-native/icons/coffee';
 import { useTranslation } from 'react-i18next';
 
-import { TodayEventRow } from './TodayEventRow';
-
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { Schemas } from '@/core/api/types';
+
+import { TodayEventRow } from './TodayEventRow';
 
 export function TodayEvents({ events }: { events: Schemas['ConsoleEvent'][] }) {
   const { t } = useTranslation();

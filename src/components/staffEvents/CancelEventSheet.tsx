@@ -3,8 +3,6 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { NotificationSummary } from './NotificationSummary';
-
 import { Banner } from '@/components/ui/Banner';
 import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
@@ -17,6 +15,8 @@ import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { showToast } from '@/core/toast';
 import { cancellationFormSchema } from '@/domains/staffEvents/form';
 import { updateEvent, useCancellationPreview } from '@/domains/staffEvents/queries';
+
+import { NotificationSummary } from './NotificationSummary';
 
 interface CancelEventSheetProps {
   eventId: string;

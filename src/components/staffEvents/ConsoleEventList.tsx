@@ -4,8 +4,6 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import { useTranslation } from 'react-i18next';
 
-import { ConsoleEventRow } from './ConsoleEventRow';
-
 import { OfflineBanner } from '@/components/shell/OfflineBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { NextPageSpinner } from '@/components/ui/NextPageSpinner';
@@ -18,6 +16,8 @@ import { groupIntoSections } from '@/core/sections';
 import { withoutRefusedData } from '@/core/sync/queryState';
 import { getFirstDay } from '@/domains/events/format';
 import { type EventGroup, useConsoleEvents } from '@/domains/staffEvents/queries';
+
+import { ConsoleEventRow } from './ConsoleEventRow';
 
 const EMPTY_ICONS = { upcoming: CalendarPlus, drafts: FilePen, past: CalendarClock };
 

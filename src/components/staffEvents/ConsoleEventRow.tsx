@@ -2,8 +2,6 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { listRowBadges } from './badges';
-
 import { DateTile } from '@/components/events/DateTile';
 import { HOST_TONES } from '@/components/events/hostTones';
 import { Badge } from '@/components/ui/Badge';
@@ -14,6 +12,8 @@ import { joinDetails } from '@/core/text';
 import { formatEventSummary, formatEventTime, formatEventVenue } from '@/domains/events/format';
 import type { ConsoleEvent } from '@/domains/staffEvents/queries';
 import { spacing } from '@/tokens';
+
+import { listRowBadges } from './badges';
 
 export function ConsoleEventRow({ event, now }: { event: ConsoleEvent; now: number }) {
   const { t } = useTranslation();

@@ -2,10 +2,6 @@ import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ConflictSheet } from './ConflictSheet';
-import { EventFormFields } from './EventFormFields';
-import { NotificationSummary } from './NotificationSummary';
-
 import { OfflineBanner } from '@/components/shell/OfflineBanner';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -14,6 +10,10 @@ import { useIsOffline } from '@/core/connectivity';
 import type { CampusEvent } from '@/domains/events/types';
 import type { EventFields } from '@/domains/staffEvents/fields';
 import { useEventEditor } from '@/domains/staffEvents/useEventEditor';
+
+import { ConflictSheet } from './ConflictSheet';
+import { EventFormFields } from './EventFormFields';
+import { NotificationSummary } from './NotificationSummary';
 
 interface EventFormProps {
   /** Null for a new event. */

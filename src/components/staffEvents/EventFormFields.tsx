@@ -1,10 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ReservationFields } from './ReservationFields';
-import { SwitchField } from './SwitchField';
-import { TimeFields } from './TimeFields';
-
 import { ChipField } from '@/components/ui/ChipField';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
@@ -12,6 +8,10 @@ import { TextField } from '@/components/ui/TextField';
 import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
 import { HOST_BODIES } from '@/domains/events/types';
 import { spacing } from '@/tokens';
+
+import { ReservationFields } from './ReservationFields';
+import { SwitchField } from './SwitchField';
+import { TimeFields } from './TimeFields';
 
 const limits = FIELD_LIMITS.EventUpdate;
 

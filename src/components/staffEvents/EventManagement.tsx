@@ -4,11 +4,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
-import { ManagementActions } from './ManagementActions';
-import { PublishButton } from './PublishButton';
-import { ReservationCounts } from './ReservationCounts';
-import { getStatusBadge } from './badges';
-
 import { AttachmentEditor } from '@/components/attachments/AttachmentEditor';
 import { CapacityCard } from '@/components/events/CapacityCard';
 import { EventFacts } from '@/components/events/EventFacts';
@@ -26,6 +21,11 @@ import { useNow } from '@/core/clock';
 import { hasEnded } from '@/domains/events/availability';
 import type { CampusEvent } from '@/domains/events/types';
 import { getPublishedVersion, hasRoster } from '@/domains/staffEvents/rules';
+
+import { ManagementActions } from './ManagementActions';
+import { PublishButton } from './PublishButton';
+import { ReservationCounts } from './ReservationCounts';
+import { getStatusBadge } from './badges';
 
 export function EventManagement({ event, updatedAt }: { event: CampusEvent; updatedAt: number }) {
   const { t } = useTranslation();

@@ -4,8 +4,6 @@ import Eye from 'lucide-react-native/icons/eye';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CancelEventSheet } from './CancelEventSheet';
-
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconTile } from '@/components/ui/IconTile';
@@ -17,6 +15,8 @@ import { showToast } from '@/core/toast';
 import { hasEnded } from '@/domains/events/availability';
 import type { CampusEvent } from '@/domains/events/types';
 import { deleteDraft, isDeletable } from '@/domains/staffEvents/queries';
+
+import { CancelEventSheet } from './CancelEventSheet';
 
 export function ManagementActions({ event, now }: { event: CampusEvent; now: number }) {
   const { t } = useTranslation();

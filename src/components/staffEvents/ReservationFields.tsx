@@ -1,8 +1,6 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { SwitchField } from './SwitchField';
-
 import { Banner } from '@/components/ui/Banner';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -16,6 +14,8 @@ import {
   getRequestRange,
 } from '@/domains/staffEvents/formValues';
 import { getDefaultDeadline, isReservableHost } from '@/domains/staffEvents/rules';
+
+import { SwitchField } from './SwitchField';
 
 export function ReservationFields({ occupiedCount }: { occupiedCount: number }) {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { SwitchField } from './SwitchField';
-
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { EventValues } from '@/domains/staffEvents/formValues';
 import { moveEndWithStart } from '@/domains/staffEvents/rules';
+
+import { SwitchField } from './SwitchField';
 
 export function TimeFields() {
   const { t } = useTranslation();

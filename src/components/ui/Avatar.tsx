@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from './Text';
-
 import { useColors } from '@/core/theme';
 import { radius, size, type Tone } from '@/tokens';
+
+import { Text } from './Text';
 
 interface AvatarProps {
   name: string;

@@ -2,13 +2,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 
+import { createThemedStyles, useColors } from '@/core/theme';
+import { radius, spacing, type Tone } from '@/tokens';
+
 import { Box } from './Box';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-import { createThemedStyles, useColors } from '@/core/theme';
-import { radius, spacing, type Tone } from '@/tokens';
 
 // Below this width, the action wraps under the text.
 const MIN_TEXT_WIDTH = 150;

@@ -1,12 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { useColors } from '@/core/theme';
+import { type Colors, radius, size, spacing } from '@/tokens';
+
 import { Icon } from './Icon';
 import { resolveTextColor, Text, type TextColor } from './Text';
 import { Touchable } from './Touchable';
-
-import { useColors } from '@/core/theme';
-import { type Colors, radius, size, spacing } from '@/tokens';
 
 type ButtonVariant = 'primary' | 'secondary' | 'tinted' | 'danger' | 'link' | 'dangerLink';
 

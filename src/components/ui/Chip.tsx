@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 
+import { createThemedStyles } from '@/core/theme';
+import { radius, size, spacing } from '@/tokens';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-import { createThemedStyles } from '@/core/theme';
-import { radius, size, spacing } from '@/tokens';
 
 interface ChipProps {
   label: string;

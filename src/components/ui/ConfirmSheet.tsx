@@ -2,13 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getErrorMessage } from '@/core/api/errors';
+
 import { Banner } from './Banner';
 import { Box } from './Box';
 import { Button } from './Button';
 import { Sheet, type SheetProps } from './Sheet';
 import { Text } from './Text';
-
-import { getErrorMessage } from '@/core/api/errors';
 
 interface ConfirmSheetProps extends Omit<SheetProps, 'children'> {
   message?: string;

@@ -3,15 +3,15 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { formatDate } from '@/core/dates';
+import { useIsCompact } from '@/core/theme';
+
 import { Box } from './Box';
 import { DateTimePrompt } from './DateTimePrompt';
 import { Field, type FieldProps, useControlStyles } from './Field';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-import { formatDate } from '@/core/dates';
-import { useIsCompact } from '@/core/theme';
 
 interface DateTimeFieldProps extends FieldProps {
   /** The path of a field that holds an ISO 8601 instant. */

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDevice } from '@/core/dependencies';
+
 import { Button } from './Button';
 import { Sheet } from './Sheet';
-
-import { useDevice } from '@/core/dependencies';
 
 interface DateTimePromptProps {
   mode: 'date' | 'time';

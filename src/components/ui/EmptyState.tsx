@@ -1,12 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 
+import { spacing, type Tone } from '@/tokens';
+
 import { Box } from './Box';
 import { Button } from './Button';
 import { StatusMark } from './StatusMark';
 import { Text } from './Text';
-
-import { spacing, type Tone } from '@/tokens';
 
 interface EmptyStateProps {
   icon: LucideIcon;

@@ -2,10 +2,10 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from './EmptyState';
-
 import { ApiError, getErrorMessage } from '@/core/api/errors';
 import { goBack } from '@/core/navigation';
+
+import { EmptyState } from './EmptyState';
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }) {
   const { t } = useTranslation();

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { createThemedStyles } from '@/core/theme';
+import { radius, size, spacing } from '@/tokens';
+
 import { Box } from './Box';
 import { Icon } from './Icon';
 import { Text } from './Text';
-
-import { createThemedStyles } from '@/core/theme';
-import { radius, size, spacing } from '@/tokens';
 
 export interface FieldProps {
   label: string;

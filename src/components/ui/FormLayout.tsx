@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { spacing } from '@/tokens';
+
 import { Banner } from './Banner';
 import { Footer } from './Footer';
 import { Screen, screenStyles } from './Screen';
-
-import { spacing } from '@/tokens';
 
 export interface FormLayoutProps {
   header?: ReactNode;

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 
-import { resolveTextColor, type TextColor } from './Text';
-
 import { useColors } from '@/core/theme';
 import { size as sizes } from '@/tokens';
+
+import { resolveTextColor, type TextColor } from './Text';
 
 interface IconProps {
   icon: LucideIcon;

@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './Icon';
-
 import { useColors } from '@/core/theme';
 import { radius, size, type Tone } from '@/tokens';
+
+import { Icon } from './Icon';
 
 export function IconTile({ icon, tone = 'neutral' }: { icon: LucideIcon; tone?: Tone }) {
   return (

@@ -2,12 +2,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '@/tokens';
+
 import { Box } from './Box';
 import { Icon } from './Icon';
 import { Text, type TextColor } from './Text';
 import { Touchable } from './Touchable';
-
-import { spacing } from '@/tokens';
 
 interface ListRowProps {
   title: string;

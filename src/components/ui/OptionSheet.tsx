@@ -2,12 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 
+import { size, spacing } from '@/tokens';
+
 import { Icon } from './Icon';
 import { Sheet, type SheetProps } from './Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-import { size, spacing } from '@/tokens';
 
 export interface Option<Value> {
   value: Value;

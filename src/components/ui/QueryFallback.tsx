@@ -1,7 +1,7 @@
+import type { QueryState } from '@/core/sync/queryState';
+
 import { ErrorState } from './ErrorState';
 import { Skeleton } from './Skeleton';
-
-import type { QueryState } from '@/core/sync/queryState';
 
 interface QueryFallbackProps {
   query: QueryState<unknown>;

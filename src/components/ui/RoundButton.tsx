@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { Touchable } from './Touchable';
-
 import { createThemedStyles } from '@/core/theme';
 import { radius, size } from '@/tokens';
+
+import { Touchable } from './Touchable';
 
 interface RoundButtonProps {
   label: string;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '@/tokens';
+
 import { Box } from './Box';
 import { Text } from './Text';
-
-import { spacing } from '@/tokens';
 
 interface SectionLabelProps {
   title: string;

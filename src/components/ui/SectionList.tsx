@@ -1,11 +1,11 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 
-import { CardSegment } from './CardSegment';
-import { screenStyles } from './Screen';
-
 import type { SectionHeader, SectionItem } from '@/core/sections';
 import { usePullToRefresh } from '@/core/sync/usePullToRefresh';
+
+import { CardSegment } from './CardSegment';
+import { screenStyles } from './Screen';
 
 interface SectionListProps<Key, Row> extends Omit<
   FlashListProps<SectionItem<Key, Row>>,

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
+import { createThemedStyles } from '@/core/theme';
+import { radius, spacing } from '@/tokens';
+
 import type { Option } from './OptionSheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-import { createThemedStyles } from '@/core/theme';
-import { radius, spacing } from '@/tokens';
 
 interface SegmentedControlProps<Value> {
   options: Option<Value>[];

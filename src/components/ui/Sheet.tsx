@@ -5,10 +5,10 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Text } from './Text';
-
 import { createThemedStyles } from '@/core/theme';
 import { duration, radius, size, spacing } from '@/tokens';
+
+import { Text } from './Text';
 
 export interface SheetProps {
   title: string;

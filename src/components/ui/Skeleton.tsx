@@ -8,11 +8,11 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { Box } from './Box';
-import { RowGroup } from './RowGroup';
-
 import { createThemedStyles } from '@/core/theme';
 import { duration, opacity, radius, size, spacing } from '@/tokens';
+
+import { Box } from './Box';
+import { RowGroup } from './RowGroup';
 
 function Bar({ width, height = spacing.md }: { width: DimensionValue; height?: number }) {
   return <View style={[useStyles().bar, { width, height }]} />;

@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './Icon';
-
 import { useColors } from '@/core/theme';
 import { radius, size, type Tone } from '@/tokens';
+
+import { Icon } from './Icon';
 
 /** The large round icon above a result or an empty state. */
 export function StatusMark({ icon, tone }: { icon: LucideIcon; tone: Tone }) {

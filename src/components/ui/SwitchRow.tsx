@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { Switch, View } from 'react-native';
 
-import { ListRow } from './ListRow';
-import { Touchable } from './Touchable';
-
 import { useColors } from '@/core/theme';
 import { opacity } from '@/tokens';
+
+import { ListRow } from './ListRow';
+import { Touchable } from './Touchable';
 
 interface SwitchRowProps {
   title: string;

@@ -1,10 +1,10 @@
 import { useController } from 'react-hook-form';
 
+import { countCharacters, normalizeText } from '@/core/text';
+
 import { Field, type FieldProps } from './Field';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
-
-import { countCharacters, normalizeText } from '@/core/text';
 
 interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'maxLength'> {
   /** The field's path in the surrounding `FormProvider`. */

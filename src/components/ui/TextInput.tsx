@@ -6,11 +6,11 @@ import {
   View,
 } from 'react-native';
 
-import { useControlStyles } from './Field';
-import { Icon } from './Icon';
-
 import { createThemedStyles, useColors } from '@/core/theme';
 import { size, spacing, typography } from '@/tokens';
+
+import { useControlStyles } from './Field';
+import { Icon } from './Icon';
 
 export interface TextInputProps extends NativeInputProps {
   icon?: LucideIcon;

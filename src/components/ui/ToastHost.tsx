@@ -3,12 +3,12 @@ import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Text } from './Text';
-import { Touchable } from './Touchable';
-
 import { createThemedStyles } from '@/core/theme';
 import { hideToast, useToastStore } from '@/core/toast';
 import { duration, radius, size, spacing } from '@/tokens';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const VISIBLE_MS = 5_000;
 // Clears the tab bar and a screen's footer.

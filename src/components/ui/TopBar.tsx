@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { goBack } from '@/core/navigation';
+import { spacing } from '@/tokens';
+
 import { Box } from './Box';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-
-import { goBack } from '@/core/navigation';
-import { spacing } from '@/tokens';
 
 export interface TopBarProps {
   title?: string;

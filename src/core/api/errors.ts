@@ -1,8 +1,8 @@
 import i18next from 'i18next';
 
-import type { Schemas } from './types';
-
 import { resources } from '@/core/i18n/resources';
+
+import type { Schemas } from './types';
 
 // The server answered normally and only declined to send a mail.
 const MAIL_ERROR_CODES = ['mail_unavailable', 'sign_in_rate_limited'];

@@ -1,9 +1,9 @@
 import { type AxiosError, type AxiosResponse, CanceledError, create, isCancel } from 'axios';
 
+import { reportOutage } from '@/core/connectivity';
+
 import { ApiError } from './errors';
 import type { ItemList, Schemas } from './types';
-
-import { reportOutage } from '@/core/connectivity';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 

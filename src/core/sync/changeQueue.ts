@@ -6,9 +6,9 @@ import { t } from 'i18next';
 import { z } from 'zod';
 import { create } from 'zustand';
 
-import { readUserItem, writeUserItem } from './userStorage';
-
 import { showToast } from '@/core/toast';
+
+import { readUserItem, writeUserItem } from './userStorage';
 
 const STORAGE_NAME = 'queue.v1';
 

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 
-import { markChangeRefused, type QueuedChange, removeChange, useChangeQueue } from './changeQueue';
-import { createSerializer } from './serialize';
-
 import { ApiError } from '@/core/api/errors';
 import { httpClient } from '@/core/api/httpClient';
 import { useIsOffline } from '@/core/connectivity';
+
+import { markChangeRefused, type QueuedChange, removeChange, useChangeQueue } from './changeQueue';
+import { createSerializer } from './serialize';
 
 export interface ChangeHandler {
   /** Updates the query cache; runs before the change leaves the queue. */

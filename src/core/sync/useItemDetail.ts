@@ -1,10 +1,10 @@
 import { type InfiniteData, type QueryKey, useQuery } from '@tanstack/react-query';
 
-import { queryClient, updateQueryData } from './queryClient';
-import { type QueryState, withoutRefusedData } from './queryState';
-
 import { httpClient } from '@/core/api/httpClient';
 import type { ItemList } from '@/core/api/types';
+
+import { queryClient, updateQueryData } from './queryClient';
+import { type QueryState, withoutRefusedData } from './queryState';
 
 type PagedData<Item> = InfiniteData<ItemList<Item>>;
 

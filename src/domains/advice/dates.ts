@@ -1,7 +1,7 @@
-import type { AdvisorMessage } from './types';
-
 import { formatDate } from '@/core/dates';
 import { groupIntoSections, type SectionItem } from '@/core/sections';
+
+import type { AdvisorMessage } from './types';
 
 /** The instant by which the server sorts: publication, or the last edit of a draft. */
 export function getMessageDate(message: AdvisorMessage): string {

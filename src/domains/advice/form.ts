@@ -1,10 +1,10 @@
 import { t } from 'i18next';
 import { z } from 'zod';
 
-import { type AdvisorMessage, TOPICS } from './types';
-
 import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
 import { createTextSchema } from '@/core/forms/fieldSchemas';
+
+import { type AdvisorMessage, TOPICS } from './types';
 
 export const MESSAGE_LIMITS = FIELD_LIMITS.AdvisorMessageCreate;
 

@@ -1,10 +1,10 @@
-import type { MessageValues } from './form';
-import { cacheMessage, MESSAGE_LISTS_QUERY_KEY } from './queries';
-import type { AdvisorMessage, MessageStatus } from './types';
-
 import { hasErrorCode } from '@/core/api/errors';
 import { httpClient } from '@/core/api/httpClient';
 import { queryClient } from '@/core/sync/queryClient';
+
+import type { MessageValues } from './form';
+import { cacheMessage, MESSAGE_LISTS_QUERY_KEY } from './queries';
+import type { AdvisorMessage, MessageStatus } from './types';
 
 function storeMessage(message: AdvisorMessage): AdvisorMessage {
   cacheMessage(message);

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 
-import type { AdvisorMessage, MessageStatus, Topic } from './types';
-
 import { httpClient } from '@/core/api/httpClient';
 import { useIsOffline } from '@/core/connectivity';
 import { queryClient, updateQueryData } from '@/core/sync/queryClient';
 import { type ItemDetail, updateListedItem, useItemDetail } from '@/core/sync/useItemDetail';
 import { type PagedList, usePagedList } from '@/core/sync/usePagedList';
+
+import type { AdvisorMessage, MessageStatus, Topic } from './types';
 
 export const MESSAGE_LISTS_QUERY_KEY = ['advisor-messages', 'list'];
 

@@ -3,12 +3,12 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
+import { hasErrorCode } from '@/core/api/errors';
+import { useFormSubmission } from '@/core/forms/useFormSubmission';
+
 import { getMessageValues, messageFormSchema, type MessageValues, rebaseEdits } from './form';
 import { createMessage, reloadMessage, updateMessage } from './mutations';
 import type { AdvisorMessage, MessageStatus } from './types';
-
-import { hasErrorCode } from '@/core/api/errors';
-import { useFormSubmission } from '@/core/forms/useFormSubmission';
 
 interface MessageForm {
   form: UseFormReturn<MessageValues>;
@@ -59,7 +59,9 @@ export function useMessageForm(
       setRequestedStatus(status);
       setHasConflict(false);
       try {
-        savedMessage.current = message ? await updateMessage(message.id, values, status) : await createMessage(newMessageId, values, status);
+        savedMessage.current = message
+          ? await updateMessage(message.id, values, status)
+          : await createMessage(newMessageId, values, status);
       } catch (error) {
         if (message && hasErrorCode(error, 'version_conflict')) {
           await rebaseOnLatestVersion(message.id);

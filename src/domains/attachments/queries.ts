@@ -1,13 +1,13 @@
 /** `parentPath` is the API path of an event or an advisor message, such as `/events/<id>`. */
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { type Attachment, FileTooLargeError, MAX_BYTE_COUNT, MEDIA_TYPES } from './rules';
-
 import { hasErrorCode } from '@/core/api/errors';
 import { fetchItems, httpClient } from '@/core/api/httpClient';
 import type { FileAdapter } from '@/core/device/types';
 import { updateQueryData } from '@/core/sync/queryClient';
 import { TRANSFER_TIMEOUT_MS } from '@/domains/files/transfer';
+
+import { type Attachment, FileTooLargeError, MAX_BYTE_COUNT, MEDIA_TYPES } from './rules';
 
 function getQueryKey(parentPath: string): string[] {
   return ['attachments', parentPath];

@@ -1,10 +1,10 @@
 import { t } from 'i18next';
 import moment from 'moment';
 
-import type { CampusEvent } from './types';
-
 import { formatDate, formatTimeRange } from '@/core/dates';
 import { joinDetails } from '@/core/text';
+
+import type { CampusEvent } from './types';
 
 const HALF_DAY_MS = 12 * 60 * 60 * 1000;
 

@@ -1,8 +1,8 @@
+import { groupIntoSections, type SectionItem } from '@/core/sections';
+
 import { acceptsReservations, hasEnded } from './availability';
 import { getFirstDay } from './format';
 import type { CampusEvent, HostBody } from './types';
-
-import { groupIntoSections, type SectionItem } from '@/core/sections';
 
 export interface EventFilter {
   hostBody: HostBody | null;

@@ -1,13 +1,13 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { type EventCache, mergeEventSync } from './sync';
-import type { CampusEvent } from './types';
-
 import { httpClient } from '@/core/api/httpClient';
 import type { Schemas } from '@/core/api/types';
 import { queryClient } from '@/core/sync/queryClient';
 import { type QueryState, withoutRefusedData } from '@/core/sync/queryState';
 import { useFlags } from '@/domains/campus/queries';
+
+import { type EventCache, mergeEventSync } from './sync';
+import type { CampusEvent } from './types';
 
 /** Invalidating this key also refreshes every query whose key starts with it. */
 export const EVENTS_QUERY_KEY = ['events'];

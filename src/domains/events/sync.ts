@@ -1,6 +1,6 @@
-import type { CampusEvent } from './types';
-
 import type { Schemas } from '@/core/api/types';
+
+import type { CampusEvent } from './types';
 
 export interface EventCache {
   /** Sorted by start time. */

@@ -1,9 +1,9 @@
 import { t } from 'i18next';
 
-import type { ImportResult } from './queries';
-
 import { findCodeMessage } from '@/core/api/errors';
 import { joinDetails } from '@/core/text';
+
+import type { ImportResult } from './queries';
 
 const COUNT_FIELDS = [
   'createdCount',

@@ -1,7 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { AxiosResponseHeaders } from 'axios';
 
-
 import { getErrorMessage } from '@/core/api/errors';
 import { httpClient } from '@/core/api/httpClient';
 import { useDevice } from '@/core/dependencies';

@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 
-import { connectLiveSocket } from './socket';
-
 import { useIsForeground } from '@/core/appState';
 import { useIsOffline } from '@/core/connectivity';
 import { useDependencies } from '@/core/dependencies';
 import { queryClient } from '@/core/sync/queryClient';
 import { PROFILE_QUERY_KEY } from '@/domains/profile/queries';
 import { useSessionStore } from '@/domains/session/store';
+
+import { connectLiveSocket } from './socket';
 
 async function refreshTopic(topic: string): Promise<void> {
   // Waits for a request in flight: restarting it on every signal would starve a slow network.

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useNotificationPermission } from './permission';
-
 import { httpClient } from '@/core/api/httpClient';
 import { useDevice } from '@/core/dependencies';
 import type { NotificationAdapter, PushToken } from '@/core/device/types';
+
+import { useNotificationPermission } from './permission';
 
 async function registerPushToken(adapter: NotificationAdapter): Promise<PushToken | null> {
   const pushToken = await adapter.getPushToken();

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { updateProfile } from './queries';
-
 import { getErrorMessage } from '@/core/api/errors';
 import { useIsOffline } from '@/core/connectivity';
 import { useDevice } from '@/core/dependencies';
 import { showToast } from '@/core/toast';
 import { type User, useUser } from '@/domains/session/store';
+
+import { updateProfile } from './queries';
 
 type Preferences = Pick<User, 'reminderTime' | 'pushEnabled'>;
 

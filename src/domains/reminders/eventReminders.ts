@@ -1,13 +1,13 @@
 import { t } from 'i18next';
 
-import type { Reminder } from './reconciliation';
-import { getDayBeforeTime, getDeadlineReminderTime } from './times';
-
 import { formatDate } from '@/core/dates';
 import { acceptsReservations } from '@/domains/events/availability';
 import { formatEventSummary, getFirstDay } from '@/domains/events/format';
 import type { CampusEvent } from '@/domains/events/types';
 import type { ReservationsByEventId } from '@/domains/reservations/rules';
+
+import type { Reminder } from './reconciliation';
+import { getDayBeforeTime, getDeadlineReminderTime } from './times';
 
 export interface EventReminderInput {
   events: CampusEvent[];
@@ -22,26 +22,22 @@ function buildDayBeforeReminder(event: CampusEvent, reminderTime: string): Remin
   return {
     id: `event:${event.id}`,
     fireAt: getDayBeforeTime(getFirstDay(event), reminderTime),
-formatText: () => ({
-    title: t('notifications.reminders.dayBefore', { title: event.title }),
-    body: formatEventSummary(event),
-}),
+    formatText: () => ({
+      title: t('notifications.reminders.dayBefore', { title: event.title }),
+      body: formatEventSummary(event),
+    }),
     target: { eventId: event.id },
   };
 }
 
-function buildDeadlineReminder(
-  event: CampusEvent,
-  reminderTime: string,
-  now: number,
-): Reminder {
+function buildDeadlineReminder(event: CampusEvent, reminderTime: string, now: number): Reminder {
   return {
     id: `reserve-deadline:${event.id}`,
     fireAt: getDeadlineReminderTime(event.reserveDeadline, reminderTime, now),
-formatText: () => ({
-    title: t('notifications.reminders.reserveDeadline', { title: event.title }),
-    body: t('events.detail.reserveBy', { time: formatDate(event.reserveDeadline, 'dayAndTime') }),
-}),
+    formatText: () => ({
+      title: t('notifications.reminders.reserveDeadline', { title: event.title }),
+      body: t('events.detail.reserveBy', { time: formatDate(event.reserveDeadline, 'dayAndTime') }),
+    }),
     target: { eventId: event.id },
   };
 }

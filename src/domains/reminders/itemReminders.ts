@@ -1,13 +1,13 @@
 import { t } from 'i18next';
 
-import type { Reminder } from './reconciliation';
-import { getDayBeforeTime, getDeadlineReminderTime } from './times';
-
 import { formatDate, formatTimeRange } from '@/core/dates';
 import type { LocalNotification } from '@/core/device/types';
 import { joinDetails } from '@/core/text';
 import type { CampusEvent } from '@/domains/events/types';
 import type { ScheduleItem } from '@/domains/schedule/types';
+
+import type { Reminder } from './reconciliation';
+import { getDayBeforeTime, getDeadlineReminderTime } from './times';
 
 const ID_PREFIX = 'schedule-item:';
 
@@ -26,19 +26,22 @@ function buildReminder(item: ScheduleItem, reminderTime: string, now: number): R
     return {
       ...identity,
       fireAt: getDeadlineReminderTime(startsAt, reminderTime, now),
-formatText: () => ({
-      title: t('schedule.dueReminder', { title }),
-      body: joinDetails(company, t('schedule.dueAt', { time: formatDate(startsAt, 'dayAndTime') })),
-}),
+      formatText: () => ({
+        title: t('schedule.dueReminder', { title }),
+        body: joinDetails(
+          company,
+          t('schedule.dueAt', { time: formatDate(startsAt, 'dayAndTime') }),
+        ),
+      }),
     };
   }
   return {
     ...identity,
     fireAt: getDayBeforeTime(startsAt, reminderTime),
-formatText: () => ({
-    title: t('notifications.reminders.dayBefore', { title }),
-    body: joinDetails(company, formatTimeRange(startsAt, endsAt), place),
-}),
+    formatText: () => ({
+      title: t('notifications.reminders.dayBefore', { title }),
+      body: joinDetails(company, formatTimeRange(startsAt, endsAt), place),
+    }),
   };
 }
 

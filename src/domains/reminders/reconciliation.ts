@@ -41,7 +41,7 @@ export function reconcileReminders(
       .filter((reminder) => reminder.fireAt > now)
       .sort((left, right) => left.fireAt - right.fireAt)
       .slice(0, MAX_SCHEDULED_COUNT)
-.map(({ formatText, ...fields }) => ({ ...fields, ...formatText() }));
+      .map(({ formatText, ...fields }) => ({ ...fields, ...formatText() }));
     for (const obsolete of findMissing(pending, expected)) await adapter.cancel(obsolete.id);
     for (const missing of findMissing(expected, pending)) await adapter.schedule(missing);
   });

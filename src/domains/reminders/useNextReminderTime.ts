@@ -1,5 +1,3 @@
-import { buildEventReminders } from './eventReminders';
-
 import type { CampusEvent } from '@/domains/events/types';
 import { useFavoriteIds } from '@/domains/favorites/queries';
 import { useNotificationPermission } from '@/domains/notifications/permission';
@@ -7,6 +5,8 @@ import { useReservations } from '@/domains/reservations/queries';
 import { getLinkedEventIds } from '@/domains/schedule/items';
 import { useScheduleItems } from '@/domains/schedule/queries';
 import { useUser } from '@/domains/session/store';
+
+import { buildEventReminders } from './eventReminders';
 
 export function useNextReminderTime(event: CampusEvent, now: number): number | undefined {
   const reminders = buildEventReminders({

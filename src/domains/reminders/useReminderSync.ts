@@ -1,9 +1,5 @@
 import { useEffect } from 'react';
 
-import { buildEventReminders } from './eventReminders';
-import { buildItemReminders, isItemReminder } from './itemReminders';
-import { reconcileReminders } from './reconciliation';
-
 import { useIsForeground } from '@/core/appState';
 import { useDevice } from '@/core/dependencies';
 import { useLanguage } from '@/core/i18n/language';
@@ -15,6 +11,10 @@ import { useReservations } from '@/domains/reservations/queries';
 import { getLinkedEventIds } from '@/domains/schedule/items';
 import { useSavedItemsQuery, useScheduleItems } from '@/domains/schedule/queries';
 import { useUser } from '@/domains/session/store';
+
+import { buildEventReminders } from './eventReminders';
+import { buildItemReminders, isItemReminder } from './itemReminders';
+import { reconcileReminders } from './reconciliation';
 
 /** Reconciles when the data changes, and on every foreground in case the time zone has. */
 export function useReminderSync(): void {

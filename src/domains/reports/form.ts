@@ -1,12 +1,12 @@
 import { t } from 'i18next';
 import { z } from 'zod';
 
-import { EMPTY_STEP, listOutOfOrderIndexes } from './steps';
-import type { Industry, OwnReport, ReportContent, ReportStep } from './types';
-
 import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
 import { createTextSchema } from '@/core/forms/fieldSchemas';
 import { listGradYears } from '@/domains/profile/gradYear';
+
+import { EMPTY_STEP, listOutOfOrderIndexes } from './steps';
+import type { Industry, OwnReport, ReportContent, ReportStep } from './types';
 
 const { ReportDraft, DraftStep, ReportSubmission, SubmissionStep, ReportRejection } = FIELD_LIMITS;
 

@@ -1,9 +1,9 @@
 import { t } from 'i18next';
 import moment from 'moment';
 
-import type { Report, ReportContent } from './types';
-
 import { joinDetails } from '@/core/text';
+
+import type { Report, ReportContent } from './types';
 
 /** "IT · Large systems integrator" */
 export function formatReportTitle({ industry, companyCategory }: ReportContent): string {

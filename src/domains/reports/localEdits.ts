@@ -3,10 +3,10 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { z } from 'zod';
 
-import { contentShapeSchema } from './form';
-
 import { readUserItem, writeUserItem } from '@/core/sync/userStorage';
 import { useUser } from '@/domains/session/store';
+
+import { contentShapeSchema } from './form';
 
 const localEditSchema = z.object({
   /** Stored with the text, so that a POST retried after a restart still makes one report. */

@@ -1,15 +1,15 @@
 /** The signed-in user's reports, in every status. */
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { ReportBody } from './form';
-import { deleteLocalEdit } from './localEdits';
-import { invalidatePublishedReports } from './queries';
-import type { OwnReport } from './types';
-
 import { ApiError, hasErrorCode } from '@/core/api/errors';
 import { fetchItems, httpClient } from '@/core/api/httpClient';
 import { updateQueryData } from '@/core/sync/queryClient';
 import type { QueryState } from '@/core/sync/queryState';
+
+import type { ReportBody } from './form';
+import { deleteLocalEdit } from './localEdits';
+import { invalidatePublishedReports } from './queries';
+import type { OwnReport } from './types';
 
 const OWN_REPORTS_QUERY_KEY = ['reports', 'own'];
 

@@ -1,15 +1,15 @@
 /** Published reports, as every reader sees them. */
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { EMPTY_FILTER, matchesFilter, type ReportFilter } from './filter';
-import type { Report, ReportTimeline } from './types';
-
 import { httpClient } from '@/core/api/httpClient';
 import { queryClient } from '@/core/sync/queryClient';
 import type { QueryState } from '@/core/sync/queryState';
 import { useItemDetail } from '@/core/sync/useItemDetail';
 import { type PagedList, usePagedList } from '@/core/sync/usePagedList';
 import { useUser } from '@/domains/session/store';
+
+import { EMPTY_FILTER, matchesFilter, type ReportFilter } from './filter';
+import type { Report, ReportTimeline } from './types';
 
 const PUBLISHED_QUERY_KEY = ['reports', 'published'];
 const LISTS_QUERY_KEY = [...PUBLISHED_QUERY_KEY, 'list'];

@@ -1,12 +1,12 @@
 /** The console's queue of submitted reports, and the decisions on them. */
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { invalidatePublishedReports } from './queries';
-import type { QueuedReport } from './types';
-
 import { ApiError } from '@/core/api/errors';
 import { fetchItems, httpClient } from '@/core/api/httpClient';
 import { queryClient, updateQueryData } from '@/core/sync/queryClient';
+
+import { invalidatePublishedReports } from './queries';
+import type { QueuedReport } from './types';
 
 const REVIEW_QUEUE_QUERY_KEY = ['reports', 'reviewQueue'];
 const OUTDATED_ERROR_CODES = ['version_conflict', 'report_not_submitted', 'report_not_found'];

@@ -1,7 +1,7 @@
-import type { OwnReport, ReportStatus } from './types';
-
 import { groupIntoSections, type SectionItem } from '@/core/sections';
 import type { Role } from '@/domains/session/store';
+
+import type { OwnReport, ReportStatus } from './types';
 
 // What needs the writer's action comes first.
 const STATUS_ORDER: ReportStatus[] = ['rejected', 'draft', 'submitted', 'published'];

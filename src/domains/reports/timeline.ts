@@ -2,10 +2,10 @@
 import { t } from 'i18next';
 import moment, { type Moment } from 'moment';
 
-import type { ReportTimeline } from './types';
-
 import type { Schemas } from '@/core/api/types';
 import { formatDate } from '@/core/dates';
+
+import type { ReportTimeline } from './types';
 
 type StepQuartiles = Schemas['StepQuartiles'];
 

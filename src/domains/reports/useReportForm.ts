@@ -3,6 +3,8 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
+import { useUser } from '@/domains/session/store';
+
 import {
   createEmptyContent,
   getEditableContent,
@@ -14,8 +16,6 @@ import {
 import { deleteLocalEdit, type LocalEdit, writeLocalEdit } from './localEdits';
 import { createReport, replaceReport } from './ownReports';
 import type { OwnReport } from './types';
-
-import { useUser } from '@/domains/session/store';
 
 interface ReportForm {
   form: UseFormReturn<ReportFormValues, unknown, ReportBody>;

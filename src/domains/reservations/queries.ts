@@ -1,14 +1,14 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import type { Reservation, ReservationsByEventId } from './rules';
-
 import { hasErrorCode } from '@/core/api/errors';
 import { fetchItems, httpClient } from '@/core/api/httpClient';
 import type { Schemas } from '@/core/api/types';
 import { queryClient, updateQueryData } from '@/core/sync/queryClient';
 import { useFlags } from '@/domains/campus/queries';
 import { EVENTS_QUERY_KEY } from '@/domains/events/queries';
+
+import type { Reservation, ReservationsByEventId } from './rules';
 
 const RESERVATIONS_QUERY_KEY = ['reservations'];
 

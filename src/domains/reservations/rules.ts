@@ -10,7 +10,7 @@ export function getTicketText(reservation: Reservation): string {
   return `shirube:ticket:${reservation.id}`;
 }
 
-export function isActive(reservation: Reservation): boolean {
+function isActive(reservation: Reservation): boolean {
   return reservation.status === 'confirmed' || reservation.status === 'waitlisted';
 }
 

@@ -2,13 +2,13 @@ import { useMutation, useMutationState } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useMemo } from 'react';
 
-import type { AttendanceStatus, RosterEntry } from './entries';
-import { formatEntryName } from './format';
-import { updateEntry } from './queries';
-
 import { getErrorMessage } from '@/core/api/errors';
 import { useDevice } from '@/core/dependencies';
 import { showToast } from '@/core/toast';
+
+import type { AttendanceStatus, RosterEntry } from './entries';
+import { formatEntryName } from './format';
+import { updateEntry } from './queries';
 
 const MUTATION_NAME = 'attendance';
 

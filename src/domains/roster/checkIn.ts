@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { refreshConsole, storeEntry } from './queries';
-import { createScanGate } from './scanGate';
-
 import { httpClient } from '@/core/api/httpClient';
 import type { Schemas } from '@/core/api/types';
 import { useDevice } from '@/core/dependencies';
+
+import { refreshConsole, storeEntry } from './queries';
+import { createScanGate } from './scanGate';
 
 export type CheckInResult = Schemas['CheckInResult'];
 

@@ -1,9 +1,9 @@
 import { t } from 'i18next';
 
-import type { RosterEntry } from './entries';
-
 import { formatDate } from '@/core/dates';
 import { joinDetails } from '@/core/text';
+
+import type { RosterEntry } from './entries';
 
 export function formatEntryName(entry: RosterEntry): string {
   return entry.displayName ?? t('roster.deletedAccount');

@@ -1,12 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { Roster, RosterEntry } from './entries';
-
 import { httpClient } from '@/core/api/httpClient';
 import type { Schemas } from '@/core/api/types';
 import { queryClient, updateQueryData } from '@/core/sync/queryClient';
 import { CONSOLE_QUERY_KEY } from '@/domains/events/queries';
 
+import type { Roster, RosterEntry } from './entries';
 
 function getRosterQueryKey(eventId: string): string[] {
   return [...CONSOLE_QUERY_KEY, 'roster', eventId];

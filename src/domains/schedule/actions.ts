@@ -2,12 +2,12 @@
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 
+import { showToast } from '@/core/toast';
+import type { CampusEvent } from '@/domains/events/types';
+
 import { DEFAULT_FIELDS, getLinkedFields } from './items';
 import { deleteScheduleItem, saveScheduleItem } from './queries';
 import type { ScheduleItem } from './types';
-
-import { showToast } from '@/core/toast';
-import type { CampusEvent } from '@/domains/events/types';
 
 function offerUndo(message: string, undoChange: () => Promise<void>): void {
   showToast(message, { label: t('common.undo'), onPress: () => void undoChange() });

@@ -1,10 +1,10 @@
-import { getDay } from './days';
-import type { ScheduleItem } from './types';
-
 import { groupIntoSections, type SectionItem } from '@/core/sections';
 import { formatEventVenue, getFirstDay, getLastDay } from '@/domains/events/format';
 import type { CampusEvent } from '@/domains/events/types';
 import type { Reservation, ReservationsByEventId } from '@/domains/reservations/rules';
+
+import { getDay } from './days';
+import type { ScheduleItem } from './types';
 
 /** Milliseconds since the epoch; `endsAt` is exclusive. */
 export interface TimeRange {
@@ -58,9 +58,7 @@ function buildItemEntry(item: ScheduleItem): AgendaEntry {
 function buildEventEntry(event: CampusEvent): AgendaEntry {
   const range = parseTimeRange(event);
   const dayRange = getDayRange(
-    event.allDay
-      ? { startsAt: getFirstDay(event), endsAt: getLastDay(event) }
-      : range,
+    event.allDay ? { startsAt: getFirstDay(event), endsAt: getLastDay(event) } : range,
   );
   const place = formatEventVenue(event);
   return { key: `event:${event.id}`, title: event.title, place, ...range, ...dayRange, event };

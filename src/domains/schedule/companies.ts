@@ -1,7 +1,7 @@
+import { normalizeIdentifier } from '@/core/text';
+
 import { type AgendaEntry, hasItem, isCancelled, type ItemEntry } from './agenda';
 import type { ScheduleItem } from './types';
-
-import { normalizeIdentifier } from '@/core/text';
 
 const MAX_SUGGESTION_COUNT = 8;
 

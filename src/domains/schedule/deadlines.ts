@@ -1,8 +1,8 @@
 import moment from 'moment';
 
-import { type AgendaEntry, hasItem, type ItemEntry } from './agenda';
-
 import { countCalendarDays } from '@/core/dates';
+
+import { type AgendaEntry, hasItem, type ItemEntry } from './agenda';
 
 const RING_DURATION_DAYS = 14;
 const URGENT_DAY_COUNT = 3;

@@ -3,11 +3,11 @@ import { t } from 'i18next';
 import moment from 'moment';
 import { z } from 'zod';
 
-import { DEFAULT_FIELDS } from './items';
-import type { ScheduleItem } from './types';
-
 import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
 import { createTextSchema } from '@/core/forms/fieldSchemas';
+
+import { DEFAULT_FIELDS } from './items';
+import type { ScheduleItem } from './types';
 
 const limits = FIELD_LIMITS.ScheduleItemWrite;
 const DEFAULT_START_HOUR = 10;

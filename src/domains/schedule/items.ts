@@ -1,11 +1,11 @@
 import { t } from 'i18next';
 
-import type { ItemFields, ScheduleItem } from './types';
-
 import { findCodeMessage } from '@/core/api/errors';
 import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
 import type { QueuedChange } from '@/core/sync/changeQueue';
 import type { CampusEvent } from '@/domains/events/types';
+
+import type { ItemFields, ScheduleItem } from './types';
 
 export const MAX_ITEM_COUNT = FIELD_LIMITS.ScheduleItemList.items.maxItems;
 

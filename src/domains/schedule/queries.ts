@@ -1,15 +1,15 @@
 import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
-import { applyQueuedChanges } from './items';
-import type { ScheduleItem } from './types';
-
 import { fetchItems } from '@/core/api/httpClient';
 import { enqueueChange, retryRefusedChanges, useChangeQueue } from '@/core/sync/changeQueue';
 import type { ChangeHandler } from '@/core/sync/changeReplay';
 import { updateQueryData } from '@/core/sync/queryClient';
 import { useFlags } from '@/domains/campus/queries';
 import type { CampusEvent } from '@/domains/events/types';
+
+import { applyQueuedChanges } from './items';
+import type { ScheduleItem } from './types';
 
 export const savedItemsQueryOptions = queryOptions({
   queryKey: ['schedule', 'items'],

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 
-import { type AgendaEntry, buildAgenda } from './agenda';
-import { usePastEvents, useSavedItemsQuery, useScheduleItems } from './queries';
-
 import type { QueryState } from '@/core/sync/queryState';
 import { useFlags } from '@/domains/campus/queries';
 import { useEvents } from '@/domains/events/queries';
 import { useFavoriteIds } from '@/domains/favorites/queries';
 import { useReservations, useReservationsQuery } from '@/domains/reservations/queries';
+
+import { type AgendaEntry, buildAgenda } from './agenda';
+import { usePastEvents, useSavedItemsQuery, useScheduleItems } from './queries';
 
 export function useAgenda(): AgendaEntry[] {
   const areEventsEnabled = useFlags().events;

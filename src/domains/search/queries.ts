@@ -1,13 +1,13 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { parseTerms } from './folding';
-
 import { httpClient } from '@/core/api/httpClient';
 import type { Schemas } from '@/core/api/types';
 import { useIsOffline } from '@/core/connectivity';
 import type { QueryState } from '@/core/sync/queryState';
 import { countCharacters } from '@/core/text';
+
+import { parseTerms } from './folding';
 
 /** The server's limit. FIELD_LIMITS covers bodies only, and this is a query parameter. */
 export const MAX_QUERY_LENGTH = 100;

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { z } from 'zod';
 
-import { foldText } from './folding';
-
 import { queryClient } from '@/core/sync/queryClient';
 import { readUserItem, writeUserItem } from '@/core/sync/userStorage';
 import { useUser } from '@/domains/session/store';
+
+import { foldText } from './folding';
 
 const STORAGE_NAME = 'recentQueries.v1';
 const MAX_QUERY_COUNT = 8;

@@ -1,6 +1,4 @@
 /** Starting, restoring and ending the session, with everything that the phone holds for it. */
-import { revokeSession } from './revocation';
-import { type Session, type User, useSessionStore } from './store';
 
 import { ApiError, isOutage } from '@/core/api/errors';
 import { httpClient, setCredentials } from '@/core/api/httpClient';
@@ -9,6 +7,9 @@ import { deleteCache, openCache } from '@/core/sync/cachePersistence';
 import { closeChangeQueue, openChangeQueue } from '@/core/sync/changeQueue';
 import { deleteUserStorage } from '@/core/sync/userStorage';
 import { clearReminders } from '@/domains/reminders/reconciliation';
+
+import { revokeSession } from './revocation';
+import { type Session, type User, useSessionStore } from './store';
 
 const STORAGE_KEY = 'session.v1';
 

@@ -1,14 +1,14 @@
 import i18next from 'i18next';
 import { z } from 'zod';
 
-import { startSession } from './lifecycle';
-import type { Session } from './store';
-
 import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
 import { httpClient } from '@/core/api/httpClient';
 import type { Schemas } from '@/core/api/types';
 import type { DeviceAdapters } from '@/core/device/types';
 import { normalizeIdentifier } from '@/core/text';
+
+import { startSession } from './lifecycle';
+import type { Session } from './store';
 
 export const emailFormSchema = z.object({
   email: z

@@ -1,14 +1,14 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { restoreSession } from './lifecycle';
-import { sendPendingRevocation } from './revocation';
-
 import { httpClient } from '@/core/api/httpClient';
 import { watchAppState } from '@/core/appState';
 import { watchConnectivity } from '@/core/connectivity';
 import type { DeviceAdapters } from '@/core/device/types';
 import { restoreLanguagePreference } from '@/core/i18n/language';
+
+import { restoreSession } from './lifecycle';
+import { sendPendingRevocation } from './revocation';
 
 async function restoreStoredState(device: DeviceAdapters): Promise<void> {
   await restoreLanguagePreference();

@@ -1,12 +1,12 @@
 import { t } from 'i18next';
 
-import { type EventFields, type FieldGroup, listChangedGroups } from './fields';
-import type { EditConflict } from './useEventEditor';
-
 import { formatDate } from '@/core/dates';
 import { joinDetails } from '@/core/text';
 import { formatEventTime, getFirstDay } from '@/domains/events/format';
 import type { CampusEvent } from '@/domains/events/types';
+
+import { type EventFields, type FieldGroup, listChangedGroups } from './fields';
+import type { EditConflict } from './useEventEditor';
 
 export interface ConflictRow {
   label: string;

@@ -2,13 +2,13 @@ import { t } from 'i18next';
 import moment from 'moment';
 import { z } from 'zod';
 
-import type { TimeZone } from './campusDates';
-import { convertValuesToFields, type EventValues } from './formValues';
-
 import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
 import { createTextSchema } from '@/core/forms/fieldSchemas';
 import { normalizeIdentifier } from '@/core/text';
 import { HOST_BODIES } from '@/domains/events/types';
+
+import type { TimeZone } from './campusDates';
+import { convertValuesToFields, type EventValues } from './formValues';
 
 const limits = FIELD_LIMITS.EventUpdate;
 const WEB_SCHEME = /^https?:\/\//i;

@@ -1,11 +1,11 @@
 /** Conversions between an event, the values of its form and the fields of a request. */
 import moment from 'moment';
 
+import type { CampusEvent, HostBody } from '@/domains/events/types';
+
 import { DATE_FORMAT, getCampusDate, getCampusMidnight, type TimeZone } from './campusDates';
 import type { EventFields } from './fields';
 import { getDefaultDeadline, isReservableHost } from './rules';
-
-import type { CampusEvent, HostBody } from '@/domains/events/types';
 
 export interface EventValues {
   title: string;

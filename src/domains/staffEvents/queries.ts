@@ -1,7 +1,5 @@
 import { type InfiniteData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { EventFields } from './fields';
-
 import { hasErrorCode } from '@/core/api/errors';
 import { httpClient } from '@/core/api/httpClient';
 import type { ItemList, Schemas } from '@/core/api/types';
@@ -10,6 +8,8 @@ import type { QueryState } from '@/core/sync/queryState';
 import { type PagedList, usePagedList } from '@/core/sync/usePagedList';
 import { CONSOLE_QUERY_KEY, EVENTS_QUERY_KEY, useEvents } from '@/domains/events/queries';
 import type { CampusEvent } from '@/domains/events/types';
+
+import type { EventFields } from './fields';
 
 export type ConsoleEvent = Schemas['ConsoleEvent'];
 export type EventGroup = Schemas['EventGroup'];

@@ -3,6 +3,11 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
+import { hasErrorCode } from '@/core/api/errors';
+import { useFormSubmission } from '@/core/forms/useFormSubmission';
+import { useCampusConfig } from '@/domains/campus/queries';
+import type { CampusEvent } from '@/domains/events/types';
+
 import {
   type ConcurrentEdits,
   type EventFields,
@@ -24,11 +29,6 @@ import {
   previewChanges,
   updateEvent,
 } from './queries';
-
-import { hasErrorCode } from '@/core/api/errors';
-import { useFormSubmission } from '@/core/forms/useFormSubmission';
-import { useCampusConfig } from '@/domains/campus/queries';
-import type { CampusEvent } from '@/domains/events/types';
 
 /** What an edit is compared with. `event` is null until the event exists on the server. */
 interface EditBase {

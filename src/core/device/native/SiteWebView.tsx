@@ -1,9 +1,9 @@
 import { WebView } from 'react-native-webview';
 import type { ShouldStartLoadRequest } from 'react-native-webview/lib/WebViewTypes';
 
-import type { WebViewProps } from '../types';
-
 import { openExternalUrl } from '@/core/links';
+
+import type { WebViewProps } from '../types';
 
 /** Shows the host of `url` only; links to other hosts open in the system browser. */
 export function SiteWebView({ url, onLoad, onError }: WebViewProps) {

@@ -2,7 +2,6 @@ import * as SecureStore from 'expo-secure-store';
 import { Share } from 'react-native';
 
 import type { DeviceAdapters } from '../types';
-
 import { SiteWebView } from './SiteWebView';
 import { camera } from './camera';
 import { dateTimePicker } from './dateTimePicker';

@@ -1,5 +1,4 @@
 import { defineSection } from '../defineSection';
-
 import { ownReports } from './ownReports';
 import { reportReview } from './reportReview';
 import { reportWriter } from './reportWriter';
