@@ -1,4 +1,4 @@
-"""Combines concurrent calls that would otherwise queue for the same lock."""
+"""Combines concurrent calls that would otherwise queue for one lock or one pool."""
 
 import asyncio
 from collections.abc import Awaitable, Callable, Hashable

@@ -59,6 +59,8 @@ def create_pooled_engine(
         hide_parameters=True,
         connect_args={
             "connect_timeout": POOL_TIMEOUT_SECONDS,
+            # Fails a statement whose host has vanished, which would otherwise hang its batch.
+            "tcp_user_timeout": POOL_TIMEOUT_SECONDS * 1000,
             "options": f"-c timezone=UTC -c lock_timeout={LOCK_TIMEOUT_SECONDS}s",
         },
     )

@@ -1,5 +1,6 @@
 """Production entry: `uvicorn shirube.main:app`."""
 
+import gc
 import logging
 import sys
 
@@ -34,3 +35,6 @@ except ConfigurationError as error:
     logger.critical("invalid configuration:\n%s", error)
     # With any other exit status, `uvicorn --workers` restarts the process indefinitely.
     sys.exit(STARTUP_FAILURE)
+
+# Otherwise each full collection traverses everything imported, and pauses requests for 100 ms.
+gc.freeze()

@@ -5,11 +5,13 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import bindparam, delete, func, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shirube.auth.models import UserSession
+from shirube.batching import Batcher
 from shirube.context import AppContext
+from shirube.database import Database
 from shirube.errors import UnauthorizedError
 from shirube.flags.models import FeatureFlag
 from shirube.settings import Settings
@@ -19,16 +21,20 @@ from shirube.users.schemas import UserRead
 SESSION_LIFETIME = timedelta(days=365)
 JWT_ALGORITHM = "HS256"
 
-# Every authenticated request runs this statement, so it also reads the feature flags.
-SELECT_CALLER = (
+# Every authenticated request needs this statement, so it also reads the feature flags.
+SELECT_CALLERS = (
     select(
         User.__table__,
+        UserSession.id.label("session_id"),
         func.array(select(FeatureFlag.name).where(~FeatureFlag.enabled).scalar_subquery()).label(
             "disabled_features"
         ),
     )
     .join(UserSession, UserSession.user_id == User.id)
-    .where(UserSession.id == bindparam("session_id"), UserSession.expires_at > func.now())
+    .where(
+        UserSession.id == any_(bindparam("session_ids", type_=ARRAY(Uuid))),
+        UserSession.expires_at > func.now(),
+    )
 )
 
 
@@ -52,17 +58,32 @@ async def create_session_token(session: AsyncSession, settings: Settings, user_i
     return jwt.encode(claims, load_signing_key(settings), JWT_ALGORITHM)
 
 
+async def load_callers(database: Database, session_ids: list[UUID]) -> list[Caller | None]:
+    async with database.autocommit_engine.connect() as connection:
+        rows = await connection.execute(SELECT_CALLERS, {"session_ids": session_ids})
+    caller_by_session_id = {
+        row.session_id: Caller(
+            UserRead.model_validate(row._asdict()), row.session_id, row.disabled_features
+        )
+        for row in rows
+    }
+    return [caller_by_session_id.get(session_id) for session_id in session_ids]
+
+
+# Concurrent requests share a statement. It starts after they arrive, so no result is stale.
+caller_batcher = Batcher(load_callers)
+
+
 async def authenticate_token(context: AppContext, session_token: str) -> Caller:
     try:
         claims = jwt.decode(session_token, load_signing_key(context.settings), [JWT_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("session token is invalid or expired") from error
     session_id = UUID(claims["sid"])
-    async with context.database.autocommit_engine.connect() as connection:
-        row = (await connection.execute(SELECT_CALLER, {"session_id": session_id})).first()
-    if row is None:
+    caller = await caller_batcher.submit(context.database, session_id)
+    if caller is None:
         raise UnauthorizedError(f"session_id={session_id} has ended")
-    return Caller(UserRead.model_validate(row._asdict()), session_id, row.disabled_features)
+    return caller
 
 
 async def end_session(session: AsyncSession, session_id: UUID) -> None:
