@@ -8,6 +8,7 @@ jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
@@ -62,6 +63,25 @@ test('a device that cannot receive pushes has no token', async () => {
   library.getDevicePushTokenAsync.mockRejectedValue(new Error('unavailable in Expo Go'));
 
   expect(await notifications.getPushToken()).toBeNull();
+});
+
+test('a token request that is never answered ends without a token', async () => {
+  jest.useFakeTimers();
+  library.getDevicePushTokenAsync.mockReturnValue(new Promise(() => {}));
+
+  const request = notifications.getPushToken();
+  await jest.runAllTimersAsync();
+
+  expect(await request).toBeNull();
+});
+
+test.each([
+  [true, 'undetermined'],
+  [false, 'denied'],
+])('status=denied with canAskAgain=%s is %s', async (canAskAgain, expectedStatus) => {
+  library.getPermissionsAsync.mockResolvedValue({ status: 'denied', granted: false, canAskAgain });
+
+  expect(await notifications.getPermission()).toBe(expectedStatus);
 });
 
 test('the tap that started the app is reported and cleared', () => {

@@ -6,6 +6,7 @@ export interface SecureStorageAdapter {
   deleteItem(key: string): Promise<void>;
 }
 
+/** `undetermined` as long as the system will still show its prompt. */
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 
 /** Identifies what a tap on a notification opens. */
@@ -78,7 +79,6 @@ export interface QrScannerProps {
 }
 
 export interface CameraAdapter {
-  /** `undetermined` as long as the system will still show its prompt. */
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   openSystemSettings(): Promise<void>;

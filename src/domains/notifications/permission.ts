@@ -13,7 +13,7 @@ export function useNotificationPermission(): PermissionStatus | undefined {
     .data;
 }
 
-/** Shows the system prompt unless the user has already answered it. */
+/** Shows the system prompt if it can still be shown: once on iOS, twice on Android. */
 export async function requestPermissionOnce(adapter: NotificationAdapter): Promise<void> {
   if ((await adapter.getPermission()) !== 'undetermined') return;
   queryClient.setQueryData(PERMISSION_QUERY_KEY, await adapter.requestPermission());

@@ -1,12 +1,8 @@
-import { Camera, CameraView, type PermissionResponse } from 'expo-camera';
+import { Camera, CameraView } from 'expo-camera';
 import { Linking, StyleSheet } from 'react-native';
 
-import type { CameraAdapter, PermissionStatus, QrScannerProps } from '../types';
-
-function toPermissionStatus({ granted, canAskAgain }: PermissionResponse): PermissionStatus {
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
-}
+import type { CameraAdapter, QrScannerProps } from '../types';
+import { toPermissionStatus } from './permissionStatus';
 
 function QrScanner({ onScan, onError }: QrScannerProps) {
   return (

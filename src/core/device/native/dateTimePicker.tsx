@@ -14,9 +14,14 @@ function AndroidPicker({ mode, value, onChange, onDismiss }: DateTimePickerProps
       is24Hour: true,
       onValueChange: (_event, date) => onChange(date),
       onDismiss,
+      onError: onDismiss,
     }),
   );
-  useEffect(() => openDialog(), []);
+  useEffect(() => {
+    openDialog();
+    // The dialog belongs to the activity, so it would outlive its screen.
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
   return null;
 }
 

@@ -1,4 +1,3 @@
-import * as SecureStore from 'expo-secure-store';
 import { Share } from 'react-native';
 
 import type { DeviceAdapters } from '../types';
@@ -8,13 +7,10 @@ import { dateTimePicker } from './dateTimePicker';
 import { files } from './files';
 import { haptics } from './haptics';
 import { notifications } from './notifications';
+import { secureStorage } from './secureStorage';
 
 export const nativeAdapters: DeviceAdapters = {
-  secureStorage: {
-    getItem: SecureStore.getItemAsync,
-    setItem: SecureStore.setItemAsync,
-    deleteItem: SecureStore.deleteItemAsync,
-  },
+  secureStorage,
   notifications,
   haptics,
   camera,

@@ -2,9 +2,11 @@ import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
 import { Linking, Platform } from 'react-native';
 
-import type { LocalNotification, NotificationAdapter, PermissionStatus } from '../types';
+import type { LocalNotification, NotificationAdapter } from '../types';
+import { toPermissionStatus } from './permissionStatus';
 
 const CHANNEL_ID = 'default';
+const PUSH_TOKEN_TIMEOUT_MS = 5_000;
 
 // Without a handler, a notification that arrives in the foreground is not shown.
 Notifications.setNotificationHandler({
@@ -25,9 +27,17 @@ async function createChannel(): Promise<void> {
   });
 }
 
-function toPermissionStatus(permission: Notifications.PermissionResponse): PermissionStatus {
-  if (permission.granted) return 'granted';
-  return permission.status === 'undetermined' ? 'undetermined' : 'denied';
+/** iOS leaves the request pending for as long as it cannot reach APNs. */
+function requestDeviceToken(): Promise<Notifications.DevicePushToken> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`no push token within timeout=${PUSH_TOKEN_TIMEOUT_MS} ms`)),
+      PUSH_TOKEN_TIMEOUT_MS,
+    );
+    Notifications.getDevicePushTokenAsync()
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
 }
 
 export const notifications: NotificationAdapter = {
@@ -75,7 +85,7 @@ export const notifications: NotificationAdapter = {
   async getPushToken() {
     await createChannel();
     try {
-      const { data } = await Notifications.getDevicePushTokenAsync();
+      const { data } = await requestDeviceToken();
       return { token: data, platform: Platform.OS === 'ios' ? 'ios' : 'android' };
     } catch {
       // Expo Go on Android, and builds without push credentials, have no token.
