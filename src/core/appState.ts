@@ -1,12 +1,16 @@
 import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+
+function reportAppState(status: AppStateStatus): void {
+  focusManager.setFocused(status !== 'background');
+}
 
 /** Reports foreground changes to TanStack Query; returns the function that stops it. */
 export function watchAppState(): () => void {
-  const subscription = AppState.addEventListener('change', (status) =>
-    focusManager.setFocused(status !== 'background'),
-  );
+  // Android can mount the root again in a running process, after a change that nothing observed.
+  reportAppState(AppState.currentState);
+  const subscription = AppState.addEventListener('change', reportAppState);
   return () => subscription.remove();
 }
 

@@ -1,6 +1,6 @@
 /**
- * The app is offline from a lost network or a failed request until the health check succeeds.
- * Another request's success does not count, since it says nothing about the one that failed.
+ * The app is offline from a lost network or a failed request until the health check and a retry of
+ * the failed work both succeed. Another request's success says nothing about the one that failed.
  */
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
@@ -8,7 +8,13 @@ import { useSyncExternalStore } from 'react';
 
 const HEALTH_CHECK_INTERVAL_MS = 5_000;
 
+type RetryTask = () => Promise<unknown>;
+
+const retryTasks = new Set<RetryTask>();
+let outageCount = 0;
+
 export function reportOutage(): void {
+  outageCount += 1;
   onlineManager.setOnline(false);
 }
 
@@ -16,25 +22,46 @@ export function useIsOffline(): boolean {
   return !useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 }
 
+/** Runs `task` after each passed health check while offline. Returns the function that removes it. */
+export function addRetryTask(task: RetryTask): () => void {
+  retryTasks.add(task);
+  return () => void retryTasks.delete(task);
+}
+
 /** Returns the function that stops watching. */
 export function watchConnectivity(
   healthUrl: string,
   checkHealth: () => Promise<unknown>,
 ): () => void {
-  function probeServer(): void {
-    if (onlineManager.isOnline() || !focusManager.isFocused()) return;
-    checkHealth().then(() => onlineManager.setOnline(true), reportOutage);
+  // One probe at a time, or the timeout of an earlier one would undo a recovery.
+  let isProbing = false;
+
+  async function probeServer(): Promise<void> {
+    if (isProbing || onlineManager.isOnline() || !focusManager.isFocused()) return;
+    isProbing = true;
+    try {
+      await checkHealth();
+      const previousOutageCount = outageCount;
+      await Promise.all([...retryTasks].map((task) => task()));
+      if (outageCount === previousOutageCount) onlineManager.setOnline(true);
+    } catch {
+      reportOutage();
+    } finally {
+      isProbing = false;
+    }
   }
 
   // Without this, NetInfo polls a third-party address.
   NetInfo.configure({ reachabilityUrl: healthUrl, useNativeReachability: false });
-  const unsubscribe = NetInfo.addEventListener(({ isConnected }) => {
+  const stopWatchingNetwork = NetInfo.addEventListener(({ isConnected }) => {
     if (isConnected === false) reportOutage();
-    else probeServer();
+    else void probeServer();
   });
+  const stopWatchingFocus = focusManager.subscribe(probeServer);
   const timer = setInterval(probeServer, HEALTH_CHECK_INTERVAL_MS);
   return () => {
-    unsubscribe();
+    stopWatchingNetwork();
+    stopWatchingFocus();
     clearInterval(timer);
   };
 }

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { ApiError } from '@/core/api/errors';
 import { httpClient } from '@/core/api/httpClient';
-import { useIsOffline } from '@/core/connectivity';
+import { addRetryTask, useIsOffline } from '@/core/connectivity';
 
 import { markChangeRefused, type QueuedChange, removeChange, useChangeQueue } from './changeQueue';
 import { createSerializer } from './serialize';
@@ -52,4 +52,5 @@ export function useChangeReplay(handlers: ChangeHandlers): void {
   useEffect(() => {
     if (!isOffline && changes.length > 0) void replayChanges(handlers);
   }, [changes, handlers, isOffline]);
+  useEffect(() => addRetryTask(() => replayChanges(handlers)), [handlers]);
 }

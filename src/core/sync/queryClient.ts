@@ -1,5 +1,7 @@
 import { QueryClient, type QueryKey } from '@tanstack/react-query';
 
+import { isOutage } from '@/core/api/errors';
+
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
@@ -15,6 +17,13 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always', gcTime: 0 },
   },
 });
+
+export function refetchFailedQueries(): Promise<void> {
+  return queryClient.refetchQueries(
+    { type: 'active', predicate: (query) => isOutage(query.state.error) },
+    { cancelRefetch: false },
+  );
+}
 
 /** Applies a write that the server has accepted to the cached result of a query. */
 export async function updateQueryData<Data>(

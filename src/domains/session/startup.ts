@@ -3,9 +3,10 @@ import { useEffect, useState } from 'react';
 
 import { httpClient } from '@/core/api/httpClient';
 import { watchAppState } from '@/core/appState';
-import { watchConnectivity } from '@/core/connectivity';
+import { addRetryTask, watchConnectivity } from '@/core/connectivity';
 import type { DeviceAdapters } from '@/core/device/types';
 import { restoreLanguagePreference } from '@/core/i18n/language';
+import { refetchFailedQueries } from '@/core/sync/queryClient';
 
 import { restoreSession } from './lifecycle';
 import { sendPendingRevocation } from './revocation';
@@ -25,6 +26,7 @@ export function useStartup(device: DeviceAdapters, apiUrl: string): boolean {
     const stopFunctions = [
       watchAppState(),
       watchConnectivity(`${apiUrl}/health`, () => httpClient.head('/health')),
+      addRetryTask(refetchFailedQueries),
       onlineManager.subscribe((isOnline) => {
         if (isOnline) void sendPendingRevocation(device.secureStorage);
       }),
