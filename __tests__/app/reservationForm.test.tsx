@@ -1,7 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildEvent, buildReservation } from '@testing/factories';
-import { pressButton, typeText } from '@testing/interactions';
+import { pressButton, receiveChangeSignal, typeText } from '@testing/interactions';
 import { advanceTime, createTestApp } from '@testing/renderApp';
 
 async function openForm() {
@@ -43,6 +43,30 @@ test('a retry that meets the earlier reservation ends on Confirmed', async () =>
   await pressButton('Confirm');
 
   expect(screen.getByRole('heading', { name: 'Confirmed' })).toBeOnTheScreen();
+});
+
+test.each([
+  [{ status: 'cancelled' }, 'This event is cancelled.'],
+  [{ reserveDeadline: '2020-01-01T00:00:00Z' }, 'Reservations have closed.'],
+] as const)('the change %j disables Confirm and says why', async (change, expectedReason) => {
+  const { api, event } = await openForm();
+  api.events = [{ ...event, ...change }];
+
+  await receiveChangeSignal('events');
+
+  expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+  expect(screen.getByText(expectedReason)).toBeOnTheScreen();
+});
+
+test('the result withdraws its ticket when the event is cancelled', async () => {
+  const { api, event, reservationRoute } = await openForm();
+  reservationRoute.reply(201, buildReservation(event));
+  await pressButton('Confirm');
+  api.events = [{ ...event, status: 'cancelled' }];
+
+  await receiveChangeSignal('events');
+
+  expect(screen.getByText('No ticket for this event')).toBeOnTheScreen();
 });
 
 test('a refusal shows its reason', async () => {

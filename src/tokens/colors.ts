@@ -60,5 +60,5 @@ const darkColors: Colors = {
 
 export const colorSchemes = { light: lightColors, dark: darkColors };
 
-/** Scanners need dark modules on a light ground in both schemes. */
-export const qrCodeColors = { module: lightColors.text, ground: lightColors.card };
+/** Scanners need dark modules on a light background in both schemes. */
+export const qrCodeColors = { module: lightColors.text, background: lightColors.card };

@@ -16,7 +16,7 @@ export function CapacityCard({ event, now }: { event: CampusEvent; now: number }
   function getHeadline(): string {
     if (remainingCapacity === null) return t('events.detail.unlimited');
     if (remainingCapacity === 0) return t('events.badges.full');
-    return t('events.detail.placesLeft', { count: remainingCapacity });
+    return t('events.detail.remainingCapacity', { count: remainingCapacity });
   }
 
   const deadlineKey = acceptsReservations(event, now) ? 'reserveBy' : 'closedAt';

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 
+import { STATUS_STYLES } from '@/components/reservations/statusStyles';
 import type { BadgeProps } from '@/components/ui/Badge';
 import { getAvailability } from '@/domains/events/availability';
 import type { CampusEvent } from '@/domains/events/types';
@@ -8,13 +9,11 @@ import type { Reservation } from '@/domains/reservations/rules';
 const LOW_CAPACITY_THRESHOLD = 5;
 
 export function getReservationBadge({ status, position }: Reservation): BadgeProps {
-  if (position !== null) {
-    return { label: t('reservations.waitlistBadge', { position }), tone: 'amber' };
-  }
-  return {
-    label: t(`reservations.statuses.${status}`),
-    tone: status === 'no_show' ? 'neutral' : 'green',
-  };
+  const label =
+    position === null
+      ? t(`reservations.statuses.${status}`)
+      : t('reservations.waitlistBadge', { position });
+  return { label, tone: STATUS_STYLES[status].tone };
 }
 
 /** The user's own reservation takes precedence over the event's capacity. */

@@ -1,5 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +10,8 @@ import { useIsOffline } from '@/core/connectivity';
 import { showToast } from '@/core/toast';
 import { cancelReservation } from '@/domains/reservations/queries';
 import { canCancel, type ReservedEvent } from '@/domains/reservations/rules';
+
+import { STATUS_STYLES } from './statusStyles';
 
 /** The user's reservation on Event detail, with its cancellation. */
 export function ReservationCard({ event, reservation, now }: ReservedEvent & { now: number }) {
@@ -31,13 +31,13 @@ export function ReservationCard({ event, reservation, now }: ReservedEvent & { n
       <RowGroup>
         {isWaitlisted ? (
           <ListRow
-            leading={<IconTile icon={Hourglass} tone="amber" />}
+            leading={<IconTile {...STATUS_STYLES.waitlisted} />}
             title={t('reservations.position', { position })}
             subtitle={t('reservations.waitlistMessage')}
           />
         ) : (
           <ListRow
-            leading={<IconTile icon={Check} tone="green" />}
+            leading={<IconTile {...STATUS_STYLES[reservation.status]} />}
             title={t(`reservations.statuses.${reservation.status}`)}
             subtitle={
               reservation.status === 'confirmed' ? t('reservations.confirmedMessage') : null

@@ -13,9 +13,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { TextField } from '@/components/ui/TextField';
 import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
+import { useNow } from '@/core/clock';
 import { useIsOffline } from '@/core/connectivity';
 import { useDevice } from '@/core/dependencies';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
+import { getAvailability } from '@/domains/events/availability';
 import { formatEventSummary } from '@/domains/events/format';
 import type { CampusEvent } from '@/domains/events/types';
 import { requestPermissionOnce } from '@/domains/notifications/permission';
@@ -25,11 +27,21 @@ import { reservationFormSchema, type ReservationValues } from '@/domains/reserva
 import { reserveEvent } from '@/domains/reservations/queries';
 import { useUser } from '@/domains/session/store';
 
+const REFUSAL_KEYS = {
+  cancelled: 'events.errors.event_cancelled',
+  notReservable: 'reservations.errors.event_not_reservable',
+  closed: 'reservations.errors.reservation_closed',
+  full: null,
+  open: null,
+} as const;
+
 export function ReservationForm({ event }: { event: CampusEvent }) {
   const { t } = useTranslation();
   const device = useDevice();
   const user = useUser();
   const isOffline = useIsOffline();
+  const availability = getAvailability(event, useNow());
+  const refusalKey = REFUSAL_KEYS[availability];
   const form = useForm({
     resolver: zodResolver(reservationFormSchema),
     defaultValues: { ...getIdentityValues(user), contactPhone: '', note: '' },
@@ -47,11 +59,11 @@ export function ReservationForm({ event }: { event: CampusEvent }) {
     <FormScreen
       title={t('reservations.formTitle')}
       hasUnsavedChanges={hasUnsavedChanges}
-      errorMessage={errorMessage}
+      errorMessage={refusalKey ? t(refusalKey) : errorMessage}
       footer={
         <Button
           label={t('reservations.confirm')}
-          isDisabled={isOffline}
+          isDisabled={isOffline || refusalKey !== null}
           isLoading={isSubmitting}
           onPress={() => submit(saveReservation)}
         />
@@ -65,7 +77,7 @@ export function ReservationForm({ event }: { event: CampusEvent }) {
           subtitle={formatEventSummary(event)}
         />
       </RowGroup>
-      {event.remainingCapacity === 0 && (
+      {availability === 'full' && (
         <Banner
           icon={Hourglass}
           title={t('reservations.fullWarning')}

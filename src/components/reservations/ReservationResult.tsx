@@ -1,6 +1,4 @@
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 
 import { Box } from '@/components/ui/Box';
@@ -11,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import type { ReservedEvent } from '@/domains/reservations/rules';
 
 import { TicketCard } from './TicketCard';
+import { STATUS_STYLES } from './statusStyles';
 
 /** The screen after a reservation, which is also the ticket. */
 export function ReservationResult({ event, reservation }: ReservedEvent) {
@@ -32,17 +31,13 @@ export function ReservationResult({ event, reservation }: ReservedEvent) {
       }
     >
       <Box align="center" gap="sm">
-        <StatusMark
-          icon={isWaitlisted ? Hourglass : Check}
-          tone={isWaitlisted ? 'amber' : 'green'}
-        />
+        <StatusMark {...STATUS_STYLES[status]} />
         <Text role="heading" variant="display" isCentered>
           {title}
         </Text>
         <Text color="mutedText" isCentered>
-          {isWaitlisted
-            ? t('reservations.position', { position })
-            : t('reservations.confirmedMessage')}
+          {isWaitlisted && t('reservations.position', { position })}
+          {status === 'confirmed' && t('reservations.confirmedMessage')}
         </Text>
       </Box>
       <TicketCard event={event} reservation={reservation} />

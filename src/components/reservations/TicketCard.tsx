@@ -26,16 +26,16 @@ export function TicketCard({ event, reservation }: ReservedEvent) {
           {formatEventSummary(event)}
         </Text>
       </Box>
-      <View style={styles.perforationClip}>
-        <View style={styles.perforation} />
+      <View style={styles.dividerClip}>
+        <View style={styles.divider} />
       </View>
       {reservation.status !== 'waitlisted' && (
-        <View role="img" aria-label={t('reservations.qrCode')} style={styles.qrCode}>
+        <View accessible role="img" aria-label={t('reservations.qrCode')} style={styles.qrCode}>
           <QRCode
             value={getTicketText(reservation)}
             size={QR_CODE_SIZE}
             color={qrCodeColors.module}
-            backgroundColor={qrCodeColors.ground}
+            backgroundColor={qrCodeColors.background}
           />
         </View>
       )}
@@ -61,8 +61,8 @@ export function TicketCard({ event, reservation }: ReservedEvent) {
 
 const useStyles = createThemedStyles((colors) => ({
   // iOS dashes a border only when all four sides have one, so the other sides are clipped.
-  perforationClip: { height: 1, marginHorizontal: -spacing.lg, overflow: 'hidden' },
-  perforation: {
+  dividerClip: { height: 1, marginHorizontal: -spacing.lg, overflow: 'hidden' },
+  divider: {
     height: 4,
     borderWidth: 1,
     borderStyle: 'dashed',
@@ -72,6 +72,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignSelf: 'center',
     padding: spacing.lg,
     borderRadius: radius.tile,
-    backgroundColor: qrCodeColors.ground,
+    backgroundColor: qrCodeColors.background,
   },
 }));

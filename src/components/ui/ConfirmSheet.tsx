@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/core/api/errors';
+import { useAnnouncement } from '@/core/useAnnouncement';
 
 import { Banner } from './Banner';
 import { Box } from './Box';
@@ -27,6 +28,8 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
     mutationFn: async () => props.onConfirm(),
     onSuccess: () => props.onClose(),
   });
+  const errorMessage = confirmation.error ? getErrorMessage(confirmation.error) : undefined;
+  useAnnouncement(errorMessage);
 
   function closeSheet() {
     confirmation.reset();
@@ -37,7 +40,7 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
     <Sheet title={title} isOpen={isOpen} onClose={closeSheet}>
       {!!message && <Text color="mutedText">{message}</Text>}
       {children}
-      {confirmation.error && <Banner tone="red" title={getErrorMessage(confirmation.error)} />}
+      {!!errorMessage && <Banner tone="red" title={errorMessage} />}
       <Box gap="sm">
         <Button
           variant={variant}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { createThemedStyles } from '@/core/theme';
+import { useAnnouncement } from '@/core/useAnnouncement';
 import { radius, size, spacing } from '@/tokens';
 
 import { Box } from './Box';
@@ -26,6 +27,7 @@ interface FieldFrameProps extends FieldProps {
 /** The label above a form control, and its hint or error below. */
 export function Field({ label, hint, isOptional, error, accessory, children }: FieldFrameProps) {
   const { t } = useTranslation();
+  useAnnouncement(error);
   return (
     <Box gap="sm">
       <Box isRow gap="sm" justify="space-between">

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '@/core/useAnnouncement';
 import { spacing } from '@/tokens';
 
 import { Banner } from './Banner';
@@ -21,6 +22,7 @@ export interface FormLayoutProps {
 export function FormLayout({ header, errorMessage, footer, children }: FormLayoutProps) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  useAnnouncement(errorMessage);
   return (
     <Screen hasBottomBar>
       {header}

@@ -18,6 +18,7 @@ export function ProgressBar({ label, value, max }: ProgressBarProps) {
   }));
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,14 +1,17 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/core/theme';
+import { registerModal } from '@/core/toast';
 import { duration, radius, size, spacing } from '@/tokens';
 
 import { Text } from './Text';
+import { Toast } from './Toast';
 
 export interface SheetProps {
   title: string;
@@ -17,11 +20,23 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
+export function Sheet({ isOpen, ...props }: SheetProps) {
+  // A modal would otherwise cover the screen that a notification or a link opens above its own.
+  const isScreenFocused = useIsFocused();
+  return isOpen && isScreenFocused ? <SheetModal {...props} /> : null;
+}
+
+function SheetModal({ title, onClose, children }: Omit<SheetProps, 'isOpen'>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  if (!isOpen) return null;
+
+  useEffect(() => {
+    // A field that kept the focus would raise the keyboard again when the sheet closes.
+    Keyboard.dismiss();
+    return registerModal();
+  }, []);
+
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -31,7 +46,12 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
           onPress={onClose}
           style={[styles.dismissArea, { minHeight: insets.top + size.touchTarget }]}
         />
-        <Animated.View entering={FadeInDown.duration(duration.normal)} style={styles.sheet}>
+        <Toast style={styles.toast} />
+        <Animated.View
+          entering={FadeInDown.duration(duration.normal)}
+          onAccessibilityEscape={onClose}
+          style={styles.sheet}
+        >
           <View style={styles.handle} />
           <Text role="heading" variant="heading" style={styles.title}>
             {title}
@@ -51,6 +71,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
 const useStyles = createThemedStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   dismissArea: { flexGrow: 1 },
+  toast: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radius.card,

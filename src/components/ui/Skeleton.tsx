@@ -47,6 +47,7 @@ export function Skeleton({ shape }: { shape: 'list' | 'detail' }) {
 
   return (
     <Animated.View
+      accessible
       role="progressbar"
       aria-label={t('common.loading')}
       style={[styles.container, pulseStyle]}

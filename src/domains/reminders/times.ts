@@ -1,6 +1,6 @@
 import moment, { type MomentInput } from 'moment';
 
-const LAST_CALL_HOURS = 2;
+const FALLBACK_LEAD_TIME_HOURS = 2;
 
 /** `reminderTime` ("HH:mm") on the calendar day before `instant`, in the device's time zone. */
 export function getDayBeforeTime(instant: MomentInput, reminderTime: string): number {
@@ -18,5 +18,5 @@ export function getDeadlineReminderTime(
 ): number {
   const dayBeforeTime = getDayBeforeTime(deadline, reminderTime);
   if (dayBeforeTime > now) return dayBeforeTime;
-  return moment(deadline).subtract(LAST_CALL_HOURS, 'hours').valueOf();
+  return moment(deadline).subtract(FALLBACK_LEAD_TIME_HOURS, 'hours').valueOf();
 }

@@ -1,6 +1,6 @@
 import { EventLoader } from '@/components/events/EventLoader';
 import { ReservationForm } from '@/components/reservations/ReservationForm';
-import { ReservationResult } from '@/components/reservations/ReservationResult';
+import { Ticket } from '@/components/reservations/Ticket';
 import { useReservations } from '@/domains/reservations/queries';
 
 /** Shows the result whenever a reservation exists, also if its response was lost in a timeout. */
@@ -8,11 +8,9 @@ export default function ReserveScreen() {
   const reservations = useReservations();
   return (
     <EventLoader>
-      {(event) => {
-        const reservation = reservations.get(event.id);
-        if (!reservation) return <ReservationForm event={event} />;
-        return <ReservationResult event={event} reservation={reservation} />;
-      }}
+      {(event) =>
+        reservations.has(event.id) ? <Ticket event={event} /> : <ReservationForm event={event} />
+      }
     </EventLoader>
   );
 }
