@@ -14,6 +14,8 @@ export function createFakeNotifications() {
   const fake = {
     permission: 'granted' as PermissionStatus,
     scheduled: new Map<string, LocalNotification>(),
+    /** The tap that starts the app. */
+    initialTap: null as NotificationTarget | null,
     /** Simulates a tap on a notification. */
     emitTap: (_target: NotificationTarget) => {},
 
@@ -29,6 +31,8 @@ export function createFakeNotifications() {
     getPushToken: async () => ({ token: 'device-token', platform: 'ios' as const }),
     subscribeToTaps(listener: (target: NotificationTarget) => void) {
       fake.emitTap = listener;
+      if (fake.initialTap) listener(fake.initialTap);
+      fake.initialTap = null;
       return () => {};
     },
   };

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
 import { signOut } from '@/domains/session/lifecycle';
@@ -40,6 +41,17 @@ test('a 401 returns to Sign-in with the reason', async () => {
   expect(screen.getByText('Please sign in again')).toBeOnTheScreen();
 });
 
+test('closing the website after the session has expired leads to Sign-in', async () => {
+  const { api } = await launchWithFavorite();
+  act(() => router.push('/website'));
+  api.outage = 401;
+  await receiveChangeSignal('events');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Please sign in again')).toBeOnTheScreen();
+});
+
 test('sign-out leaves no cache and no reminder', async () => {
   const { device } = await launchWithFavorite();
   expect(device.notifications.scheduled.size).toBeGreaterThan(0);
@@ -49,6 +61,19 @@ test('sign-out leaves no cache and no reminder', async () => {
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
   expect(device.notifications.scheduled.size).toBe(0);
+});
+
+test('a failure to clear reminders does not stop the rest of a sign-out', async () => {
+  const { api, device } = await launchWithFavorite();
+  await pressButton(/^Remove Mock interview/);
+  jest.spyOn(device.notifications, 'clearAll').mockRejectedValue(new Error('unavailable'));
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+
+  await act(() => signOut(device));
+  await advanceTime();
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  expect(api.mock.history.delete.at(-1).url).toBe('/auth/session');
 });
 
 test('an offline sign-out ends the session on the server after reconnection', async () => {

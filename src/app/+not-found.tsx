@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import Signpost from 'lucide-react-native/icons/signpost';
 import { useTranslation } from 'react-i18next';
 
 import { MessageScreen } from '@/components/shell/MessageScreen';
+import { goToStart } from '@/core/navigation';
 
 export default function NotFoundScreen() {
   const { t } = useTranslation();
@@ -11,7 +11,7 @@ export default function NotFoundScreen() {
       icon={Signpost}
       title={t('common.notFound.title')}
       message={t('common.notFound.message')}
-      action={{ label: t('common.notFound.action'), onPress: () => router.replace('/') }}
+      action={{ label: t('common.notFound.action'), onPress: goToStart }}
     />
   );
 }

@@ -1,6 +1,5 @@
 import { Stack } from 'expo-router';
 
-import { BackgroundSync } from '@/components/shell/BackgroundSync';
 import { hasConsoleAccess, useSessionStore } from '@/domains/session/store';
 
 // A screen opened by a link gets the tabs beneath it.
@@ -10,14 +9,11 @@ export default function SignedInLayout() {
   const role = useSessionStore((state) => state.session?.user.role);
   if (!role) return null;
   return (
-    <>
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="(tabs)" />
-        <Stack.Protected guard={hasConsoleAccess(role)}>
-          <Stack.Screen name="console" />
-        </Stack.Protected>
-      </Stack>
-      <BackgroundSync />
-    </>
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Protected guard={hasConsoleAccess(role)}>
+        <Stack.Screen name="console" />
+      </Stack.Protected>
+    </Stack>
   );
 }

@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MessageScreen } from '@/components/shell/MessageScreen';
+import { Button } from '@/components/ui/Button';
 import { getErrorMessage, isOutage } from '@/core/api/errors';
 import { useDevice } from '@/core/dependencies';
 import { verifySignIn } from '@/domains/session/signIn';
@@ -19,7 +20,8 @@ export default function SignInLinkScreen() {
   const { mutate: verifyToken, error } = useMutation({
     mutationFn: (linkToken: string) => verifySignIn(device, { token: linkToken }),
     onError(verificationError) {
-      if (isOutage(verificationError)) return;
+      // A link that is opened twice is refused once, possibly after it has signed the user in.
+      if (isOutage(verificationError) || useSessionStore.getState().session) return;
       useSessionStore.setState({ notice: 'linkExpired' });
       router.dismissTo('/sign-in');
     },
@@ -35,6 +37,17 @@ export default function SignInLinkScreen() {
       title={t('common.offline.title')}
       message={getErrorMessage(error)}
       action={{ label: t('common.retry'), onPress: () => verifyToken(token) }}
-    />
+    >
+      <Button
+        variant="link"
+        label={t('common.website.open')}
+        onPress={() => router.push('/website')}
+      />
+      <Button
+        variant="link"
+        label={t('signIn.backToSignIn')}
+        onPress={() => router.dismissTo('/sign-in')}
+      />
+    </MessageScreen>
   );
 }

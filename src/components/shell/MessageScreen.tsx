@@ -1,16 +1,24 @@
-import type { ComponentProps } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { Box } from '@/components/ui/Box';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, screenStyles } from '@/components/ui/Screen';
 
+interface MessageScreenProps extends ComponentProps<typeof EmptyState> {
+  /** Further actions, rendered under the main one. */
+  children?: ReactNode;
+}
+
 /** A whole screen that states one thing, such as an unknown route. */
-export function MessageScreen(props: ComponentProps<typeof EmptyState>) {
+export function MessageScreen({ children, ...stateProps }: MessageScreenProps) {
   return (
     <Screen>
-      <Box isFlexible justify="center" style={screenStyles.gutter}>
-        <EmptyState {...props} />
-      </Box>
+      <ScrollView contentContainerStyle={[screenStyles.gutter, styles.content]}>
+        <EmptyState {...stateProps} />
+        {children}
+      </ScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, justifyContent: 'center' } });

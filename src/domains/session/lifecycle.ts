@@ -6,9 +6,10 @@ import type { DeviceAdapters } from '@/core/device/types';
 import { deleteCache, openCache } from '@/core/sync/cachePersistence';
 import { closeChangeQueue, openChangeQueue } from '@/core/sync/changeQueue';
 import { deleteUserStorage } from '@/core/sync/userStorage';
+import { hideToast } from '@/core/toast';
 import { clearReminders } from '@/domains/reminders/reconciliation';
 
-import { revokeSession } from './revocation';
+import { sendPendingRevocation, storePendingRevocation } from './revocation';
 import { type Session, type User, useSessionStore } from './store';
 
 const STORAGE_KEY = 'session.v1';
@@ -23,16 +24,23 @@ async function activateSession(device: DeviceAdapters, session: Session): Promis
   useSessionStore.setState({ session, notice: null });
 }
 
+function logCleanupError(error: unknown): void {
+  console.warn('session cleanup failed:', error);
+}
+
 async function deactivateSession(device: DeviceAdapters): Promise<void> {
   setCredentials(null);
   useSessionStore.setState({ session: null });
   closeChangeQueue();
+  hideToast();
   device.files.deleteTemporaryFiles();
-  await Promise.all([
+  const deletions = [
     device.secureStorage.deleteItem(STORAGE_KEY),
     deleteCache(),
     clearReminders(device.notifications),
-  ]);
+  ];
+  // One failed deletion must not keep the caller from deleting the rest.
+  await Promise.all(deletions.map((deletion) => deletion.catch(logCleanupError)));
 }
 
 /** Keeps the user's queued changes and drafts, which resume at their next sign-in. */
@@ -68,8 +76,10 @@ export async function storeUser(device: DeviceAdapters, user: User): Promise<voi
 export async function signOut(device: DeviceAdapters): Promise<void> {
   const { session } = useSessionStore.getState();
   if (!session) return;
+  // Stored first, so that pushes stop even if the app is killed during the erasure.
+  await storePendingRevocation(device.secureStorage, session.sessionToken);
   await eraseSession(device, session);
-  await revokeSession(device.secureStorage, session.sessionToken);
+  void sendPendingRevocation(device.secureStorage);
 }
 
 export async function deleteAccount(device: DeviceAdapters): Promise<void> {

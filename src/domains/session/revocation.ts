@@ -18,10 +18,9 @@ export async function sendPendingRevocation(storage: SecureStorageAdapter): Prom
   await storage.deleteItem(STORAGE_KEY);
 }
 
-export async function revokeSession(
+export function storePendingRevocation(
   storage: SecureStorageAdapter,
   sessionToken: string,
 ): Promise<void> {
-  await storage.setItem(STORAGE_KEY, sessionToken);
-  void sendPendingRevocation(storage);
+  return storage.setItem(STORAGE_KEY, sessionToken);
 }

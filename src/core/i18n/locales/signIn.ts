@@ -22,6 +22,7 @@ export const signIn = defineSection({
     resendIn: 'Send a new mail in {{seconds}} s',
     resent: 'We sent a new mail.',
     verifying: 'Signing you in…',
+    backToSignIn: 'Back to sign-in',
     linkExpired: {
       title: 'This link has expired',
       message: 'A link works once, for 15 minutes. Ask for a new one.',
@@ -66,6 +67,7 @@ export const signIn = defineSection({
     resendIn: '{{seconds}}秒後に再送できます',
     resent: 'メールを再送しました。',
     verifying: 'ログインしています…',
+    backToSignIn: 'ログイン画面に戻る',
     linkExpired: {
       title: 'このリンクは使えません',
       message: 'リンクは15分間、1回だけ使えます。新しいリンクを受け取ってください。',
