@@ -42,6 +42,34 @@ test('reading a message removes its unread mark from the list', async () => {
   expect(screen.queryByLabelText('Unread')).toBeNull();
 });
 
+describe('a message that was read offline', () => {
+  async function readMessageOffline() {
+    const app = await launchAdviceTab();
+    app.api.outage = 'network';
+    await pressButton(/^One episode/);
+    return app;
+  }
+
+  test('has no unread mark after a restart', async () => {
+    const { restart } = await readMessageOffline();
+
+    await restart('/advice');
+
+    expect(screen.getByText(backIssue.title)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Unread')).toBeNull();
+  });
+
+  test('is recorded on the server once', async () => {
+    const { api, restart } = await readMessageOffline();
+    api.outage = null;
+
+    await restart('/advice');
+    await restart('/advice');
+
+    expect(api.mock.history.put.filter(({ url }) => url.endsWith('/read'))).toHaveLength(1);
+  });
+});
+
 test('a listed message opens offline after a restart', async () => {
   const { api, restart } = await launchAdviceTab();
   api.outage = 'network';

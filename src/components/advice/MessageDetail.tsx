@@ -11,7 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { formatDate } from '@/core/dates';
 import { joinDetails } from '@/core/text';
 import { getMessageDate } from '@/domains/advice/dates';
-import { useReadReceipt } from '@/domains/advice/queries';
+import { useReadReceipt } from '@/domains/advice/readReceipts';
 import type { AdvisorMessage } from '@/domains/advice/types';
 import { hasConsoleAccess, useUser } from '@/domains/session/store';
 

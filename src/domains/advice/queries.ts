@@ -1,7 +1,4 @@
-import { useEffect } from 'react';
-
 import { httpClient } from '@/core/api/httpClient';
-import { useIsOffline } from '@/core/connectivity';
 import { queryClient, updateQueryData } from '@/core/sync/queryClient';
 import { type ItemDetail, updateListedItem, useItemDetail } from '@/core/sync/useItemDetail';
 import { type PagedList, usePagedList } from '@/core/sync/usePagedList';
@@ -51,17 +48,9 @@ export function cacheMessage(message: AdvisorMessage): void {
   queryClient.setQueryData(queryKey, message);
 }
 
-async function markMessageRead(messageId: string): Promise<void> {
+export async function markMessageRead(messageId: string): Promise<void> {
   await httpClient.put(`/advisor-messages/${messageId}/read`);
   const markRead = (message: AdvisorMessage) => ({ ...message, isRead: true });
   await updateListedItem(MESSAGE_LISTS_QUERY_KEY, messageId, markRead);
   await updateQueryData(getDetailQueryKey(messageId), markRead);
-}
-
-/** Offline, the message stays unread; the receipt is sent if it is still open on reconnection. */
-export function useReadReceipt({ id, isRead, status }: AdvisorMessage): void {
-  const shouldSend = !useIsOffline() && !isRead && status === 'published';
-  useEffect(() => {
-    if (shouldSend) markMessageRead(id).catch(() => undefined);
-  }, [id, shouldSend]);
 }

@@ -1,8 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
-import { z } from 'zod';
-
-import { queryClient } from '@/core/sync/queryClient';
-import { readUserItem, writeUserItem } from '@/core/sync/userStorage';
+import { updateStoredList, useStoredList } from '@/core/sync/storedLists';
 import { useUser } from '@/domains/session/store';
 
 import { foldText } from './folding';
@@ -26,24 +22,10 @@ export function prependQuery(queries: string[], query: string): string[] {
 
 export function useRecentQueries(): RecentQueries {
   const userId = useUser().id;
-  const queryKey = ['recent-queries', userId];
-  const { data: queries = [] } = useQuery({
-    queryKey,
-    queryFn: async () =>
-      z.array(z.string()).parse((await readUserItem(userId, STORAGE_NAME)) ?? []),
-    staleTime: Infinity,
-  });
-
-  function replaceQueries(nextQueries: string[]): void {
-    queryClient.setQueryData(queryKey, nextQueries);
-    writeUserItem(userId, STORAGE_NAME, nextQueries).catch((error: unknown) =>
-      console.warn(`writing name=${STORAGE_NAME} failed:`, error),
-    );
-  }
-
   return {
-    queries,
-    addQuery: (query) => replaceQueries(prependQuery(queries, query)),
-    replaceQueries,
+    queries: useStoredList(userId, STORAGE_NAME),
+    addQuery: (query) =>
+      void updateStoredList(userId, STORAGE_NAME, (queries) => prependQuery(queries, query)),
+    replaceQueries: (queries) => void updateStoredList(userId, STORAGE_NAME, () => queries),
   };
 }

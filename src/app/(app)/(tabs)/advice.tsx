@@ -9,13 +9,14 @@ import { TopicFilter } from '@/components/advice/TopicFilter';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { Box } from '@/components/ui/Box';
 import { usePublishedMessages } from '@/domains/advice/queries';
+import { useMessagesWithReceipts } from '@/domains/advice/readReceipts';
 import type { Topic } from '@/domains/advice/types';
 
 export default function AdviceScreen() {
   const { t } = useTranslation();
   const [topic, setTopic] = useState<Topic | null>(null);
   const query = usePublishedMessages(topic);
-  const [latestMessage, ...backIssues] = query.data ?? [];
+  const [latestMessage, ...backIssues] = useMessagesWithReceipts(query.data ?? []);
 
   return (
     <TabScreen
