@@ -1,6 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
+import { PARAMETER_LIMITS } from '@/core/api/generated/fieldLimits';
 import { httpClient } from '@/core/api/httpClient';
 import type { Schemas } from '@/core/api/types';
 import { useIsOffline } from '@/core/connectivity';
@@ -9,8 +10,7 @@ import { countCharacters } from '@/core/text';
 
 import { parseTerms } from './folding';
 
-/** The server's limit. FIELD_LIMITS covers bodies only, and this is a query parameter. */
-export const MAX_QUERY_LENGTH = 100;
+export const MAX_QUERY_LENGTH = PARAMETER_LIMITS.search_content.query.maxLength;
 const DEBOUNCE_MS = 250;
 const RESULT_RETENTION_MS = 300_000;
 
