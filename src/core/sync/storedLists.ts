@@ -9,10 +9,8 @@ function getListQueryOptions(userId: string, name: string) {
   return queryOptions({
     queryKey: ['storedList', userId, name],
     queryFn: async () => z.array(z.string()).parse((await readUserItem(userId, name)) ?? []),
-    staleTime: Infinity,
-    // After the first read the cached list is the newer copy.
-    refetchOnReconnect: false,
-    refetchOnWindowFocus: false,
+    // After the first read the cached list is the newer copy, so nothing may refetch it.
+    staleTime: 'static',
   });
 }
 
