@@ -94,6 +94,19 @@ test('a save retried after a restart repeats its clientId', async () => {
   expect(clientIds).toEqual([expect.any(String), clientIds[0]]);
 });
 
+test('a report that was saved without a response is not also listed as unsaved', async () => {
+  const { api, restart } = await openEditor();
+  api.mock.onPost('/reports').timeout();
+  await typeCompanyCategory('Regional bank ');
+  await pressButton('Save draft');
+  const savedReport = buildOwnReport(JSON.parse(api.mock.history.post[0].data));
+  api.mock.onGet('/me/reports').reply(200, { items: [savedReport] });
+
+  await restart('/my-reports');
+
+  expect(screen.getAllByText('Regional bank', { exact: false })).toHaveLength(1);
+});
+
 test('after a save, the next new report starts empty', async () => {
   const { api, restart } = await openEditor();
   api.mock.onPost('/reports').reply(201, buildOwnReport());

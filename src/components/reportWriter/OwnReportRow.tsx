@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
@@ -18,7 +19,8 @@ import { STATUS_STYLES } from './statusStyles';
 export function OwnReportRow({ report }: { report: OwnReport }) {
   const { t } = useTranslation();
   const opensEditor = canWriteReports(useUser().role) && isEditable(report);
-  const localEdit = useLocalEdit(report.id);
+  const savedReports = useMemo(() => [report], [report]);
+  const localEdit = useLocalEdit(report.id, savedReports);
   const date = formatDate(report.publishedAt ?? report.updatedAt, 'date');
   return (
     <ListRow

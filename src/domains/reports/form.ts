@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
 import { createTextSchema } from '@/core/forms/fieldSchemas';
+import { normalizeText } from '@/core/text';
 import { listGradYears } from '@/domains/profile/gradYear';
 
 import { EMPTY_STEP, listOutOfOrderIndexes } from './steps';
@@ -87,8 +88,14 @@ export function getEditableContent(report: OwnReport): ReportContent {
   return contentShapeSchema.parse({ ...report, steps });
 }
 
-export function hasSameContent(left: ReportContent, right: ReportContent): boolean {
+function serializeContent(content: ReportContent): string {
   // Parsing drops other keys and fixes the order of the rest.
-  const serialize = (content: ReportContent) => JSON.stringify(contentShapeSchema.parse(content));
-  return serialize(left) === serialize(right);
+  return JSON.stringify(contentShapeSchema.parse(content), (_key, value: unknown) =>
+    typeof value === 'string' ? normalizeText(value) : value,
+  );
+}
+
+/** Compares the text as the server stores it. */
+export function hasSameContent(left: ReportContent, right: ReportContent): boolean {
+  return serializeContent(left) === serializeContent(right);
 }

@@ -6,7 +6,8 @@ import { z } from 'zod';
 import { readUserItem, writeUserItem } from '@/core/sync/userStorage';
 import { useUser } from '@/domains/session/store';
 
-import { contentShapeSchema } from './form';
+import { contentShapeSchema, hasSameContent } from './form';
+import type { ReportContent } from './types';
 
 const localEditSchema = z.object({
   /** Stored with the text, so that a POST retried after a restart still makes one report. */
@@ -46,12 +47,30 @@ async function readLocalEdit(userId: string, reportId: string | null): Promise<L
   }
 }
 
+/** Deletes an edit that equals one of `savedReports`: it was saved, and the response was lost. */
+async function readUnsavedEdit(
+  userId: string,
+  reportId: string | null,
+  savedReports: ReportContent[] = [],
+): Promise<LocalEdit | null> {
+  const edit = await readLocalEdit(userId, reportId);
+  if (!edit || !savedReports.some((report) => hasSameContent(report, edit.content))) return edit;
+  await deleteLocalEdit(userId, reportId);
+  return null;
+}
+
 /** Reads the edit whenever the screen gains focus; undefined until the first read completes. */
-export function useLocalEdit(reportId: string | null): LocalEdit | null | undefined {
+export function useLocalEdit(
+  reportId: string | null,
+  savedReports?: ReportContent[],
+): LocalEdit | null | undefined {
   const userId = useUser().id;
   const [edit, setEdit] = useState<LocalEdit | null>();
   useFocusEffect(
-    useCallback(() => void readLocalEdit(userId, reportId).then(setEdit), [userId, reportId]),
+    useCallback(
+      () => void readUnsavedEdit(userId, reportId, savedReports).then(setEdit),
+      [userId, reportId, savedReports],
+    ),
   );
   return edit;
 }

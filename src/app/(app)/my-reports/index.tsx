@@ -22,7 +22,7 @@ export default function MyReportsScreen() {
   const { t } = useTranslation();
   const canWrite = canWriteReports(useUser().role);
   const query = useOwnReports();
-  const unsavedReport = useLocalEdit(null);
+  const unsavedReport = useLocalEdit(null, query.data);
 
   function renderEmptyState() {
     if (!query.data) return <QueryFallback query={query} shape="list" />;
