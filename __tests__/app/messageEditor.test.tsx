@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { queryClient } from '@/core/sync/queryClient';
 import { buildMessage } from '@testing/contentFactories';
 import { pressButton, typeText } from '@testing/interactions';
-import { advanceTime, createTestApp } from '@testing/renderApp';
+import { createTestApp } from '@testing/renderApp';
+import { refetchQueries } from '@testing/scheduleApp';
 
 /** `server.message` is the stored draft; a PATCH that names another version is refused. */
 async function launchEditor() {
@@ -19,11 +19,6 @@ async function launchEditor() {
   });
   await app.launch(`/console/messages/${server.message.id}`);
   return { ...app, server, path };
-}
-
-async function refetchQueries() {
-  act(() => void queryClient.invalidateQueries());
-  await advanceTime();
 }
 
 test('publishing an empty message from the preview shows the errors at the fields', async () => {

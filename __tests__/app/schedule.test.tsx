@@ -45,6 +45,7 @@ describe('agenda', () => {
 
   test('an overdue deadline stays until it is marked done', async () => {
     await launchSchedule([buildItem({ isDeadline: true, startsAt: getFutureInstant(-72) })]);
+    expect(screen.getByText('Overdue')).toBeOnTheScreen();
 
     fireEvent.press(screen.getByRole('checkbox', { name: 'Done: First interview' }));
     await advanceTime();

@@ -171,7 +171,7 @@ describe('after the session expires with a change queued', () => {
     const app = await launchSchedule();
     app.api.outage = 401;
     await createItem('Web test');
-    screen.getByText('Please sign in again');
+    expect(screen.getByText('Please sign in again')).toBeOnTheScreen();
     app.api.outage = null;
     return app;
   }

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { DEMO_EMAILS } from '../support/api';
 import { expect, getButton, getVisibleText, test } from '../support/fixtures';
 import {
+  chooseOption,
   createCompanyCategory,
   createOfferHolder,
   publishReport,
@@ -12,11 +13,6 @@ import {
 
 function getReportRow(page: Page, companyCategory: string) {
   return getButton(page, new RegExp(companyCategory));
-}
-
-async function chooseOption(page: Page, buttonName: string | RegExp, optionName: string) {
-  await getButton(page, buttonName).click();
-  await page.getByRole('radio', { name: optionName, exact: true }).click();
 }
 
 async function fillStep(page: Page, kind: string, date: string, action: string) {
@@ -149,7 +145,7 @@ test('an incomplete draft is saved and then deleted', async ({ page, api, openAp
   await getButton(page, 'Delete report').click();
   await getButton(page, 'Delete').click();
 
-  await expect(getVisibleText(page, "You haven't written a report yet")).toBeVisible();
+  await expect(getVisibleText(page, 'Write your first report')).toBeVisible();
 });
 
 test('scrolling loads the next page of reports', async ({ page, api, openApp }) => {

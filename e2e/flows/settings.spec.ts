@@ -52,7 +52,7 @@ test('a created and copied address serves the calendar', async ({ page, api, ope
 
   await getButton(page, 'Create my address').click();
   await getButton(page, /^Copy the address/).click();
-  await page.getByText('Address copied.').waitFor();
+  await page.getByText('Address copied').waitFor();
 
   const { pathname } = new URL(await page.evaluate(() => navigator.clipboard.readText()));
   expect(await (await fetch(api.url + pathname)).text()).toContain('BEGIN:VCALENDAR');

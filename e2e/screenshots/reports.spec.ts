@@ -1,18 +1,11 @@
-import type { Page } from '@playwright/test';
-
 import { DEMO_EMAILS } from '../support/api';
 import { getButton } from '../support/fixtures';
-import { createOfferHolder, publishReport, submitReport } from '../support/reports';
+import { chooseOption, createOfferHolder, publishReport, submitReport } from '../support/reports';
 import { test } from '../support/screenshots';
 
 const MISSING_ID = '00000000-0000-4000-8000-000000000000';
 const LONG_CATEGORY =
   'Family-owned manufacturer of precision parts for medical devices and satellites';
-
-async function chooseOption(page: Page, buttonName: string, optionName: string) {
-  await getButton(page, buttonName).click();
-  await page.getByRole('radio', { name: optionName, exact: true }).click();
-}
 
 test('report list', async ({ page, api, openApp, setApiReachable, capture, t }) => {
   await openApp(await api.signIn(DEMO_EMAILS.student), '/reports');

@@ -27,6 +27,12 @@ test('the stage reached is the kind of the latest completed step', () => {
   expect(company.stageReached).toBe('aptitude_test');
 });
 
+test('a completed step of kind "other" starts a company without reaching a stage', () => {
+  const [company] = listProgress(buildStep(-24, { kind: 'other' }));
+
+  expect(company).toMatchObject({ isStarted: true, stageReached: undefined });
+});
+
 test('a briefing after an offer leaves the stage at offer', () => {
   const [company] = listProgress(
     buildStep(-48, { kind: 'offer' }),

@@ -4,6 +4,7 @@ import {
   getFormValues,
   itemFormSchema,
   moveEnd,
+  switchDefaultTimes,
 } from '@/domains/schedule/form';
 import { buildItem } from '@testing/scheduleFactories';
 
@@ -39,4 +40,15 @@ test('moving the start keeps the duration', () => {
   const endsAt = moveEnd('2030-01-10T11:30Z', '2030-01-10T10:00Z', '2030-01-12T14:00Z');
 
   expect(endsAt).toBe('2030-01-12T15:30:00.000Z');
+});
+
+test.each([
+  ['the default time is due at 23:59', '2030-01-12T10:00', '2030-01-12T23:59'],
+  ['a chosen time keeps it', '2030-01-12T12:00', '2030-01-12T12:00'],
+])('a plan that becomes a deadline with %s', (_description, start, expectedStart) => {
+  const values = getFormValues(buildItem({ startsAt: new Date(start).toISOString() }));
+
+  const { startsAt } = switchDefaultTimes(values, true, NOW);
+
+  expect(Date.parse(startsAt)).toBe(Date.parse(expectedStart));
 });

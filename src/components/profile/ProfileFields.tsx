@@ -4,15 +4,15 @@ import { ChipField } from '@/components/ui/ChipField';
 import { SelectField } from '@/components/ui/SelectField';
 import { useNow } from '@/core/clock';
 import { SELECTABLE_ROLES } from '@/domains/profile/form';
-import { listGradYears } from '@/domains/profile/gradYear';
 import { hasConsoleAccess, type Role } from '@/domains/session/store';
 
 import { IdentityFields } from './IdentityFields';
+import { listGradYearOptions } from './gradYearOptions';
 
 /** The fields of `profileFormSchema`. */
 export function ProfileFields({ role }: { role: Role }) {
   const { t } = useTranslation();
-  const gradYears = listGradYears(useNow());
+  const now = useNow();
   return (
     <>
       <IdentityFields role={role} />
@@ -22,10 +22,7 @@ export function ProfileFields({ role }: { role: Role }) {
             name="gradYear"
             label={t('profile.gradYear')}
             placeholder={t('profile.gradYearPlaceholder')}
-            options={gradYears.map((year) => ({
-              value: year,
-              label: t('profile.gradYearOption', { year }),
-            }))}
+            options={listGradYearOptions(t, now)}
           />
           <ChipField
             name="role"

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { listGradYearOptions, listIndustryOptions } from '@/components/reports/pickerOptions';
+import { listGradYearOptions } from '@/components/profile/gradYearOptions';
+import { listIndustryOptions } from '@/components/reports/industryOptions';
 import { SelectField } from '@/components/ui/SelectField';
 import { TextField } from '@/components/ui/TextField';
 import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';

@@ -3,12 +3,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { listStepKindOptions } from '@/components/schedule/stepKindOptions';
 import { Box } from '@/components/ui/Box';
 import { IconButton } from '@/components/ui/IconButton';
 import { SelectField } from '@/components/ui/SelectField';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { STEP_KIND_STYLES, STEP_KINDS } from '@/components/ui/stepKindStyles';
 import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
 import { spacing } from '@/tokens';
 
@@ -49,11 +49,7 @@ export function StepFields(props: StepFieldsProps) {
         name={`steps.${index}.kind`}
         label={t('reports.writer.kind')}
         placeholder={t('reports.writer.kind')}
-        options={STEP_KINDS.map((value) => ({
-          value,
-          label: t(`common.stepKinds.${value}`),
-          icon: STEP_KIND_STYLES[value].icon,
-        }))}
+        options={listStepKindOptions(t)}
       />
       <StepDateField index={index} onChanged={onDateChanged} />
       <TextField

@@ -5,6 +5,7 @@ import { useFieldArray, useFormContext, useFormState, useWatch } from 'react-hoo
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
+import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -76,36 +77,38 @@ export function StepsField() {
         </Text>
       }
     >
-      <RowGroup>
-        {fields.map(({ id }, index) =>
-          index === expandedIndex ? (
-            <StepFields
-              key={id}
-              index={index}
-              isRemovable={fields.length > minItems}
-              onDateChanged={revalidateSteps}
-              onRemove={() => removeStep(index)}
-              onCollapse={() => setExpandedIndex(null)}
-            />
-          ) : (
-            <StepSummary key={id} index={index} onExpand={() => setExpandedIndex(index)} />
-          ),
+      <Box gap="md">
+        <RowGroup>
+          {fields.map(({ id }, index) =>
+            index === expandedIndex ? (
+              <StepFields
+                key={id}
+                index={index}
+                isRemovable={fields.length > minItems}
+                onDateChanged={revalidateSteps}
+                onRemove={() => removeStep(index)}
+                onCollapse={() => setExpandedIndex(null)}
+              />
+            ) : (
+              <StepSummary key={id} index={index} onExpand={() => setExpandedIndex(index)} />
+            ),
+          )}
+        </RowGroup>
+        {isOutOfOrder && (
+          <Banner
+            icon={ArrowDownUp}
+            title={t('reports.writer.outOfOrder')}
+            action={{ label: t('reports.writer.sortSteps'), onPress: sortSteps }}
+          />
         )}
-      </RowGroup>
-      {isOutOfOrder && (
-        <Banner
-          icon={ArrowDownUp}
-          title={t('reports.writer.outOfOrder')}
-          action={{ label: t('reports.writer.sortSteps'), onPress: sortSteps }}
+        <Button
+          variant="tinted"
+          icon={Plus}
+          label={t('reports.writer.addStep')}
+          isDisabled={fields.length >= maxItems}
+          onPress={addStep}
         />
-      )}
-      <Button
-        variant="tinted"
-        icon={Plus}
-        label={t('reports.writer.addStep')}
-        isDisabled={fields.length >= maxItems}
-        onPress={addStep}
-      />
+      </Box>
     </Field>
   );
 }

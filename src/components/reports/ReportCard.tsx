@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsCompact } from '@/core/theme';
 import { formatReportSummary, formatReportTitle } from '@/domains/reports/format';
 import type { Report } from '@/domains/reports/types';
 import { spacing } from '@/tokens';
@@ -16,6 +17,7 @@ import { IndustryTile } from './IndustryTile';
 
 export function ReportCard({ report }: { report: Report }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   return (
     <Touchable
       accessibilityHint={t('reports.openHint')}
@@ -33,7 +35,7 @@ export function ReportCard({ report }: { report: Report }) {
               {formatReportSummary(report)}
             </Text>
           </Box>
-          <Icon icon={ChevronRight} color="mutedText" />
+          {!isCompact && <Icon icon={ChevronRight} color="mutedText" />}
         </Box>
         <Text numberOfLines={3}>{report.message.replace(/\n+/g, ' ')}</Text>
       </Card>

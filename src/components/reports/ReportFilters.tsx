@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { listGradYearOptions } from '@/components/profile/gradYearOptions';
 import { HorizontalScroller } from '@/components/ui/HorizontalScroller';
 import { SelectChip } from '@/components/ui/SelectChip';
 import { useNow } from '@/core/clock';
 import type { ReportFilter } from '@/domains/reports/filter';
 
-import { listGradYearOptions, listIndustryOptions } from './pickerOptions';
+import { listIndustryOptions } from './industryOptions';
 
 interface ReportFiltersProps {
   filter: ReportFilter;

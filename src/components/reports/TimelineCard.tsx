@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Box } from '@/components/ui/Box';
 import { Card } from '@/components/ui/Card';
@@ -15,9 +15,13 @@ import { spacing } from '@/tokens';
 import { TimelineChart, TimelineChartSkeleton, TimelineLegend } from './TimelineChart';
 import { TimelineText } from './TimelineText';
 
+// The chart's label column has a fixed width, in which larger text breaks inside words.
+const MAX_CHART_FONT_SCALE = 1.3;
+
 function TimelineContent({ timeline }: { timeline: ReportTimeline }) {
   const { t } = useTranslation();
-  const [isText, setIsText] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  const [isText, setIsText] = useState(fontScale > MAX_CHART_FONT_SCALE);
   if (listChartedSteps(timeline).length === 0) {
     return (
       <Text variant="caption" color="mutedText">

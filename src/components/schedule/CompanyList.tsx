@@ -23,6 +23,9 @@ import { spacing } from '@/tokens';
 
 import { EntryRow } from './EntryRow';
 
+// A step that is further from today shows its year in place of its time.
+const NEAR_MONTH_COUNT = 6;
+
 interface CompanyListProps {
   entries: AgendaEntry[];
   onAdd(): void;
@@ -32,7 +35,7 @@ interface CompanyListProps {
 
 function CompanyLabel({ company, now }: { company: CompanyProgress; now: number }) {
   const { t } = useTranslation();
-  const { name, stageReached, nextStep } = company;
+  const { name, isStarted, stageReached, nextStep } = company;
   const nextStepText = nextStep
     ? joinDetails(
         t('schedule.companies.nextStep', { title: nextStep.title }),
@@ -53,7 +56,7 @@ function CompanyLabel({ company, now }: { company: CompanyProgress; now: number 
             tone={stageReached === 'offer' ? 'green' : 'blue'}
           />
         ) : (
-          <Badge label={t('schedule.companies.notStarted')} />
+          <Badge label={t(`schedule.companies.${isStarted ? 'started' : 'notStarted'}`)} />
         )}
       </Box>
       <Text variant="caption" color="mutedText" numberOfLines={2}>
@@ -66,7 +69,8 @@ function CompanyLabel({ company, now }: { company: CompanyProgress; now: number 
 function StepRow({ step, isNext, now }: { step: ItemEntry; isNext: boolean; now: number }) {
   const { t } = useTranslation();
   const { item, event, startsAt, firstDay } = step;
-  const hasTime = !event?.allDay && moment(startsAt).isSame(now, 'year');
+  const hasTime =
+    !event?.allDay && Math.abs(moment(startsAt).diff(now, 'months')) < NEAR_MONTH_COUNT;
   const time = hasTime ? formatDate(startsAt, 'dayAndTime') : formatDate(firstDay, 'date');
   return (
     <EntryRow

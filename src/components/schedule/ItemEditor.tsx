@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -67,7 +67,7 @@ export function ItemEditor({ item, isNew }: { item: ScheduleItem; isNew?: boolea
       title={t(`schedule.editor.${isNew ? 'new' : 'edit'}${isDeadline ? 'Deadline' : 'Plan'}`)}
       actions={
         !isNew && (
-          <IconButton icon={Trash2} label={t('schedule.editor.delete')} onPress={deleteItem} />
+          <IconButton icon={Trash} label={t('schedule.editor.delete')} onPress={deleteItem} />
         )
       }
       hasUnsavedChanges={hasUnsavedChanges && !isDeleted}
@@ -90,7 +90,7 @@ export function ItemEditor({ item, isNew }: { item: ScheduleItem; isNew?: boolea
         />
       )}
       <FormProvider {...form}>
-        <ItemFields linkedEvent={linkedEvent} otherEntries={otherEntries} />
+        <ItemFields linkedEvent={linkedEvent} otherEntries={otherEntries} isNew={!!isNew} />
       </FormProvider>
     </FormScreen>
   );

@@ -1,4 +1,4 @@
-import { useController } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChipField } from '@/components/ui/ChipField';
@@ -6,15 +6,15 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
-import { STEP_KIND_STYLES, STEP_KINDS } from '@/components/ui/stepKindStyles';
 import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
 import type { CampusEvent } from '@/domains/events/types';
 import type { AgendaEntry } from '@/domains/schedule/agenda';
-import type { ItemFormValues } from '@/domains/schedule/form';
+import { type ItemFormValues, switchDefaultTimes } from '@/domains/schedule/form';
 
 import { CompanyField } from './CompanyField';
 import { LinkedEventCard } from './LinkedEventCard';
 import { TimeFields } from './TimeFields';
+import { listStepKindOptions } from './stepKindOptions';
 
 const limits = FIELD_LIMITS.ScheduleItemWrite;
 
@@ -22,17 +22,23 @@ interface ItemFieldsProps {
   linkedEvent: CampusEvent | undefined;
   /** The agenda without the edited item, for overlaps and company suggestions. */
   otherEntries: AgendaEntry[];
+  isNew: boolean;
 }
 
-export function ItemFields({ linkedEvent, otherEntries }: ItemFieldsProps) {
+export function ItemFields({ linkedEvent, otherEntries, isNew }: ItemFieldsProps) {
   const { t } = useTranslation();
+  const { getValues, setValue } = useFormContext<ItemFormValues>();
   const { field: isDeadline } = useController<ItemFormValues, 'isDeadline'>({ name: 'isDeadline' });
   const { field: isDone } = useController<ItemFormValues, 'isDone'>({ name: 'isDone' });
-  const kindOptions = STEP_KINDS.map((kind) => ({
-    value: kind,
-    label: t(`common.stepKinds.${kind}`),
-    icon: STEP_KIND_STYLES[kind].icon,
-  }));
+
+  function changeIsDeadline(value: boolean) {
+    if (isNew) {
+      const { startsAt, endsAt } = switchDefaultTimes(getValues(), value, Date.now());
+      setValue('startsAt', startsAt);
+      setValue('endsAt', endsAt);
+    }
+    isDeadline.onChange(value);
+  }
 
   return (
     <>
@@ -46,7 +52,7 @@ export function ItemFields({ linkedEvent, otherEntries }: ItemFieldsProps) {
               { value: true, label: t('schedule.editor.deadline') },
             ]}
             value={isDeadline.value}
-            onChange={isDeadline.onChange}
+            onChange={changeIsDeadline}
           />
           <TextField
             name="title"
@@ -58,7 +64,7 @@ export function ItemFields({ linkedEvent, otherEntries }: ItemFieldsProps) {
         </>
       )}
       <CompanyField entries={otherEntries} />
-      <ChipField name="kind" label={t('schedule.editor.kind')} options={kindOptions} />
+      <ChipField name="kind" label={t('schedule.editor.kind')} options={listStepKindOptions(t)} />
       {!linkedEvent && (
         <TextField
           name="place"

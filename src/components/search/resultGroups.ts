@@ -19,6 +19,8 @@ import type { AdvisorMessage } from '@/domains/advice/types';
 import { type Article, cacheArticle } from '@/domains/articles/queries';
 import { formatEventSummary } from '@/domains/events/format';
 import type { CampusEvent } from '@/domains/events/types';
+import { cacheReport } from '@/domains/reports/queries';
+import type { Report } from '@/domains/reports/types';
 import type { Tone } from '@/tokens';
 
 export interface SearchResult {
@@ -50,7 +52,7 @@ function describeEvent(event: CampusEvent): SearchResult {
   };
 }
 
-function describeReport(report: Schemas['ReportRead']): SearchResult {
+function describeReport(report: Report): SearchResult {
   return {
     id: report.id,
     tile: INDUSTRY_STYLES[report.industry],
@@ -58,7 +60,10 @@ function describeReport(report: Schemas['ReportRead']): SearchResult {
     subtitle: t('profile.gradYearOption', { year: report.gradYear }),
     getBody: () =>
       joinDetails(report.message, ...report.steps.flatMap((step) => [step.action, step.place])),
-    openDetail: () => router.push(`/reports/${report.id}`),
+    openDetail() {
+      cacheReport(report);
+      router.push(`/reports/${report.id}`);
+    },
   };
 }
 

@@ -3,8 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { httpClient } from '@/core/api/httpClient';
 import { queryClient } from '@/core/sync/queryClient';
-import type { QueryState } from '@/core/sync/queryState';
-import { useItemDetail } from '@/core/sync/useItemDetail';
+import { type ItemDetail, useItemDetail } from '@/core/sync/useItemDetail';
 import { type PagedList, usePagedList } from '@/core/sync/usePagedList';
 import { useUser } from '@/domains/session/store';
 
@@ -13,6 +12,10 @@ import type { Report, ReportTimeline } from './types';
 
 const PUBLISHED_QUERY_KEY = ['reports', 'published'];
 const LISTS_QUERY_KEY = [...PUBLISHED_QUERY_KEY, 'list'];
+
+function getDetailQueryKey(reportId: string): string[] {
+  return [...PUBLISHED_QUERY_KEY, 'detail', reportId];
+}
 
 export function invalidatePublishedReports(): void {
   void queryClient.invalidateQueries({ queryKey: PUBLISHED_QUERY_KEY });
@@ -38,13 +41,17 @@ export function useReports(filter: ReportFilter): PagedList<Report> {
 }
 
 /** Shows the copy in any loaded list at once, and asks the server whether it is still published. */
-export function useReport(reportId: string): QueryState<Report> {
+export function useReport(reportId: string): ItemDetail<Report> {
   return useItemDetail({
     id: reportId,
-    queryKey: [...PUBLISHED_QUERY_KEY, 'detail', reportId],
+    queryKey: getDetailQueryKey(reportId),
     path: `/reports/${reportId}`,
     listsQueryKey: LISTS_QUERY_KEY,
   });
+}
+
+export function cacheReport(report: Report): void {
+  queryClient.setQueryData(getDetailQueryKey(report.id), report);
 }
 
 export function useReportTimeline(filter: ReportFilter): UseQueryResult<ReportTimeline> {

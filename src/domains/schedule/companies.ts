@@ -9,6 +9,8 @@ export interface CompanyProgress {
   name: string;
   /** In order of time. */
   steps: ItemEntry[];
+  /** True once any step is complete, also one of kind "other", which is no stage. */
+  isStarted: boolean;
   stageReached: ScheduleItem['kind'] | undefined;
   nextStep: ItemEntry | undefined;
 }
@@ -37,12 +39,14 @@ function isComplete({ item, endsAt }: ItemEntry, now: number): boolean {
 
 function getProgress(name: string, steps: ItemEntry[], now: number): CompanyProgress {
   const heldSteps = steps.filter((step) => !isCancelled(step));
-  const stages = heldSteps
-    .filter((step) => isComplete(step, now) && step.item.kind !== 'other')
+  const completedKinds = heldSteps
+    .filter((step) => isComplete(step, now))
     .map((step) => step.item.kind);
+  const stages = completedKinds.filter((kind) => kind !== 'other');
   return {
     name,
     steps,
+    isStarted: completedKinds.length > 0,
     // A briefing for offer holders does not undo the offer.
     stageReached: stages.includes('offer') ? 'offer' : stages.at(-1),
     nextStep: heldSteps.find((step) => !isComplete(step, now)),

@@ -49,6 +49,21 @@ export function createDraftItem(isDeadline: boolean, day: number, now: number): 
   return { ...DEFAULT_FIELDS, id: randomUUID(), isDeadline, startsAt, endsAt };
 }
 
+/** Replaces the default times of a plan with a deadline's, or the reverse; chosen times stay. */
+export function switchDefaultTimes(
+  values: ItemFormValues,
+  isDeadline: boolean,
+  now: number,
+): Pick<ItemFormValues, 'startsAt' | 'endsAt'> {
+  const day = Date.parse(values.startsAt);
+  const hasDefaultTimes =
+    getDefaultStart(values.isDeadline, day, now).isSame(values.startsAt) &&
+    getDefaultEnd(values.startsAt) === values.endsAt;
+  if (!hasDefaultTimes) return values;
+  const startsAt = getDefaultStart(isDeadline, day, now).toISOString();
+  return { startsAt, endsAt: getDefaultEnd(startsAt) };
+}
+
 export function getFormValues(item: ScheduleItem): ItemFormValues {
   const { title, kind, startsAt, isDeadline, isDone } = item;
   return {

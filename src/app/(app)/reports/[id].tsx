@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { ReportView } from '@/components/reports/ReportView';
 import { OfflineBanner } from '@/components/shell/OfflineBanner';
@@ -8,14 +7,13 @@ import { QueryFallback } from '@/components/ui/QueryFallback';
 import { useReport } from '@/domains/reports/queries';
 
 export default function ReportScreen() {
-  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useReport(id);
   return (
     <DetailScreen>
       {query.data ? (
         <>
-          <OfflineBanner message={t('reports.cachedCopy')} />
+          <OfflineBanner updatedAt={query.dataUpdatedAt} />
           <ReportView report={query.data} />
         </>
       ) : (

@@ -55,7 +55,7 @@ export const advice = defineSection({
       saveDraft: 'Save draft',
       publish: 'Publish',
       saved: {
-        draft: 'Saved as a draft.',
+        draft: 'Draft saved',
         published: 'Saved. Students can read it now.',
       },
       needsConnection: 'Keep writing. Saving needs a connection.',
@@ -77,7 +77,7 @@ export const advice = defineSection({
       title: 'Delete this draft?',
       message: "Its text and flyers can't be restored.",
       confirm: 'Delete',
-      done: 'Draft deleted.',
+      done: 'Draft deleted',
     },
     errors: {
       advisor_message_not_found: 'This message is no longer available.',
@@ -104,7 +104,7 @@ export const advice = defineSection({
       message: 'キャリアセンターのアドバイザーからのメッセージがここに届きます。',
     },
     noMatch: {
-      title: 'このテーマはまだありません',
+      title: 'このテーマの記事はまだありません',
       message: 'アドバイスは定期的に追加されます。',
       action: 'すべてのテーマを見る',
     },
@@ -138,7 +138,7 @@ export const advice = defineSection({
       saveDraft: '下書き保存',
       publish: '公開する',
       saved: {
-        draft: '下書きとして保存しました。',
+        draft: '下書きを保存しました',
         published: '保存しました。学生に公開されています。',
       },
       needsConnection: '入力は続けられます。保存には通信が必要です。',
@@ -160,7 +160,7 @@ export const advice = defineSection({
       title: 'この下書きを削除しますか？',
       message: '本文と添付ファイルは元に戻せません。',
       confirm: '削除する',
-      done: '下書きを削除しました。',
+      done: '下書きを削除しました',
     },
     errors: {
       advisor_message_not_found: 'このアドバイスは公開されていないか、削除されました。',

@@ -13,7 +13,7 @@ export const ownReports = defineSection({
     continueWriting: 'Continue writing',
     needsConnection: 'Withdrawing and deleting need a connection.',
     empty: {
-      title: "You haven't written a report yet",
+      title: 'Write your first report',
       message: 'Tell younger students what you did and when. Your name is never shown.',
     },
     statuses: {

@@ -13,7 +13,7 @@ export const profile = defineSection({
     gradYearOption: 'Class of {{year}}',
     gradYearPlaceholder: 'Choose a year',
     gradYearRequired: 'Choose your graduation year.',
-    role: 'I am a',
+    role: 'Current status',
     roleHint: 'Offer holders can write a report for younger students.',
     roles: {
       student: 'Student',
@@ -23,7 +23,7 @@ export const profile = defineSection({
     },
     finishSetup: 'Save and continue',
     editTitle: 'Edit profile',
-    saved: 'Profile saved.',
+    saved: 'Profile saved',
     errors: {
       profile_incomplete: 'Complete your profile first.',
     },
@@ -50,7 +50,7 @@ export const profile = defineSection({
     },
     finishSetup: '保存して始める',
     editTitle: 'プロフィールを編集',
-    saved: 'プロフィールを保存しました。',
+    saved: 'プロフィールを保存しました',
     errors: {
       profile_incomplete: '先にプロフィールを登録してください。',
     },

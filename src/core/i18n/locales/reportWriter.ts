@@ -70,7 +70,7 @@ export const reportWriter = defineSection({
     noDate: '日付未入力',
     place: '場所',
     placePlaceholder: '例：オンライン',
-    action: 'したこと',
+    action: '活動内容',
     actionPlaceholder: '例：一次面接。面接官は2人',
     fieldError: '{{label}}：{{message}}',
     addStep: 'ステップを追加',
@@ -86,7 +86,7 @@ export const reportWriter = defineSection({
     saveDraft: '下書き保存',
     preview: 'プレビュー',
     previewNotice: {
-      title: '読者にはこのとおり表示されます',
+      title: '後輩にはこのように表示されます',
       message:
         '氏名は公開されませんが、正確な日付や場所から本人が特定されることがあります。気になる場合は戻って修正してください。',
     },

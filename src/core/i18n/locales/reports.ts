@@ -5,12 +5,11 @@ import { reportWriter } from './reportWriter';
 
 export const reports = defineSection({
   en: {
-    contextLine: 'From seniors with offers',
+    contextLine: 'From your seniors',
     industry: 'Industry',
     untitled: 'Untitled report',
     messageHeading: 'To younger students',
     openHint: 'Opens the report',
-    cachedCopy: 'Showing the copy saved on this phone.',
     reportCount_one: '{{count}} report',
     reportCount_other: '{{count}} reports',
     stepCount_one: '{{count}} step',
@@ -76,10 +75,9 @@ export const reports = defineSection({
     untitled: '無題の体験記',
     messageHeading: '後輩へのメッセージ',
     openHint: '体験記を開きます',
-    cachedCopy: '端末に保存された内容を表示しています。',
     reportCount_other: '{{count}}件',
     stepCount_other: '{{count}}ステップ',
-    stepsOverMonths_other: '活動{{count}}か月',
+    stepsOverMonths_other: '就活期間{{count}}か月',
     filters: {
       allIndustries: 'すべての業界',
       allYears: 'すべての卒業年',
@@ -92,13 +90,13 @@ export const reports = defineSection({
     noMatch: { title: '該当する体験記がありません', message: '業界や卒業年を変えてみてください。' },
     chart: {
       title: '先輩はいつ動いた？',
-      description: '先輩が各ステップを始めた時期のグラフ。「文章で見る」で同じ内容を読めます。',
+      description: '先輩が各ステップを始めた時期のグラフ。「テキストで見る」で同じ内容を読めます。',
       tooFew:
         'グラフの表示には{{minWriterCount}}人以上の体験記が必要です。条件を広げてみてください。',
       reader: '現在',
       median: '中央値',
       middleHalf: '中央の50%',
-      showText: '文章で見る',
+      showText: 'テキストで見る',
       showChart: 'グラフで見る',
       beforeGraduation_other: '{{month}}（卒業の{{count}}か月前）',
       atGraduation: '{{month}}（卒業の月）',

@@ -37,6 +37,7 @@ export const schedule = defineSection({
     companies: {
       reached: 'Reached: {{stage}}',
       notStarted: 'Not started',
+      started: 'In progress',
       next: 'Next',
       nextStep: 'Next: {{title}}',
       noNextStep: 'No next step planned',
@@ -127,6 +128,7 @@ export const schedule = defineSection({
     companies: {
       reached: '進捗：{{stage}}',
       notStarted: '選考前',
+      started: '進行中',
       next: '次の予定',
       nextStep: '次：{{title}}',
       noNextStep: '次の予定はありません',

@@ -16,7 +16,7 @@ export const search = defineSection({
     recent: {
       title: 'Recent searches',
       clear: 'Clear history',
-      cleared: 'Search history cleared.',
+      cleared: 'Search history cleared',
     },
     groups: {
       events: 'Events',
@@ -54,7 +54,7 @@ export const search = defineSection({
     recent: {
       title: '最近の検索',
       clear: '履歴を消去',
-      cleared: '検索履歴を消去しました。',
+      cleared: '検索履歴を消去しました',
     },
     groups: {
       events: 'イベント',

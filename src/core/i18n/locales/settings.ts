@@ -42,7 +42,7 @@ export const settings = defineSection({
       addToGoogle: 'Add to Google Calendar',
       copy: 'Copy the address',
       copyHint: 'Paste it under "From URL" in any calendar, also on a computer',
-      copied: 'Address copied.',
+      copied: 'Address copied',
       copyFailed: "Couldn't copy the address.",
       delay: 'Calendar apps can take up to a day to show a change. Shirube always has the latest.',
       revoke: {
@@ -55,7 +55,7 @@ export const settings = defineSection({
     },
     deletion: {
       action: 'Delete account',
-      introduction: "Your account ({{email}}) is deleted at once. This can't be undone.",
+      introduction: "The account of {{email}} is deleted at once. This can't be undone.",
       deleted: 'What is deleted',
       kept: 'What stays',
       effects: {
@@ -108,7 +108,7 @@ export const settings = defineSection({
     reminderTime: { title: 'リマインダーの時刻', value: '前日の{{time}}' },
     push: {
       title: 'プッシュ通知',
-      enabled: '繰り上がりやイベントの変更をお知らせ',
+      enabled: 'キャンセル待ちの繰り上がり、イベントの変更',
       disabled: 'リマインダーと大切なメールは届きます',
     },
     language: {
@@ -134,7 +134,7 @@ export const settings = defineSection({
       addToGoogle: 'Google カレンダーに追加',
       copy: 'URLをコピー',
       copyHint: 'パソコンなどで「URLで追加」に貼り付けます',
-      copied: 'URLをコピーしました。',
+      copied: 'URLをコピーしました',
       copyFailed: 'URLをコピーできませんでした。',
       delay:
         'カレンダーへの反映には1日ほどかかることがあります。最新の予定は Shirube で確認してください。',
@@ -154,7 +154,7 @@ export const settings = defineSection({
       effects: {
         personalData: {
           title: 'プロフィールとデータ',
-          message: 'お気に入り、予定、お知らせ、下書きなど未公開の体験記。',
+          message: 'お気に入り、予定、お知らせ、未公開の体験記（下書きを含む）。',
         },
         upcomingReservations: {
           title: '今後の予約',

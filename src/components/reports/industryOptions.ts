@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 
 import type { Option } from '@/components/ui/OptionSheet';
-import { listGradYears } from '@/domains/profile/gradYear';
 import type { Industry } from '@/domains/reports/types';
 
 import { INDUSTRIES, INDUSTRY_STYLES } from './industryStyles';
@@ -11,12 +10,5 @@ export function listIndustryOptions(t: TFunction): Option<Industry>[] {
     value,
     label: t(`reports.industries.${value}`),
     icon: INDUSTRY_STYLES[value].icon,
-  }));
-}
-
-export function listGradYearOptions(t: TFunction, now: number): Option<number>[] {
-  return listGradYears(now).map((year) => ({
-    value: year,
-    label: t('profile.gradYearOption', { year }),
   }));
 }
