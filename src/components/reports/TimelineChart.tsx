@@ -9,7 +9,7 @@ import { computeTimelineLayout, type TimelineLayout } from '@/domains/reports/ti
 import type { ReportTimeline } from '@/domains/reports/types';
 import { radius, spacing } from '@/tokens';
 
-const KIND_LABEL_WIDTH = 108;
+const KIND_LABEL_WIDTH = 112;
 const TRACK_HEIGHT = 14;
 const AXIS_HEIGHT = 20;
 const AXIS_LABEL_WIDTH = 56;

@@ -146,7 +146,7 @@ export const advice = defineSection({
     conflict: {
       title: 'ほかの人が先に保存しました',
       message: '入力内容は残っています。もう一度保存すると、変更した項目を上書きします。',
-      action: '相手の内容を見る',
+      action: '内容を見る',
       sheetTitle: '保存されている内容',
     },
     unpublish: {

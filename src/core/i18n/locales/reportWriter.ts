@@ -93,10 +93,10 @@ export const reportWriter = defineSection({
     submit: '提出する',
     saved: { draft: '下書きを保存しました', submitted: '体験記を提出しました' },
     rejectReason: 'スタッフからの修正依頼',
-    restored: '未保存の入力内容を復元しました。',
+    restored: '前回の入力を復元しました。',
     startOver: '変更を破棄',
     storageFailed: '入力内容を端末に保存できません。閉じる前に下書き保存してください。',
-    needsConnection: '入力は続けられます。保存と提出は再接続後にできます。',
+    needsConnection: '入力は続けられます。保存には通信が必要です。',
     notOfferHolder: {
       title: '体験記を書けるのは内定者です',
       message: '内定が決まったら、プロフィールを内定者に変更すると書けるようになります。',

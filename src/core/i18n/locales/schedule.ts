@@ -102,7 +102,7 @@ export const schedule = defineSection({
     week: { previous: '前の週', next: '次の週', chooseDate: '日付を選ぶ' },
     empty: {
       title: '予定はまだありません',
-      message: 'イベントのお気に入り登録や予約、面接や締切の追加をすると、ここに表示されます。',
+      message: '予約やお気に入りのイベント、面接や締切の予定がここに並びます。',
       action: 'イベントを探す',
     },
     emptyDay: '予定はありません',

@@ -68,7 +68,7 @@ export const search = defineSection({
     cancelled: '中止',
     noMatch: {
       title: '「{{query}}」は見つかりませんでした',
-      message: 'キーワードを減らすか、短くしてみてください。',
+      message: '別のキーワードでお試しください。',
       action: '検索し直す',
     },
     offline: {

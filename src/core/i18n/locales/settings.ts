@@ -108,7 +108,7 @@ export const settings = defineSection({
     reminderTime: { title: 'リマインダーの時刻', value: '前日の{{time}}' },
     push: {
       title: 'プッシュ通知',
-      enabled: 'キャンセル待ちの繰り上がり、イベントの変更',
+      enabled: '予約やイベントのお知らせ',
       disabled: 'リマインダーと大切なメールは届きます',
     },
     language: {
@@ -128,12 +128,12 @@ export const settings = defineSection({
       create: '連携用URLを発行する',
       secret: {
         title: 'URLはほかの人に教えないでください',
-        message: 'URLを知っている人は、あなたの予定を見られます。',
+        message: 'URLがあれば誰でも予定を見られます。',
       },
       addToApple: 'Apple カレンダーに追加',
       addToGoogle: 'Google カレンダーに追加',
       copy: 'URLをコピー',
-      copyHint: 'パソコンなどで「URLで追加」に貼り付けます',
+      copyHint: '「URLで追加」に貼り付けて使います',
       copied: 'URLをコピーしました',
       copyFailed: 'URLをコピーできませんでした。',
       delay:
