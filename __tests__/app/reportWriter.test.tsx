@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from 'expo-router/testing-library';
 
 import type { OwnReport } from '@/domains/reports/types';
-import { pressButton, typeText } from '@testing/interactions';
+import { pressButton, receiveChangeSignal, typeText } from '@testing/interactions';
 import { advanceTime, createTestApp } from '@testing/renderApp';
 import { buildOwnReport, buildStep } from '@testing/reportFactories';
 
@@ -184,4 +184,16 @@ test('offline, Submit is disabled under the banner', async () => {
 
   expect(screen.getByRole('button', { name: 'Submit for review' })).toBeDisabled();
   expect(screen.getByText("You're offline")).toBeOnTheScreen();
+});
+
+test('My reports shows a rejection when its notification arrives', async () => {
+  const { api, launch } = createTestApp({ role: 'offer_holder' });
+  const report = buildOwnReport({ status: 'submitted' });
+  api.mock.onGet('/me/reports').reply(() => [200, { items: [report] }]);
+  await launch('/my-reports');
+
+  Object.assign(report, { status: 'rejected', rejectReason: 'Please add detail.' });
+  await receiveChangeSignal('notifications');
+
+  expect(screen.getByText('Please add detail.')).toBeOnTheScreen();
 });

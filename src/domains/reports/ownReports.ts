@@ -11,7 +11,8 @@ import { deleteLocalEdit } from './localEdits';
 import { invalidatePublishedReports } from './queries';
 import type { OwnReport } from './types';
 
-const OWN_REPORTS_QUERY_KEY = ['reports', 'own'];
+// A review notifies the writer, so the live topic "notifications" refreshes this query too.
+const OWN_REPORTS_QUERY_KEY = ['notifications', 'ownReports'];
 
 /** Most recently changed first. */
 export function useOwnReports(): UseQueryResult<OwnReport[]> {
