@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 
 import { pressButton } from '@testing/interactions';
 import { advanceTime, createTestApp } from '@testing/renderApp';
@@ -6,6 +7,10 @@ import { buildReport, buildTimeline } from '@testing/reportFactories';
 
 const itReport = buildReport();
 const financeReport = buildReport({ industry: 'finance', companyCategory: 'Regional bank' });
+
+function setFontScale(fontScale: number) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+}
 
 async function openReports(timeline = buildTimeline()) {
   const app = createTestApp();
@@ -47,6 +52,7 @@ test('offline, a filter narrows the loaded reports', async () => {
 });
 
 test('the chart has a text alternative', async () => {
+  setFontScale(1);
   await openReports();
 
   await pressButton('Show as text');
@@ -54,6 +60,14 @@ test('the chart has a text alternative', async () => {
   expect(screen.getByText('Aug, 19 months before graduation')).toBeOnTheScreen();
   expect(screen.getByText('Middle half: Jul to Sep')).toBeOnTheScreen();
   expect(screen.getByText('You today: Jan, 14 months before graduation')).toBeOnTheScreen();
+});
+
+test('with large text, the chart opens as text', async () => {
+  setFontScale(2);
+
+  await openReports();
+
+  expect(screen.getByText('Middle half: Jul to Sep')).toBeOnTheScreen();
 });
 
 test('with too few writers, the chart says how many it needs', async () => {
