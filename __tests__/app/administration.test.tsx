@@ -28,8 +28,22 @@ describe('members', () => {
 
     typeText('Name, e-mail or student no.', 'a');
     await advanceTime(1000);
+    await advanceTime();
 
     expect(screen.getByText(/type more to narrow/)).toBeOnTheScreen();
+  });
+
+  test('typing sends one search, after the last character', async () => {
+    const { api } = await launchMembers();
+
+    for (const text of ['u', 'ue', 'ueda']) {
+      typeText('Name, e-mail or student no.', text);
+      await advanceTime();
+    }
+    await advanceTime(1000);
+
+    const searches = api.mock.history.get.filter(({ url }) => url === '/members/search');
+    expect(searches.map(({ params }) => params.query)).toEqual(['ueda']);
   });
 
   test('members are never written to storage', async () => {
@@ -107,6 +121,7 @@ describe('feeds', () => {
       feed.isRefreshing = true;
       return [202, feed];
     });
+    app.api.mock.onPost(/\/change-preview$/).reply(200, { notifiedCount: 8, promotedCount: 0 });
     await app.launch('/console/feeds');
     return { ...app, feed, missingEvents };
   }
@@ -134,15 +149,24 @@ describe('feeds', () => {
     expect(api.mock.history.get.map(({ url }) => url)).not.toContain('/feeds');
   });
 
+  test('cancelling a missing event says how many students are told', async () => {
+    await launchFeeds();
+
+    await pressButton('Cancel event');
+
+    expect(screen.getByText('8 students will be told')).toBeOnTheScreen();
+  });
+
   test('cancelling a missing event sends the reason', async () => {
     const { api } = await launchFeeds();
     api.mock.onPost(/\/decision$/).reply(200);
     await pressButton('Cancel event');
-    typeText('Reason', ' The hall is closed. ');
+    typeText('Reason, shown to students', ' The hall is closed. ');
 
-    await pressButton('Cancel and notify');
+    await pressButton('Confirm cancellation');
 
-    expect(JSON.parse(api.mock.history.post[0].data)).toEqual({
+    const request = api.mock.history.post.find(({ url }) => url?.endsWith('/decision'));
+    expect(JSON.parse(request?.data)).toEqual({
       decision: 'cancel',
       cancelReason: 'The hall is closed.',
     });
@@ -151,12 +175,14 @@ describe('feeds', () => {
   test('a typed reason survives closing the sheet', async () => {
     await launchFeeds();
     await pressButton('Cancel event');
-    typeText('Reason', 'The hall is closed.');
+    typeText('Reason, shown to students', 'The hall is closed.');
 
-    await pressButton('Decide later');
+    await pressButton("Don't cancel");
     await pressButton('Cancel event');
 
-    expect(screen.getByLabelText('Reason')).toHaveDisplayValue('The hall is closed.');
+    expect(screen.getByLabelText('Reason, shown to students')).toHaveDisplayValue(
+      'The hall is closed.',
+    );
   });
 
   test('a decision that someone else made first is explained', async () => {

@@ -118,6 +118,15 @@ describe('editor', () => {
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
 
+  test('an upload without a response says to check the list', async () => {
+    const { api } = await openEvent('editor', []);
+    api.outage = 'timeout';
+
+    await pressButton('Add a flyer');
+
+    expect(screen.getByText(/If the file isn't listed, add it again/)).toBeOnTheScreen();
+  });
+
   test('a sixth flyer cannot be added', async () => {
     await openEvent(
       'editor',

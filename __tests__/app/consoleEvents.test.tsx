@@ -19,7 +19,7 @@ async function openList(overrides: Partial<ConsoleEvent> = {}, group = 'upcoming
 }
 
 async function openEvent(overrides: Partial<ConsoleEvent> = {}) {
-  const context = await openList(overrides);
+  const context = await openList(overrides, overrides.status === 'draft' ? 'drafts' : 'upcoming');
   await pressButton(/Mock interview/);
   return context;
 }
@@ -83,4 +83,31 @@ test('a cancellation waits for the number of students that it notifies', async (
   await pressButton('Cancel event');
 
   expect(screen.getByRole('button', { name: 'Confirm cancellation' })).toBeDisabled();
+});
+
+test('reinstating a cancelled event says how many students are told', async () => {
+  const { api, event } = await openEvent({ status: 'cancelled' });
+  api.mock
+    .onPost(`/events/${event.id}/change-preview`, { status: 'published' })
+    .reply(200, { notifiedCount: 8, promotedCount: 0 });
+
+  await pressButton('Reinstate event');
+
+  expect(screen.getByText('8 students will be told')).toBeOnTheScreen();
+});
+
+test('an event with a reservation cannot be unpublished', async () => {
+  await openEvent({ occupiedCount: 1 });
+
+  expect(screen.queryByRole('button', { name: 'Unpublish' })).toBeNull();
+});
+
+test('unpublishing is refused with the reason when a student has just reserved', async () => {
+  const { api, event } = await openEvent({ occupiedCount: 0 });
+  api.mock.onPatch(`/events/${event.id}`).reply(409, { code: 'event_has_reservations' });
+  await pressButton('Unpublish');
+
+  await pressButton('Move to drafts');
+
+  expect(screen.getByText(/^Students have reserved this event/)).toBeOnTheScreen();
 });

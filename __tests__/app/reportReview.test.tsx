@@ -28,16 +28,27 @@ test('a decision names the version on screen', async () => {
   expect(JSON.parse(api.mock.history.post[0].data)).toEqual({ version: 2 });
 });
 
-test('a changed report cannot be approved before its new version is opened', async () => {
-  const { queue, approvalRoute } = await openReview();
-  queue.items = [{ ...report, version: 3, companyCategory: 'Regional bank' }];
-  approvalRoute.reply(409, { code: 'version_conflict' });
+describe('a report that changed during its review', () => {
+  async function approveChangedReport() {
+    const { queue, approvalRoute } = await openReview();
+    queue.items = [{ ...report, version: 3, companyCategory: 'Regional bank' }];
+    approvalRoute.reply(409, { code: 'version_conflict' });
+    await approveReport();
+  }
 
-  await approveReport();
+  test('cannot be approved unread', async () => {
+    await approveChangedReport();
 
-  expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
-  await pressButton('Read the new version');
-  expect(screen.getByRole('heading', { name: 'Regional bank' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+  });
+
+  test('opens in its new version on request', async () => {
+    await approveChangedReport();
+
+    await pressButton('Read the new version');
+
+    expect(screen.getByRole('heading', { name: 'Regional bank' })).toBeOnTheScreen();
+  });
 });
 
 test('the second reviewer is told that the report has been reviewed', async () => {

@@ -50,6 +50,15 @@ test('one tap marks a student as attended', async () => {
   expect(screen.getByLabelText('Attended: 1')).toBeOnTheScreen();
 });
 
+test('one tap marks a student as a no-show once the event has started', async () => {
+  const entries = [buildRosterEntry()];
+  await openRoster(entries, { startsAt: getFutureInstant(-1) });
+
+  await pressButton('Mark Yui Abe as a no-show');
+
+  expect(entries[0].status).toBe('no_show');
+});
+
 test('Undo restores the previous status', async () => {
   const entries = [buildRosterEntry({ status: 'no_show' })];
   await openRoster(entries);
@@ -134,6 +143,19 @@ test('a cancellation for a student sends its reason', async () => {
     status: 'cancelled',
     reason: 'Asked by phone',
   });
+});
+
+test('a typed cancellation reason survives closing the sheet', async () => {
+  await openRoster([buildRosterEntry()]);
+  await pressButton(/^Yui Abe/);
+  await pressButton('Cancel for this student');
+  typeText('Reason for the student', 'Asked by phone');
+
+  await pressButton('Close');
+  await pressButton(/^Yui Abe/);
+  await pressButton('Cancel for this student');
+
+  expect(screen.getByLabelText('Reason for the student')).toHaveDisplayValue('Asked by phone');
 });
 
 test('the rest cannot be marked as no-show before the start', async () => {

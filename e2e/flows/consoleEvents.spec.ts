@@ -92,6 +92,32 @@ test('a cancellation tells its audience the reason', async ({ page, api, openApp
   await expect(page.getByText('Typhoon warning')).toBeVisible();
 });
 
+test('a reinstated event keeps its reservations', async ({ page, api, openApp }) => {
+  const [event, student] = [await api.createEvent(), await api.createStudent()];
+  const staff = await api.signIn(DEMO_EMAILS.staff);
+  await student.request('POST', `/events/${event.id}/reservation`);
+  await staff.request('PATCH', `/events/${event.id}`, { status: 'cancelled' });
+  await openApp(staff, `/console/events/${event.id}`);
+
+  await getButton(page, 'Reinstate event').click();
+  await getButton(page, 'Publish again').click();
+
+  await expect(getVisibleText(page, 'Published')).toBeVisible();
+  await openApp(student, `/events/${event.id}`);
+  await expect(getButton(page, 'Show ticket')).toBeVisible();
+});
+
+test('an unpublished event is hidden from students', async ({ page, api, openApp }) => {
+  const [event, student] = [await api.createEvent(), await api.createStudent()];
+  await openApp(await api.signIn(DEMO_EMAILS.staff), `/console/events/${event.id}`);
+
+  await getButton(page, 'Unpublish').click();
+  await getButton(page, 'Move to drafts').click();
+
+  await expect(getButton(page, 'Publish')).toBeVisible();
+  await expect(student.request('GET', `/events/${event.id}`)).rejects.toThrow('404');
+});
+
 test('a duplicate becomes a draft beside its original', async ({ page, api, openApp }) => {
   const event = await api.createEvent();
   await openApp(await api.signIn(DEMO_EMAILS.staff), `/console/events/${event.id}`);

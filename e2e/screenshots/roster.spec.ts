@@ -1,17 +1,16 @@
 import { readFile } from 'node:fs/promises';
 
 import { DEMO_EMAILS, getFutureInstant } from '../support/api';
+import { getConsoleEventPath } from '../support/consoleEvents';
 import { getButton } from '../support/fixtures';
 import { createTicketHolder, scanTicket, uploadFile } from '../support/roster';
 import { test } from '../support/screenshots';
 
 const LONG_TITLE = 'Manufacturers and trading companies: a joint briefing for third-year students';
 
-test('roster', async ({ page, api, openApp, setApiReachable, capture, t }) => {
+test('roster', async ({ page, api, openApp, setApiReachable, capture }) => {
   const staff = await api.signIn(DEMO_EMAILS.staff);
-  const { todayEvents } = await staff.request('GET', '/console/summary');
-  const event = todayEvents.find(({ title }: { title: string }) => title.startsWith('Walk-in'));
-  await openApp(staff, `/console/events/${event.id}/roster`);
+  await openApp(staff, `${await getConsoleEventPath(staff, 'Walk-in')}/roster`);
   const search = page.getByRole('searchbox');
   await search.waitFor();
   await capture('roster');
@@ -53,6 +52,7 @@ test('roster of a new event', async ({ page, api, openApp, capture, t }) => {
     endsAt: getFutureInstant(1),
   });
   await page.reload();
+  await capture('roster-started');
   await getButton(page, t('roster.remaining.action')).click();
   await capture('roster-remaining');
   await page.goto(`/console/events/${event.id}/announce`);

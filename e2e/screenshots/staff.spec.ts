@@ -64,7 +64,7 @@ test('feeds', async ({ page, api, openApp, capture, t }) => {
   await getButton(page, t('staff.feeds.keep.action')).click();
   await capture('staff-feeds-keep');
   await getButton(page, t('staff.feeds.decideLater')).click();
-  await getButton(page, t('staff.feeds.cancel.action')).click();
+  await getButton(page, t('staff.feeds.cancel')).click();
   await capture('staff-feeds-cancel');
 });
 

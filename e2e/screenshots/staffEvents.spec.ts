@@ -1,14 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { type Account, DEMO_EMAILS } from '../support/api';
+import { DEMO_EMAILS } from '../support/api';
+import { getConsoleEventPath } from '../support/consoleEvents';
 import { getButton } from '../support/fixtures';
 import { test } from '../support/screenshots';
-
-async function getConsolePath(staff: Account, group: string, titlePrefix: string) {
-  const { items } = await staff.request('GET', `/console/events?group=${group}`);
-  const event = items.find(({ title }: { title: string }) => title.startsWith(titlePrefix));
-  return `/console/events/${event.id}`;
-}
 
 function scrollToHeading(page: Page, name: string) {
   return page.getByRole('heading', { name, exact: true }).evaluate((node) => node.scrollIntoView());
@@ -16,7 +11,7 @@ function scrollToHeading(page: Page, name: string) {
 
 test('console event lists', async ({ page, api, openApp, setApiReachable, capture, t }) => {
   await openApp(await api.signIn(DEMO_EMAILS.staff), '/console/events');
-  await page.getByText('Mock group discussion').last().waitFor();
+  await getButton(page, /\d{2}:\d{2}/).first().waitFor();
   await capture('console-events-upcoming');
   for (const group of ['drafts', 'past'] as const) {
     await page.getByRole('tab', { name: t(`staffEvents.list.groups.${group}`) }).click();
@@ -45,7 +40,7 @@ test('console event lists without data', async ({ page, api, openApp, capture })
 
 test('event management', async ({ page, api, openApp, setApiReachable, capture, t }) => {
   const staff = await api.signIn(DEMO_EMAILS.staff);
-  await openApp(staff, await getConsolePath(staff, 'drafts', 'Final interview'));
+  await openApp(staff, await getConsoleEventPath(staff, 'Final interview'));
   await getButton(page, t('staffEvents.publish.action')).waitFor();
   await capture('console-event-draft');
   await getButton(page, t('staffEvents.publish.action')).click();
@@ -53,13 +48,20 @@ test('event management', async ({ page, api, openApp, setApiReachable, capture, 
   await getButton(page, t('common.cancel')).click();
   await getButton(page, t('staffEvents.delete.action')).click();
   await capture('console-event-delete');
-  await page.goto(await getConsolePath(staff, 'upcoming', 'Civil service'));
+  await page.goto(await getConsoleEventPath(staff, 'Civil service'));
   await capture('console-event-cancelled');
-  await page.goto(await getConsolePath(staff, 'past', 'Industry research'));
+  await getButton(page, t('staffEvents.reinstate.action')).click();
+  await capture('console-event-reinstate');
+  await page.goto(await getConsoleEventPath(staff, 'Law faculty'));
+  await getButton(page, t('staffEvents.cancel.action')).scrollIntoViewIfNeeded();
+  await capture('console-event-actions');
+  await getButton(page, t('staffEvents.unpublish.action')).click();
+  await capture('console-event-unpublish');
+  await page.goto(await getConsoleEventPath(staff, 'Industry research'));
   await capture('console-event-ended');
   await page.goto('/console/events/00000000-0000-4000-8000-000000000000');
   await capture('console-event-removed');
-  await page.goto(await getConsolePath(staff, 'upcoming', 'One-to-one'));
+  await page.goto(await getConsoleEventPath(staff, 'One-to-one'));
   await capture('console-event-published');
   await getButton(page, t('staffEvents.cancel.action')).click();
   await capture('console-event-cancel');
@@ -88,7 +90,7 @@ test('new event form', async ({ page, api, openApp, setApiReachable, capture, t 
 
 test('event edits', async ({ page, api, openApp, capture, t }) => {
   const staff = await api.signIn(DEMO_EMAILS.staff);
-  const path = await getConsolePath(staff, 'upcoming', 'One-to-one');
+  const path = await getConsoleEventPath(staff, 'One-to-one');
   const saveButton = getButton(page, t('staffEvents.form.saveChanges'));
   const capacityInput = page.getByLabel(t('staffEvents.fields.capacity'), { exact: true });
   await openApp(staff, `${path}/edit`);

@@ -10,6 +10,7 @@ import { useIsOffline } from '@/core/connectivity';
 import { joinDetails } from '@/core/text';
 import { formatEventSummary } from '@/domains/events/format';
 import type { CampusEvent } from '@/domains/events/types';
+import { countReservations } from '@/domains/staffEvents/rules';
 import { spacing } from '@/tokens';
 
 interface MissingEventRowProps {
@@ -20,7 +21,7 @@ interface MissingEventRowProps {
 export function MissingEventRow({ event, onSelect }: MissingEventRowProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const count = event.occupiedCount + event.waitlistCount;
+  const count = countReservations(event);
   return (
     <Box gap="md" style={styles.row}>
       <Box isRow gap="md" align="flex-start">
@@ -48,7 +49,7 @@ export function MissingEventRow({ event, onSelect }: MissingEventRowProps) {
         />
         <Button
           variant="secondary"
-          label={t('staff.feeds.cancel.action')}
+          label={t('staff.feeds.cancel')}
           isDisabled={isOffline}
           onPress={() => onSelect('cancel')}
           style={styles.button}

@@ -1,5 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
@@ -12,21 +11,17 @@ import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { showToast } from '@/core/toast';
 import type { RosterEntry } from '@/domains/roster/entries';
 import { formatEntryName } from '@/domains/roster/format';
-import { cancellationSchema } from '@/domains/roster/forms';
 import { updateEntry } from '@/domains/roster/queries';
 
 interface CancellationFormProps {
   entry: RosterEntry;
+  form: UseFormReturn<{ reason: string }>;
   onCancelled(): void;
   onDismiss(): void;
 }
 
-export function CancellationForm({ entry, onCancelled, onDismiss }: CancellationFormProps) {
+export function CancellationForm({ entry, form, onCancelled, onDismiss }: CancellationFormProps) {
   const { t } = useTranslation();
-  const form = useForm({
-    resolver: zodResolver(cancellationSchema),
-    defaultValues: { reason: '' },
-  });
   const { submit, isSubmitting, errorMessage } = useFormSubmission(form, { onSaved: onCancelled });
 
   async function cancelEntry({ reason }: { reason: string }) {

@@ -1,4 +1,6 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -12,6 +14,7 @@ import {
   type RosterEntry,
 } from '@/domains/roster/entries';
 import { formatEntryName } from '@/domains/roster/format';
+import { cancellationSchema } from '@/domains/roster/forms';
 
 import { CancellationForm } from './CancellationForm';
 import { EntryFacts } from './EntryFacts';
@@ -21,15 +24,28 @@ const ATTENDANCE_STATUSES: AttendanceStatus[] = ['confirmed', 'attended', 'no_sh
 interface EntrySheetProps {
   event: CampusEvent;
   entry: RosterEntry;
+  isOpen: boolean;
   onMark: MarkAttendance;
   onClose(): void;
 }
 
-/** One sheet holds both steps, because iOS cannot present a modal while it dismisses another. */
-export function EntrySheet({ event, entry, onMark, onClose }: EntrySheetProps) {
+/**
+ * One sheet holds both steps, because iOS cannot present a modal while it dismisses another.
+ * Stays mounted while closed, so that a typed reason survives a tap outside the sheet.
+ */
+export function EntrySheet({ event, entry, isOpen, onMark, onClose }: EntrySheetProps) {
   const { t } = useTranslation();
   const [isCancelling, setIsCancelling] = useState(false);
+  const cancellationForm = useForm({
+    resolver: zodResolver(cancellationSchema),
+    defaultValues: { reason: '' },
+  });
   const name = formatEntryName(entry);
+
+  function closeSheet() {
+    setIsCancelling(false);
+    onClose();
+  }
 
   function markAndClose(status: AttendanceStatus) {
     if (status !== entry.status) onMark(entry, status);
@@ -38,17 +54,18 @@ export function EntrySheet({ event, entry, onMark, onClose }: EntrySheetProps) {
 
   if (isCancelling) {
     return (
-      <Sheet isOpen title={t('roster.cancel.title', { name })} onClose={onClose}>
+      <Sheet isOpen={isOpen} title={t('roster.cancel.title', { name })} onClose={closeSheet}>
         <CancellationForm
           entry={entry}
-          onCancelled={onClose}
+          form={cancellationForm}
+          onCancelled={closeSheet}
           onDismiss={() => setIsCancelling(false)}
         />
       </Sheet>
     );
   }
   return (
-    <Sheet isOpen title={name} onClose={onClose}>
+    <Sheet isOpen={isOpen} title={name} onClose={closeSheet}>
       <EntryFacts entry={entry} />
       {canMarkAttendance(event, entry) && (
         <SegmentedControl

@@ -40,11 +40,12 @@ export function RosterList({ roster, updatedAt }: { roster: Roster; updatedAt: n
   const listRef = useRef<FlashListRef<SectionItem<RosterGroup, RosterEntry>>>(null);
   const [searchText, setSearchText] = useState('');
   const [group, setGroup] = useState<RosterGroup>('confirmed');
-  const [openEntryId, setOpenEntryId] = useState<string | null>(null);
+  const [selectedEntryId, setSelectedEntryId] = useState<string | null>(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const isSearching = searchText.trim() !== '';
   const rows = isSearching ? searchEntries(entries, searchText) : filterByGroup(entries, group);
-  const openEntry = entries.find((entry) => entry.id === openEntryId);
+  const selectedEntry = entries.find((entry) => entry.id === selectedEntryId);
   const emptyScope = event.status === 'draft' ? 'draft' : group;
   const groupOptions = ROSTER_GROUPS.map((value) => ({
     value,
@@ -58,7 +59,8 @@ export function RosterList({ roster, updatedAt }: { roster: Roster; updatedAt: n
 
   function showEntry(entry: RosterEntry) {
     Keyboard.dismiss();
-    setOpenEntryId(entry.id);
+    setSelectedEntryId(entry.id);
+    setIsSheetOpen(true);
   }
 
   function renderGroupHeader({ key, rowCount }: SectionHeader<RosterGroup>) {
@@ -76,6 +78,7 @@ export function RosterList({ roster, updatedAt }: { roster: Roster; updatedAt: n
       <SectionList
         ref={listRef}
         data={groupIntoSections(rows, getGroup)}
+        automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
         getRowKey={(entry) => entry.id}
         renderHeader={renderGroupHeader}
@@ -83,6 +86,7 @@ export function RosterList({ roster, updatedAt }: { roster: Roster; updatedAt: n
           <RosterRow
             event={event}
             entry={entry}
+            now={now}
             onOpen={() => showEntry(entry)}
             onMark={markAttendance}
           />
@@ -105,12 +109,14 @@ export function RosterList({ roster, updatedAt }: { roster: Roster; updatedAt: n
         }
         ListEmptyComponent={<NoEntries scope={isSearching ? 'search' : emptyScope} />}
       />
-      {openEntry && (
+      {selectedEntry && (
         <EntrySheet
+          key={selectedEntry.id}
+          isOpen={isSheetOpen}
           event={event}
-          entry={openEntry}
+          entry={selectedEntry}
           onMark={markAttendance}
-          onClose={() => setOpenEntryId(null)}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </>

@@ -9,24 +9,30 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { CampusEvent } from '@/domains/events/types';
 import type { MarkAttendance } from '@/domains/roster/attendance';
-import { canMarkAttendance, type RosterEntry } from '@/domains/roster/entries';
+import {
+  canMarkAttendance,
+  isExpectedAfterStart,
+  type RosterEntry,
+} from '@/domains/roster/entries';
 import { formatEntryDetails, formatEntryName } from '@/domains/roster/format';
 import { size, spacing } from '@/tokens';
 
 import { AttendanceToggle } from './AttendanceToggle';
+import { NoShowButton } from './NoShowButton';
 
 interface RosterRowProps {
   event: CampusEvent;
   entry: RosterEntry;
+  now: number;
   onOpen(): void;
   onMark: MarkAttendance;
 }
 
-export function RosterRow({ event, entry, onOpen, onMark }: RosterRowProps) {
+export function RosterRow({ event, entry, now, onOpen, onMark }: RosterRowProps) {
   const { t } = useTranslation();
   const details = formatEntryDetails(entry);
   return (
-    <Box isRow gap="md" style={styles.row}>
+    <Box isRow gap="sm" style={styles.row}>
       <Touchable onPress={onOpen} style={styles.identity}>
         <Text variant="bodyStrong" color={entry.isAccountDeleted ? 'mutedText' : 'text'}>
           {formatEntryName(entry)}
@@ -45,6 +51,7 @@ export function RosterRow({ event, entry, onOpen, onMark }: RosterRowProps) {
           </Box>
         )}
       </Touchable>
+      {isExpectedAfterStart(event, entry, now) && <NoShowButton entry={entry} onMark={onMark} />}
       {canMarkAttendance(event, entry) && <AttendanceToggle entry={entry} onMark={onMark} />}
       {entry.position !== null && (
         <Badge tone="amber" label={t('roster.position', { position: entry.position })} />

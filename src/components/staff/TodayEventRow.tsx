@@ -7,22 +7,23 @@ import { Box } from '@/components/ui/Box';
 import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import type { Schemas } from '@/core/api/types';
 import { joinDetails } from '@/core/text';
 import { formatEventTime, formatEventVenue } from '@/domains/events/format';
-import { getCheckInProgress } from '@/domains/staff/checkInProgress';
+import type { ConsoleEvent } from '@/domains/staffEvents/queries';
+import { hasRoster } from '@/domains/staffEvents/rules';
 import { spacing } from '@/tokens';
 
 /** Opens the roster, or the event itself if it has none. */
-export function TodayEventRow({ event }: { event: Schemas['ConsoleEvent'] }) {
+export function TodayEventRow({ event }: { event: ConsoleEvent }) {
   const { t } = useTranslation();
-  const progress = getCheckInProgress(event);
+  const { occupiedCount } = event;
+  const attendedCount = event.counts.attended;
   const rowProps = {
     title: event.title,
     subtitle: joinDetails(formatEventTime(event), formatEventVenue(event)),
   };
 
-  if (!progress) {
+  if (!hasRoster(event)) {
     return (
       <ListRow {...rowProps} onPress={() => router.push(`/console/events/${event.id}`)}>
         <Box isRow style={styles.status}>
@@ -34,15 +35,11 @@ export function TodayEventRow({ event }: { event: Schemas['ConsoleEvent'] }) {
   return (
     <ListRow {...rowProps} onPress={() => router.push(`/console/events/${event.id}/roster`)}>
       <Box gap="sm" style={styles.status}>
-        <ProgressBar
-          label={t('staff.home.checkIn')}
-          value={progress.attendedCount}
-          max={progress.occupiedCount}
-        />
+        <ProgressBar label={t('staff.home.checkIn')} value={attendedCount} max={occupiedCount} />
         <Box isRow isWrapping gap="xs" justify="space-between">
           <Text variant="captionStrong" color="blue">
-            {progress.occupiedCount > 0
-              ? t('staff.home.checkedIn', { ...progress })
+            {occupiedCount > 0
+              ? t('staff.home.checkedIn', { attendedCount, occupiedCount })
               : t('staff.home.noReservations')}
           </Text>
           {event.waitlistCount > 0 && (

@@ -5,11 +5,11 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import type { Schemas } from '@/core/api/types';
+import type { ConsoleEvent } from '@/domains/staffEvents/queries';
 
 import { TodayEventRow } from './TodayEventRow';
 
-export function TodayEvents({ events }: { events: Schemas['ConsoleEvent'][] }) {
+export function TodayEvents({ events }: { events: ConsoleEvent[] }) {
   const { t } = useTranslation();
   const count = events.length;
   return (

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Box } from '@/components/ui/Box';
@@ -9,26 +8,27 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { getErrorMessage } from '@/core/api/errors';
 import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { showToast } from '@/core/toast';
+import type { CampusEvent } from '@/domains/events/types';
 import { cancellationFormSchema } from '@/domains/staffEvents/form';
-import { updateEvent, useCancellationPreview } from '@/domains/staffEvents/queries';
+import { useStatusChangePreview } from '@/domains/staffEvents/queries';
 
-import { NotificationSummary } from './NotificationSummary';
+import { StatusChangePreview } from './StatusChangePreview';
 
 interface CancelEventSheetProps {
-  eventId: string;
+  event: CampusEvent;
   isOpen: boolean;
+  /** Sends the cancellation. */
+  onConfirm(cancelReason: string): Promise<void>;
   onClose(): void;
 }
 
 /** Stays mounted while closed, so that a typed reason survives a tap outside the sheet. */
-export function CancelEventSheet({ eventId, isOpen, onClose }: CancelEventSheetProps) {
+export function CancelEventSheet({ event, isOpen, onConfirm, onClose }: CancelEventSheetProps) {
   const { t } = useTranslation();
-  const previewQuery = useCancellationPreview(eventId, isOpen);
-  const preview = previewQuery.data;
+  const previewQuery = useStatusChangePreview(event.id, 'cancelled', isOpen);
   const form = useForm({
     resolver: zodResolver(cancellationFormSchema),
     defaultValues: { cancelReason: '' },
@@ -36,24 +36,14 @@ export function CancelEventSheet({ eventId, isOpen, onClose }: CancelEventSheetP
   const { submit, isSubmitting, errorMessage } = useFormSubmission(form, { onSaved: onClose });
 
   async function cancelEvent({ cancelReason }: { cancelReason: string }) {
-    await updateEvent(eventId, { status: 'cancelled', cancelReason });
+    await onConfirm(cancelReason);
     showToast(t('staffEvents.cancel.done'));
   }
 
   return (
     <Sheet title={t('staffEvents.cancel.title')} isOpen={isOpen} onClose={onClose}>
-      <Text color="mutedText">{t('staffEvents.cancel.message')}</Text>
-      {preview && <NotificationSummary preview={preview} />}
-      {!preview && previewQuery.isFetching && (
-        <ActivityIndicator aria-label={t('common.loading')} />
-      )}
-      {!preview && previewQuery.error && (
-        <Banner
-          tone="red"
-          title={getErrorMessage(previewQuery.error)}
-          action={{ label: t('common.retry'), onPress: previewQuery.refetch }}
-        />
-      )}
+      <Text color="mutedText">{t('staffEvents.cancel.message', { title: event.title })}</Text>
+      <StatusChangePreview query={previewQuery} />
       <FormProvider {...form}>
         <TextField
           name="cancelReason"
@@ -67,11 +57,11 @@ export function CancelEventSheet({ eventId, isOpen, onClose }: CancelEventSheetP
         <Button
           variant="danger"
           label={t('staffEvents.cancel.confirm')}
-          isDisabled={!preview}
+          isDisabled={!previewQuery.data}
           isLoading={isSubmitting}
           onPress={() => submit(cancelEvent)}
         />
-        <Button variant="secondary" label={t('staffEvents.cancel.keep')} onPress={onClose} />
+        <Button variant="secondary" label={t('staffEvents.cancel.dismiss')} onPress={onClose} />
       </Box>
     </Sheet>
   );

@@ -24,6 +24,7 @@ import { getPublishedVersion, hasRoster } from '@/domains/staffEvents/rules';
 
 import { ManagementActions } from './ManagementActions';
 import { PublishButton } from './PublishButton';
+import { ReinstateButton } from './ReinstateButton';
 import { ReservationCounts } from './ReservationCounts';
 import { getStatusBadge } from './badges';
 
@@ -63,6 +64,7 @@ export function EventManagement({ event, updatedAt }: { event: CampusEvent; upda
       </Text>
       {isDraft && <Banner icon={EyeOff} title={t('staffEvents.manage.draftNotice')} />}
       {(isCancelled || isUpcoming) && <EventNotice event={event} now={now} />}
+      {isCancelled && <ReinstateButton eventId={event.id} />}
       {hasRoster(event) && <ReservationCounts event={event} />}
       <EventFacts event={event} reminderAt={undefined} />
       {isUpcoming && event.reservable && (

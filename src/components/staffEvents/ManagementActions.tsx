@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,24 +11,24 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useIsOffline } from '@/core/connectivity';
-import { goBack } from '@/core/navigation';
 import { showToast } from '@/core/toast';
 import { hasEnded } from '@/domains/events/availability';
 import type { CampusEvent } from '@/domains/events/types';
-import { deleteDraft, isDeletable } from '@/domains/staffEvents/queries';
+import { updateEvent } from '@/domains/staffEvents/queries';
+import { canUnpublish } from '@/domains/staffEvents/rules';
 
 import { CancelEventSheet } from './CancelEventSheet';
+import { DeleteDraftButton } from './DeleteDraftButton';
 
 export function ManagementActions({ event, now }: { event: CampusEvent; now: number }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const [openSheet, setOpenSheet] = useState<'cancel' | 'delete' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'cancel' | 'unpublish' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
-  async function confirmDeletion() {
-    await deleteDraft(event.id);
-    showToast(t('staffEvents.delete.done'));
-    goBack();
+  async function unpublishEvent() {
+    await updateEvent(event.id, { status: 'draft' });
+    showToast(t('staffEvents.unpublish.done'));
   }
 
   return (
@@ -45,30 +46,35 @@ export function ManagementActions({ event, now }: { event: CampusEvent; now: num
             router.push({ pathname: '/console/events/new', params: { copyOf: event.id } })
           }
         />
-        {event.status === 'published' && !hasEnded(event, now) && (
-          <Button
-            variant="dangerLink"
-            label={t('staffEvents.cancel.action')}
-            isDisabled={isOffline}
-            onPress={() => setOpenSheet('cancel')}
-          />
-        )}
-        {isDeletable(event) && (
-          <Button
-            variant="dangerLink"
-            label={t('staffEvents.delete.action')}
-            isDisabled={isOffline}
-            onPress={() => setOpenSheet('delete')}
+        {canUnpublish(event) && (
+          <ListRow
+            leading={<IconTile icon={EyeOff} tone="amber" />}
+            title={t('staffEvents.unpublish.action')}
+            onPress={() => setOpenSheet('unpublish')}
           />
         )}
       </RowGroup>
-      <CancelEventSheet eventId={event.id} isOpen={openSheet === 'cancel'} onClose={closeSheet} />
+      {event.status === 'published' && !hasEnded(event, now) && (
+        <Button
+          variant="dangerLink"
+          label={t('staffEvents.cancel.action')}
+          isDisabled={isOffline}
+          onPress={() => setOpenSheet('cancel')}
+        />
+      )}
+      {event.status === 'draft' && <DeleteDraftButton eventId={event.id} />}
+      <CancelEventSheet
+        event={event}
+        isOpen={openSheet === 'cancel'}
+        onConfirm={(cancelReason) => updateEvent(event.id, { status: 'cancelled', cancelReason })}
+        onClose={closeSheet}
+      />
       <ConfirmSheet
-        title={t('staffEvents.delete.title')}
-        message={t('staffEvents.delete.message')}
-        confirmLabel={t('staffEvents.delete.action')}
-        isOpen={openSheet === 'delete'}
-        onConfirm={confirmDeletion}
+        title={t('staffEvents.unpublish.title')}
+        message={t('staffEvents.unpublish.message')}
+        confirmLabel={t('staffEvents.unpublish.confirm')}
+        isOpen={openSheet === 'unpublish'}
+        onConfirm={unpublishEvent}
         onClose={closeSheet}
       />
     </>

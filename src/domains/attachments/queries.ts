@@ -9,7 +9,7 @@ import { TRANSFER_TIMEOUT_MS } from '@/domains/files/transfer';
 
 import { type Attachment, FileTooLargeError, MAX_BYTE_COUNT, MEDIA_TYPES } from './rules';
 
-function getQueryKey(parentPath: string): string[] {
+function getAttachmentsQueryKey(parentPath: string): string[] {
   return ['attachments', parentPath];
 }
 
@@ -19,7 +19,7 @@ export function getAttachmentPath(parentPath: string, attachment: Attachment): s
 
 export function useAttachments(parentPath: string): UseQueryResult<Attachment[]> {
   return useQuery({
-    queryKey: getQueryKey(parentPath),
+    queryKey: getAttachmentsQueryKey(parentPath),
     queryFn: () => fetchItems<Attachment>(`${parentPath}/attachments`),
   });
 }
@@ -36,7 +36,7 @@ export async function pickAndUploadAttachment(
     timeout: TRANSFER_TIMEOUT_MS,
   });
   // The return from the picker starts a refetch, which may already list the new attachment.
-  await updateQueryData<Attachment[]>(getQueryKey(parentPath), (attachments) => [
+  await updateQueryData<Attachment[]>(getAttachmentsQueryKey(parentPath), (attachments) => [
     ...attachments.filter(({ id }) => id !== data.id),
     data,
   ]);
@@ -49,7 +49,7 @@ export async function deleteAttachment(parentPath: string, attachment: Attachmen
     // A colleague deleted it, or an earlier attempt succeeded although its response was lost.
     if (!hasErrorCode(error, 'attachment_not_found')) throw error;
   }
-  await updateQueryData<Attachment[]>(getQueryKey(parentPath), (attachments) =>
+  await updateQueryData<Attachment[]>(getAttachmentsQueryKey(parentPath), (attachments) =>
     attachments.filter(({ id }) => id !== attachment.id),
   );
 }

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { ApiError, getErrorMessage } from '@/core/api/errors';
+import { ApiError, getErrorMessage, isOutage } from '@/core/api/errors';
 import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
 import type { Schemas } from '@/core/api/types';
 import { joinDetails } from '@/core/text';
@@ -43,6 +43,8 @@ export function formatAttachmentDetails({ mediaType, byteCount }: Attachment): s
 }
 
 export function getUploadErrorMessage(error: Error): string {
+  // The server may have stored the file although its response was lost.
+  if (isOutage(error)) return t('attachments.interrupted');
   // Status 413 covers attachment_too_large, body_too_large and a proxy's own refusal.
   const isTooLarge =
     error instanceof FileTooLargeError || (error instanceof ApiError && error.status === 413);

@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 
 import { fetchItems, httpClient } from '@/core/api/httpClient';
 import type { Schemas } from '@/core/api/types';
@@ -7,17 +8,31 @@ import { PROFILE_QUERY_KEY } from '@/domains/profile/queries';
 import { type Role, useSessionStore } from '@/domains/session/store';
 
 export type Member = Schemas['MemberRead'];
-type MemberList = Schemas['MemberSearchResult'];
+
+type SearchResult = Schemas['MemberSearchResult'];
+/** `query` is what the items answer, which lags behind the input while the user types. */
+type MemberList = SearchResult & { query: string };
 
 const MEMBERS_QUERY_KEY = ['members'];
+const DEBOUNCE_MS = 250;
 
 async function fetchMembers(query: string, signal: AbortSignal): Promise<MemberList> {
-  if (query === '') return { items: await fetchItems<Member>('/members'), hasMore: false };
-  return (await httpClient.get<MemberList>('/members/search', { params: { query }, signal })).data;
+  if (query === '') return { query, items: await fetchItems<Member>('/members'), hasMore: false };
+  const response = await httpClient.get<SearchResult>('/members/search', {
+    params: { query },
+    signal,
+  });
+  return { query, ...response.data };
 }
 
-/** The users who match `query`, or the staff and advisors while it is empty. */
-export function useMembers(query: string): UseQueryResult<MemberList> {
+/** The users who match `input` once typing pauses, or the staff and advisors while it is empty. */
+export function useMembers(input: string): UseQueryResult<MemberList> {
+  const [query, setQuery] = useState(input);
+  useEffect(() => {
+    const timer = setTimeout(setQuery, DEBOUNCE_MS, input);
+    return () => clearTimeout(timer);
+  }, [input]);
+
   return useQuery({
     queryKey: [...MEMBERS_QUERY_KEY, query],
     queryFn: ({ signal }) => fetchMembers(query, signal),

@@ -5,7 +5,7 @@ import type { CampusEvent } from '@/domains/events/types';
 
 export type RosterEntry = Schemas['RosterEntry'];
 export type AttendanceStatus = Exclude<Schemas['ReservationUpdate']['status'], 'cancelled'>;
-export type StatusCounts = Record<RosterEntry['status'], number>;
+type StatusCounts = Record<RosterEntry['status'], number>;
 
 export interface Roster {
   event: CampusEvent;
@@ -55,8 +55,12 @@ export function canMarkAttendance(event: CampusEvent, entry: RosterEntry): boole
   return acceptsAttendance(event) && getGroup(entry) === 'confirmed';
 }
 
+export function isExpectedAfterStart(event: CampusEvent, entry: RosterEntry, now: number): boolean {
+  return acceptsAttendance(event) && hasStarted(event, now) && entry.status === 'confirmed';
+}
+
 export function canMarkRemainingNoShow({ event, entries }: Roster, now: number): boolean {
-  return acceptsAttendance(event) && hasStarted(event, now) && countByStatus(entries).confirmed > 0;
+  return entries.some((entry) => isExpectedAfterStart(event, entry, now));
 }
 
 function normalizeForSearch(text: string): string {

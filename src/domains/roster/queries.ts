@@ -11,13 +11,13 @@ function getRosterQueryKey(eventId: string): string[] {
   return [...CONSOLE_QUERY_KEY, 'roster', eventId];
 }
 
-function toRoster({ event, items }: Schemas['Roster']): Roster {
+function convertToRoster({ event, items }: Schemas['Roster']): Roster {
   return { event, entries: items };
 }
 
 async function fetchRoster(eventId: string): Promise<Roster> {
   const response = await httpClient.get<Schemas['Roster']>(`/events/${eventId}/reservations`);
-  return toRoster(response.data);
+  return convertToRoster(response.data);
 }
 
 /** Holds other people's data, so it has no `meta.persistence`. */
@@ -52,7 +52,7 @@ export async function updateEntry(
 
 export async function markRemainingNoShow(eventId: string): Promise<void> {
   const response = await httpClient.post<Schemas['Roster']>(`/events/${eventId}/no-shows`);
-  await updateQueryData(getRosterQueryKey(eventId), () => toRoster(response.data));
+  await updateQueryData(getRosterQueryKey(eventId), () => convertToRoster(response.data));
   refreshConsole();
 }
 

@@ -40,10 +40,10 @@ function listCachedConsoleEvents(): ConsoleEvent[] {
     .flatMap((page) => page.items);
 }
 
-/** Only the lists carry `isDeletable`. For an event that is in none, the server decides. */
-export function isDeletable(event: CampusEvent): boolean {
-  const listedEvent = listCachedConsoleEvents().find(({ id }) => id === event.id);
-  return event.status === 'draft' && (listedEvent?.isDeletable ?? true);
+/** Only the lists carry `isDeletable`. For a draft beyond the loaded pages, the server decides. */
+export function useIsDraftDeletable(eventId: string): boolean {
+  const drafts = useConsoleEvents('drafts').data;
+  return drafts?.find(({ id }) => id === eventId)?.isDeletable ?? true;
 }
 
 export async function fetchEvent(eventId: string): Promise<CampusEvent> {
@@ -117,13 +117,14 @@ export async function previewChanges(
   return (await httpClient.post<ChangePreview>(`/events/${eventId}/change-preview`, changes)).data;
 }
 
-export function useCancellationPreview(
+export function useStatusChangePreview(
   eventId: string,
+  status: CampusEvent['status'],
   isEnabled: boolean,
 ): UseQueryResult<ChangePreview> {
   return useQuery({
-    queryKey: [...CONSOLE_QUERY_KEY, 'cancellation', eventId],
-    queryFn: () => previewChanges(eventId, { status: 'cancelled' }),
+    queryKey: [...CONSOLE_QUERY_KEY, 'statusChange', eventId, status],
+    queryFn: () => previewChanges(eventId, { status }),
     // Favourites change the count without a live update, so it is refetched whenever it is shown.
     staleTime: 0,
     gcTime: 0,

@@ -17,10 +17,17 @@ export function getPublishedVersion(event: CampusEvent): CampusEvent {
   return { ...event, status: 'published' };
 }
 
+export function countReservations(event: CampusEvent): number {
+  return event.occupiedCount + event.waitlistCount;
+}
+
 /** Reservations outlive the switch that allowed them. */
 export function hasRoster(event: CampusEvent): boolean {
-  const reservationCount = event.occupiedCount + event.waitlistCount;
-  return event.status !== 'draft' && (event.reservable || reservationCount > 0);
+  return event.status !== 'draft' && (event.reservable || countReservations(event) > 0);
+}
+
+export function canUnpublish(event: CampusEvent): boolean {
+  return event.status !== 'draft' && countReservations(event) === 0;
 }
 
 /** Keeps the duration. An end that preceded the start stays, since the start is being corrected. */

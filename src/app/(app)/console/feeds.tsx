@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CancellationSheet } from '@/components/feeds/CancellationSheet';
 import { FeedList } from '@/components/feeds/FeedList';
 import { KeepEventSheet } from '@/components/feeds/KeepEventSheet';
 import { MissingEventRow } from '@/components/feeds/MissingEventRow';
 import { OfflineBanner } from '@/components/shell/OfflineBanner';
+import { CancelEventSheet } from '@/components/staffEvents/CancelEventSheet';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -14,7 +14,7 @@ import { TopBar } from '@/components/ui/TopBar';
 import type { Schemas } from '@/core/api/types';
 import { groupIntoSections } from '@/core/sections';
 import type { CampusEvent } from '@/domains/events/types';
-import { useFeedOverview } from '@/domains/feeds/queries';
+import { decideMissingEvent, useFeedOverview } from '@/domains/feeds/queries';
 
 interface Selection {
   event: CampusEvent;
@@ -60,10 +60,13 @@ export default function FeedsScreen() {
         <KeepEventSheet event={selection.event} onClose={closeSheet} />
       )}
       {selection && (
-        <CancellationSheet
+        <CancelEventSheet
           key={selection.event.id}
           isOpen={selection.decision === 'cancel'}
           event={selection.event}
+          onConfirm={(cancelReason) =>
+            decideMissingEvent(selection.event.id, { decision: 'cancel', cancelReason })
+          }
           onClose={closeSheet}
         />
       )}

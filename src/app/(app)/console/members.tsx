@@ -25,9 +25,8 @@ export default function MembersScreen() {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [selectedMember, setSelectedMember] = useState<Member | null>(null);
-  const searchQuery = searchText.trim();
-  const query = useMembers(searchQuery);
-  const { items = [], hasMore } = query.data ?? {};
+  const query = useMembers(searchText.trim());
+  const { items = [], hasMore, query: searchQuery } = query.data ?? {};
   const listTitle = t(searchQuery ? 'staff.members.results' : 'staff.members.consoleMembers');
 
   function selectMember(member: Member) {

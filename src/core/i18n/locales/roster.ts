@@ -9,6 +9,7 @@ export const roster = defineSection({
     checkedInAt: 'in at {{time}}',
     position: '#{{position}}',
     attendedToggle: 'Attended: {{name}}',
+    markNoShow: 'Mark {{name}} as a no-show',
     markFailed: "{{name}} wasn't updated. {{reason}}",
     tiles: {
       attended: 'Attended',
@@ -124,13 +125,14 @@ export const roster = defineSection({
     },
   },
   ja: {
-    export: '名簿を書き出す',
+    export: '名簿をExcelで出力',
     editEvent: 'イベントを編集',
     searchPlaceholder: '氏名・学籍番号で検索',
     deletedAccount: '退会したユーザー',
     checkedInAt: '受付 {{time}}',
     position: '{{position}}番',
     attendedToggle: '出席：{{name}}',
+    markNoShow: '{{name}}さんを欠席にする',
     markFailed: '{{name}}さんの出欠を保存できませんでした。{{reason}}',
     tiles: { attended: '出席', confirmed: '未受付', no_show: '欠席', waitlisted: 'キャンセル待ち' },
     groups: { confirmed: '予約確定', waitlisted: 'キャンセル待ち', cancelled: 'キャンセル済み' },
@@ -147,7 +149,10 @@ export const roster = defineSection({
     empty: {
       draft: { title: 'このイベントは下書きです', message: '公開すると学生が予約できます。' },
       confirmed: { title: '予約はまだありません', message: '予約した学生がここに表示されます。' },
-      waitlisted: { title: 'キャンセル待ちはいません', message: '満席になると受付が始まります。' },
+      waitlisted: {
+        title: 'キャンセル待ちはありません',
+        message: '満席になるとキャンセル待ちを受け付けます。',
+      },
       cancelled: {
         title: 'キャンセルはありません',
         message: '取り消された予約がここに表示されます。',
@@ -186,7 +191,7 @@ export const roster = defineSection({
       hint: '通知として届きます。送信後は編集できません。',
       send: '送信する',
       sent_other: '{{count, number}}人に送信しました。',
-      needsConnection: '送信にはインターネット接続が必要です。',
+      needsConnection: '送信には通信が必要です。',
     },
     scan: {
       title: 'チケットを読み取る',
@@ -194,7 +199,7 @@ export const roster = defineSection({
       instruction: 'チケットのQRコードを枠内にかざしてください。',
       pending: '確認中…',
       failed: '受付できません',
-      needsConnection: '受付にはインターネット接続が必要です。',
+      needsConnection: '受付には通信が必要です。',
       outcomes: {
         checked_in: '受付完了',
         already_checked_in: 'すでに受付済み',

@@ -98,7 +98,7 @@ export const staffEvents = defineSection({
       action: 'Publish',
       title: 'Publish this event?',
       message:
-        'Students see it right away. After that you can edit or cancel it, but not delete it.',
+        'Students see it right away. After that you can edit, unpublish or cancel it, but not delete it.',
       confirm: 'Publish now',
       endedWarning: "This event's date has passed, so it won't appear in the students' list.",
       conflict: 'This event has just changed. Please check it again.',
@@ -107,11 +107,27 @@ export const staffEvents = defineSection({
     cancel: {
       action: 'Cancel event',
       title: 'Cancel this event?',
-      message: "It stays in the students' list, marked as cancelled. This can't be undone.",
+      message: 'Students see "{{title}}" marked as cancelled.',
       reason: 'Reason, shown to students',
       confirm: 'Confirm cancellation',
-      keep: 'Keep event',
+      dismiss: "Don't cancel",
       done: 'Event cancelled',
+    },
+    reinstate: {
+      action: 'Reinstate event',
+      title: 'Reinstate this event?',
+      message: 'It is published again, with the reservations and the waitlist that it had.',
+      confirm: 'Publish again',
+      dismiss: 'Leave it cancelled',
+      done: 'Event reinstated',
+    },
+    unpublish: {
+      action: 'Unpublish',
+      title: 'Unpublish this event?',
+      message:
+        "It disappears for students, and those who starred it aren't told. You can publish it again from Drafts.",
+      confirm: 'Move to drafts',
+      done: 'Event moved to drafts',
     },
     delete: {
       action: 'Delete draft',
@@ -125,6 +141,7 @@ export const staffEvents = defineSection({
       deadline_after_start: "The deadline can't be after the start.",
       host_not_reservable: 'Only for events hosted by the co-op or the career center.',
       event_already_published: "This event was published before, so it can't be deleted.",
+      event_has_reservations: "Students have reserved this event, so it can't be unpublished.",
       draft_not_cancellable: "This event is a draft, so it can't be cancelled.",
     },
   },
@@ -137,9 +154,9 @@ export const staffEvents = defineSection({
       groups: { upcoming: '開催予定', drafts: '下書き', past: '終了' },
       recentlyEdited: '更新が新しい順',
       reserved: '予約 {{occupiedCount}}人',
-      reservedOfCapacity: '予約 {{occupiedCount}} / {{capacity}}',
-      waitlisted: 'キャンセル待ち {{waitlistCount}}',
-      attended: '出席 {{attended}} / {{occupiedCount}}',
+      reservedOfCapacity: '予約 {{occupiedCount}} / {{capacity}}人',
+      waitlisted: 'キャンセル待ち {{waitlistCount}}人',
+      attended: '出席 {{attended}} / {{occupiedCount}}人',
       empty: {
         upcoming: {
           title: '開催予定のイベントはありません',
@@ -222,12 +239,13 @@ export const staffEvents = defineSection({
       blank: '（空欄）',
       defaultDeadline: '開始の24時間前',
       save: '自分の変更を反映して保存',
-      review: '取り込んで編集を続ける',
+      review: '両方を反映して編集を続ける',
     },
     publish: {
       action: '公開する',
       title: 'このイベントを公開しますか？',
-      message: 'すぐに学生に表示されます。公開後も編集や中止はできますが、削除はできません。',
+      message:
+        'すぐに学生に表示されます。公開後も編集・非公開・中止はできますが、削除はできません。',
       confirm: '今すぐ公開',
       endedWarning: '開催日時を過ぎているため、学生の一覧には表示されません。',
       conflict: 'イベントが更新されました。内容をもう一度確認してください。',
@@ -236,11 +254,27 @@ export const staffEvents = defineSection({
     cancel: {
       action: 'イベントを中止',
       title: 'このイベントを中止しますか？',
-      message: '学生の一覧には「中止」と表示されます。この操作は取り消せません。',
+      message: '「{{title}}」は、学生の画面に「中止」と表示されます。',
       reason: '中止の理由（学生に表示されます）',
       confirm: '中止を確定する',
-      keep: '中止しない',
+      dismiss: '中止しない',
       done: 'イベントを中止しました',
+    },
+    reinstate: {
+      action: '中止を取り消す',
+      title: '中止を取り消しますか？',
+      message: '予約とキャンセル待ちは中止前のまま、再び公開されます。',
+      confirm: '再び公開する',
+      dismiss: '中止のままにする',
+      done: '中止を取り消しました',
+    },
+    unpublish: {
+      action: '非公開にする',
+      title: 'このイベントを非公開にしますか？',
+      message:
+        '学生に表示されなくなります。お気に入りに登録した学生への通知はありません。下書きから再び公開できます。',
+      confirm: '下書きに戻す',
+      done: '下書きに戻しました',
     },
     delete: {
       action: '下書きを削除',
@@ -254,6 +288,7 @@ export const staffEvents = defineSection({
       deadline_after_start: '締切は開始日時以前にしてください。',
       host_not_reservable: '生協またはキャリアセンター主催のイベントでのみ利用できます。',
       event_already_published: '一度公開したイベントは削除できません。',
+      event_has_reservations: '予約が入っているため、非公開にできません。',
       draft_not_cancellable: '下書きのイベントは中止できません。',
     },
   },
