@@ -135,7 +135,7 @@ test('a cancellation for a student sends its reason', async () => {
   const { api } = await openRoster([buildRosterEntry()]);
   await pressButton(/^Yui Abe/);
   await pressButton('Cancel for this student');
-  typeText('Reason for the student', ' Asked by phone ');
+  typeText('Reason', ' Asked by phone ');
 
   await pressButton('Cancel reservation');
 
@@ -149,13 +149,13 @@ test('a typed cancellation reason survives closing the sheet', async () => {
   await openRoster([buildRosterEntry()]);
   await pressButton(/^Yui Abe/);
   await pressButton('Cancel for this student');
-  typeText('Reason for the student', 'Asked by phone');
+  typeText('Reason', 'Asked by phone');
 
   await pressButton('Close');
   await pressButton(/^Yui Abe/);
   await pressButton('Cancel for this student');
 
-  expect(screen.getByLabelText('Reason for the student')).toHaveDisplayValue('Asked by phone');
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Asked by phone');
 });
 
 test('the rest cannot be marked as no-show before the start', async () => {

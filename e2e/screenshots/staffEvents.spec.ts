@@ -11,7 +11,9 @@ function scrollToHeading(page: Page, name: string) {
 
 test('console event lists', async ({ page, api, openApp, setApiReachable, capture, t }) => {
   await openApp(await api.signIn(DEMO_EMAILS.staff), '/console/events');
-  await getButton(page, /\d{2}:\d{2}/).first().waitFor();
+  await getButton(page, /\d{2}:\d{2}/)
+    .first()
+    .waitFor();
   await capture('console-events-upcoming');
   for (const group of ['drafts', 'past'] as const) {
     await page.getByRole('tab', { name: t(`staffEvents.list.groups.${group}`) }).click();
@@ -22,7 +24,7 @@ test('console event lists', async ({ page, api, openApp, setApiReachable, captur
   await capture('console-events-offline');
 });
 
-test('console event lists without data', async ({ page, api, openApp, capture }) => {
+test('console event lists without data', async ({ page, api, openApp, capture, t }) => {
   const staff = await api.signIn(DEMO_EMAILS.staff);
   const listUrl = `${api.url}/console/events?*`;
   await page.route(listUrl, () => undefined);
@@ -35,6 +37,7 @@ test('console event lists without data', async ({ page, api, openApp, capture })
     route.fulfill({ response: await route.fetch(), json: { items: [], nextPage: null } }),
   );
   await openApp(staff, '/console/events?group=drafts');
+  await page.getByText(t('staffEvents.list.empty.drafts.title')).waitFor();
   await capture('console-events-empty');
 });
 
@@ -60,6 +63,7 @@ test('event management', async ({ page, api, openApp, setApiReachable, capture, 
   await page.goto(await getConsoleEventPath(staff, 'Industry research'));
   await capture('console-event-ended');
   await page.goto('/console/events/00000000-0000-4000-8000-000000000000');
+  await page.getByText(t('events.errors.event_not_found')).waitFor();
   await capture('console-event-removed');
   await page.goto(await getConsoleEventPath(staff, 'One-to-one'));
   await capture('console-event-published');

@@ -52,7 +52,7 @@ export function AttachmentEditor({ parentPath }: { parentPath: string }) {
         )
       }
     >
-      {!query.data && query.error && (
+      {!isOffline && !query.data && query.error && (
         <Banner
           title={t('common.loadFailed')}
           message={getErrorMessage(query.error)}

@@ -17,6 +17,7 @@ export function ReviewRow({ report, now }: { report: QueuedReport; now: number }
       leading={<IndustryTile industry={report.industry} />}
       title={formatReportTitle(report)}
       subtitle={formatReportSummary(report)}
+      trailing={null}
       onPress={() => router.push(`/console/reviews/${report.id}`)}
     >
       <Box isRow isWrapping gap="xs">

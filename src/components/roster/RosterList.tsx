@@ -11,6 +11,7 @@ import { SectionList } from '@/components/ui/SectionList';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useNow } from '@/core/clock';
 import { groupIntoSections, type SectionHeader, type SectionItem } from '@/core/sections';
+import { useIsCompact } from '@/core/theme';
 import { useMarkAttendance, usePendingAttendance } from '@/domains/roster/attendance';
 import {
   canMarkRemainingNoShow,
@@ -34,6 +35,7 @@ import { RosterSummary } from './RosterSummary';
 export function RosterList({ roster, updatedAt }: { roster: Roster; updatedAt: number }) {
   const { t } = useTranslation();
   const now = useNow();
+  const isCompact = useIsCompact();
   const { event } = roster;
   const entries = usePendingAttendance(roster.entries);
   const markAttendance = useMarkAttendance();
@@ -47,9 +49,11 @@ export function RosterList({ roster, updatedAt }: { roster: Roster; updatedAt: n
   const rows = isSearching ? searchEntries(entries, searchText) : filterByGroup(entries, group);
   const selectedEntry = entries.find((entry) => entry.id === selectedEntryId);
   const emptyScope = event.status === 'draft' ? 'draft' : group;
+  // On a narrow screen every count takes a second line, since some would wrap anyway.
+  const countSeparator = isCompact ? '\n' : ' ';
   const groupOptions = ROSTER_GROUPS.map((value) => ({
     value,
-    label: t(`roster.groupTabs.${value}`, { total: filterByGroup(entries, value).length }),
+    label: t(`roster.groupTabs.${value}`) + countSeparator + filterByGroup(entries, value).length,
   }));
 
   function changeSearchText(text: string) {

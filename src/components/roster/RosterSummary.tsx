@@ -18,7 +18,7 @@ export function RosterSummary({ event, entries }: Roster) {
         <Text variant="caption" color="mutedText">
           {formatEventSummary(event)}
         </Text>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" numberOfLines={2}>
           {event.title}
         </Text>
       </Box>

@@ -42,7 +42,7 @@ export const attachments = defineSection({
       confirm: '削除する',
     },
     errors: {
-      attachment_type_unsupported: 'JPEG・PNG・WebPの画像か、PDFを選んでください。',
+      attachment_type_unsupported: 'JPEG・PNG・WebP・PDFのみ追加できます。',
       attachment_limit_reached: '追加できるファイルは{{maxAttachmentCount}}件までです。',
       attachment_not_found: 'このファイルは削除されました。',
     },

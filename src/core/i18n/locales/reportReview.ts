@@ -47,12 +47,12 @@ export const reportReview = defineSection({
       title: '審査待ちの体験記はありません',
       message: '内定者が体験記を提出すると、ここに表示されます。',
     },
-    leftQueue: 'この体験記は審査済みか、取り下げられています。',
+    leftQueue: 'すでに審査済みか、取り下げ済みです。',
     changed: '投稿者が内容を変更しました。',
     showLatest: '最新の内容を読む',
     needsConnection: '承認と差し戻しには通信が必要です。',
     approve: {
-      label: '承認',
+      label: '承認する',
       title: 'この体験記を公開しますか？',
       message:
         'すべての学生が読めるようになります。個人や企業を特定できる内容がないか確認してください。',

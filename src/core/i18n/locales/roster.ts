@@ -6,7 +6,7 @@ export const roster = defineSection({
     editEvent: 'Edit event',
     searchPlaceholder: 'Name or student number',
     deletedAccount: 'Deleted account',
-    checkedInAt: 'in at {{time}}',
+    checkedInAt: 'in\u00a0at\u00a0{{time}}',
     position: '#{{position}}',
     attendedToggle: 'Attended: {{name}}',
     markNoShow: 'Mark {{name}} as a no-show',
@@ -19,9 +19,9 @@ export const roster = defineSection({
     },
     groups: { confirmed: 'Confirmed', waitlisted: 'Waitlist', cancelled: 'Cancelled' },
     groupTabs: {
-      confirmed: 'Confirmed {{total}}',
-      waitlisted: 'Waitlist {{total}}',
-      cancelled: 'Cancelled {{total}}',
+      confirmed: 'Confirmed',
+      waitlisted: 'Waitlist',
+      cancelled: 'Cancelled',
     },
     marked: {
       attended: '{{name}} marked as attended.',
@@ -53,8 +53,9 @@ export const roster = defineSection({
     cancel: {
       action: 'Cancel for this student',
       title: 'Cancel for {{name}}?',
-      message: "We'll tell the student, and the waitlist moves up. This can't be undone.",
-      reason: 'Reason for the student',
+      message:
+        "We'll tell the student your reason, and the waitlist moves up. This can't be undone.",
+      reason: 'Reason',
       done: 'Cancelled for {{name}}.',
     },
     remaining: {
@@ -71,7 +72,7 @@ export const roster = defineSection({
       noRecipients: 'Nobody to send to yet',
       audience: 'Everyone with a reservation, including the waitlist',
       message: 'Message',
-      placeholder: 'Please bring your student ID and a pen.',
+      placeholder: 'e.g. Please bring your student ID and a pen.',
       hint: "It arrives as a notification, and can't be edited afterwards.",
       send: 'Send',
       sent_one: 'Sent to {{count}} student.',
@@ -137,9 +138,9 @@ export const roster = defineSection({
     tiles: { attended: '出席', confirmed: '未受付', no_show: '欠席', waitlisted: 'キャンセル待ち' },
     groups: { confirmed: '予約確定', waitlisted: 'キャンセル待ち', cancelled: 'キャンセル済み' },
     groupTabs: {
-      confirmed: '確定 {{total}}',
-      waitlisted: '待ち {{total}}',
-      cancelled: '取消 {{total}}',
+      confirmed: '確定',
+      waitlisted: '待ち',
+      cancelled: '取消',
     },
     marked: {
       attended: '{{name}}さんを出席にしました。',
@@ -187,7 +188,7 @@ export const roster = defineSection({
       noRecipients: '送信先の学生がまだいません',
       audience: 'キャンセル待ちを含む予約者全員',
       message: 'メッセージ',
-      placeholder: '学生証と筆記用具を持参してください。',
+      placeholder: '例：学生証と筆記用具を持参してください。',
       hint: '通知として届きます。送信後は編集できません。',
       send: '送信する',
       sent_other: '{{count, number}}人に送信しました。',
