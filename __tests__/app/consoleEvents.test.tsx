@@ -111,3 +111,13 @@ test('unpublishing is refused with the reason when a student has just reserved',
 
   expect(screen.getByText(/^Students have reserved this event/)).toBeOnTheScreen();
 });
+
+test('the cancellation sheet closes once the event turns out to be cancelled', async () => {
+  const { event } = await openEvent();
+  await pressButton('Cancel event');
+
+  event.status = 'cancelled';
+  await receiveChangeSignal('events');
+
+  expect(screen.queryByText('Cancel this event?')).toBeNull();
+});

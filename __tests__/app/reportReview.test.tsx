@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { pressButton } from '@testing/interactions';
+import { pressButton, receiveChangeSignal } from '@testing/interactions';
 import { createTestApp } from '@testing/renderApp';
 import { buildQueuedReport } from '@testing/reportFactories';
 
@@ -59,6 +59,16 @@ test('the second reviewer is told that the report has been reviewed', async () =
   await approveReport();
 
   expect(screen.getByText('This report has already been reviewed or withdrawn.')).toBeOnTheScreen();
+});
+
+test('the rejection sheet closes once the report has left the queue', async () => {
+  const { queue } = await openReview();
+  await pressButton('Reject');
+
+  queue.items = [];
+  await receiveChangeSignal('reports');
+
+  expect(screen.queryByText('Reject this report')).toBeNull();
 });
 
 test('a rejection needs a reason', async () => {

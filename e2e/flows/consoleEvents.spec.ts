@@ -104,7 +104,7 @@ test('a reinstated event keeps its reservations', async ({ page, api, openApp })
 
   await expect(getVisibleText(page, 'Published')).toBeVisible();
   await openApp(student, `/events/${event.id}`);
-  await expect(getButton(page, 'Show ticket')).toBeVisible();
+  await expect(getVisibleText(page, 'Your place is reserved.')).toBeVisible();
 });
 
 test('an unpublished event is hidden from students', async ({ page, api, openApp }) => {

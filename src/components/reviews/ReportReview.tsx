@@ -29,9 +29,11 @@ interface ReportReviewProps {
 export function ReportReview({ report, latestReport, onShowLatest }: ReportReviewProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const [openSheet, setOpenSheet] = useState<Decision['type'] | null>(null);
+  const [requestedSheet, setRequestedSheet] = useState<Decision['type'] | null>(null);
   const [isDecided, setIsDecided] = useState(false);
-  const closeSheet = () => setOpenSheet(null);
+  // A report that has left the queue takes no decision.
+  const openSheet = latestReport ? requestedSheet : null;
+  const closeSheet = () => setRequestedSheet(null);
 
   async function decideReport(decision: Decision) {
     const result = await sendDecision(report, decision);
@@ -54,14 +56,14 @@ export function ReportReview({ report, latestReport, onShowLatest }: ReportRevie
           variant="secondary"
           label={t('reports.review.reject.label')}
           isDisabled={isOffline || isDecided}
-          onPress={() => setOpenSheet('reject')}
+          onPress={() => setRequestedSheet('reject')}
           style={styles.button}
         />
         <Button
           icon={Check}
           label={t('reports.review.approve.label')}
           isDisabled={isOffline || isDecided}
-          onPress={() => setOpenSheet('approve')}
+          onPress={() => setRequestedSheet('approve')}
           style={styles.button}
         />
       </Box>

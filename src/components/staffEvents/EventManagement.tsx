@@ -71,7 +71,8 @@ export function EventManagement({ event, updatedAt }: { event: CampusEvent; upda
         <CapacityCard event={getPublishedVersion(event)} now={now} />
       )}
       <AttachmentEditor parentPath={`/events/${event.id}`} />
-      <ManagementActions event={event} now={now} />
+      {/* The key closes a sheet whose action has succeeded although its response was lost. */}
+      <ManagementActions key={event.status} event={event} now={now} />
     </DetailScreen>
   );
 }
