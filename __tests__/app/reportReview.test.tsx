@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
+import { t } from 'i18next';
 
-import { pressButton, receiveChangeSignal } from '@testing/interactions';
+import { pressButton, receiveChangeSignal, typeText } from '@testing/interactions';
 import { createTestApp } from '@testing/renderApp';
 import { buildQueuedReport } from '@testing/reportFactories';
 
@@ -26,6 +27,17 @@ test('a decision names the version on screen', async () => {
   await approveReport();
 
   expect(JSON.parse(api.mock.history.post[0].data)).toEqual({ version: 2 });
+});
+
+test('leaving with a typed rejection reason asks first', async () => {
+  await openReview();
+  await pressButton(t('reports.review.reject.label'));
+  typeText(t('reports.review.reject.reason'), 'Please remove the company name.');
+  await pressButton('Cancel');
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 describe('a report that changed during its review', () => {

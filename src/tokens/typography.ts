@@ -12,6 +12,13 @@ export const typography = {
     letterSpacing: -0.8,
   },
   title: { fontFamily: SANS, fontSize: 24, lineHeight: 30, fontWeight: '800', letterSpacing: -0.4 },
+  compactTitle: {
+    fontFamily: SANS,
+    fontSize: 22,
+    lineHeight: 28,
+    fontWeight: '800',
+    letterSpacing: -0.6,
+  },
   heading: { fontFamily: SANS, fontSize: 17, lineHeight: 23, fontWeight: '800' },
   lead: { fontFamily: SANS, fontSize: 17, lineHeight: 25, fontWeight: '400' },
   paragraph: { fontFamily: SANS, fontSize: 15, lineHeight: 24, fontWeight: '400' },
@@ -20,6 +27,7 @@ export const typography = {
   caption: { fontFamily: SANS, fontSize: 13, lineHeight: 18, fontWeight: '500' },
   captionStrong: { fontFamily: SANS, fontSize: 13, lineHeight: 18, fontWeight: '700' },
   badge: { fontFamily: SANS, fontSize: 11, lineHeight: 16, fontWeight: '700' },
+  tab: { fontFamily: SANS, fontSize: 11, lineHeight: 16, fontWeight: '500', letterSpacing: -0.3 },
   label: {
     fontFamily: SANS,
     fontSize: 11,

@@ -87,6 +87,7 @@ export function ReportReview({ report, latestReport, onShowLatest }: ReportRevie
       />
       <RejectSheet
         isOpen={openSheet === 'reject'}
+        isReasonObsolete={!latestReport || openSheet === 'approve'}
         onReject={(reason) => decideReport({ type: 'reject', reason })}
         onClose={closeSheet}
       />

@@ -39,7 +39,13 @@ function TabButton(props: TabDefinition & { isSelected: boolean; onPress(): void
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
         <Icon icon={icon} color={color} />
       </View>
-      <Text variant="badge" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+      <Text
+        variant="tab"
+        adjustsFontSizeToFit
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+      >
         {t(`common.tabs.${labelKey}`)}
       </Text>
     </Touchable>

@@ -42,7 +42,7 @@ export function TabScreen({ title, contextLine, updatedAt, action, children }: T
             </Text>
             <Text
               role="heading"
-              variant={isCompact ? 'title' : 'display'}
+              variant={isCompact ? 'compactTitle' : 'display'}
               numberOfLines={1}
               adjustsFontSizeToFit
             >

@@ -34,7 +34,7 @@ export function Field({ label, hint, isOptional, error, accessory, children }: F
         <Text variant="label" color="mutedText" style={styles.text}>
           {isOptional ? `${label} · ${t('common.optional')}` : label}
         </Text>
-        {accessory}
+        <Box>{accessory}</Box>
       </Box>
       {children}
       {error && (

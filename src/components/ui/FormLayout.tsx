@@ -4,7 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '@/core/useAnnouncement';
-import { spacing } from '@/tokens';
+import { size, spacing } from '@/tokens';
 
 import { Banner } from './Banner';
 import { Footer } from './Footer';
@@ -27,7 +27,8 @@ export function FormLayout({ header, errorMessage, footer, children }: FormLayou
     <Screen hasBottomBar>
       {header}
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + spacing.xxl}
+        // Leaves room for the field's error or its row of suggestions.
+        bottomOffset={footerHeight + size.control + spacing.sm}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={screenStyles.formContent}
       >

@@ -26,12 +26,14 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
       aria-checked={value}
       disabled={isDisabled}
       onPress={() => onChange(!value)}
-      style={isDisabled && { opacity: opacity.disabled }}
     >
       <ListRow
         {...rowProps}
         trailing={
-          <View aria-hidden style={{ pointerEvents: 'none' }}>
+          <View
+            aria-hidden
+            style={{ pointerEvents: 'none', opacity: isDisabled ? opacity.disabled : 1 }}
+          >
             <Switch
               value={value}
               disabled={isDisabled}

@@ -1,8 +1,8 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 
 import { fetchItems, httpClient } from '@/core/api/httpClient';
 import type { Schemas } from '@/core/api/types';
+import { useDebouncedText } from '@/core/debounce';
 import { queryClient } from '@/core/sync/queryClient';
 import { PROFILE_QUERY_KEY } from '@/domains/profile/queries';
 import { type Role, useSessionStore } from '@/domains/session/store';
@@ -14,7 +14,6 @@ type SearchResult = Schemas['MemberSearchResult'];
 type MemberList = SearchResult & { query: string };
 
 const MEMBERS_QUERY_KEY = ['members'];
-const DEBOUNCE_MS = 250;
 
 async function fetchMembers(query: string, signal: AbortSignal): Promise<MemberList> {
   if (query === '') return { query, items: await fetchItems<Member>('/members'), hasMore: false };
@@ -27,12 +26,7 @@ async function fetchMembers(query: string, signal: AbortSignal): Promise<MemberL
 
 /** The users who match `input` once typing pauses, or the staff and advisors while it is empty. */
 export function useMembers(input: string): UseQueryResult<MemberList> {
-  const [query, setQuery] = useState(input);
-  useEffect(() => {
-    const timer = setTimeout(setQuery, DEBOUNCE_MS, input);
-    return () => clearTimeout(timer);
-  }, [input]);
-
+  const query = useDebouncedText(input);
   return useQuery({
     queryKey: [...MEMBERS_QUERY_KEY, query],
     queryFn: ({ signal }) => fetchMembers(query, signal),

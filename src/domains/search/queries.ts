@@ -1,17 +1,16 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 
 import { PARAMETER_LIMITS } from '@/core/api/generated/fieldLimits';
 import { httpClient } from '@/core/api/httpClient';
 import type { Schemas } from '@/core/api/types';
 import { useIsOffline } from '@/core/connectivity';
+import { useDebouncedText } from '@/core/debounce';
 import type { QueryState } from '@/core/sync/queryState';
 import { countCharacters } from '@/core/text';
 
 import { parseTerms } from './folding';
 
 export const MAX_QUERY_LENGTH = PARAMETER_LIMITS.search_content.query.maxLength;
-const DEBOUNCE_MS = 250;
 const RESULT_RETENTION_MS = 300_000;
 
 export interface SearchResponse {
@@ -29,15 +28,6 @@ export function getQueryValidity(query: string): 'empty' | 'tooLong' | 'valid' {
   return parseTerms(query).length === 0 ? 'empty' : 'valid';
 }
 
-function useDebouncedQuery(query: string): string | null {
-  const [debouncedQuery, setDebouncedQuery] = useState<string | null>(null);
-  useEffect(() => {
-    const timer = setTimeout(setDebouncedQuery, DEBOUNCE_MS, query);
-    return () => clearTimeout(timer);
-  }, [query]);
-  return debouncedQuery;
-}
-
 /** Online, the previous results stay visible until those of the valid `query` arrive. */
 export function useSearch(query: string): QueryState<SearchResponse> {
   const isOffline = useIsOffline();
@@ -50,7 +40,7 @@ export function useSearch(query: string): QueryState<SearchResponse> {
       });
       return { query, results: response.data };
     },
-    enabled: useDebouncedQuery(query) === query && !isOffline,
+    enabled: useDebouncedText(query) === query && !isOffline,
     placeholderData: isOffline ? undefined : keepPreviousData,
     gcTime: RESULT_RETENTION_MS,
   });

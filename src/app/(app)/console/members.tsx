@@ -14,12 +14,11 @@ import { SearchInput } from '@/components/ui/SearchInput';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SectionList } from '@/components/ui/SectionList';
 import { TopBar } from '@/components/ui/TopBar';
-import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
+import { PARAMETER_LIMITS } from '@/core/api/generated/fieldLimits';
 import { groupIntoSections } from '@/core/sections';
 import { type Member, useMembers } from '@/domains/members/queries';
 
-// An e-mail address is the longest value that a search can match.
-const MAX_QUERY_LENGTH = FIELD_LIMITS.SignInLinkRequest.email.maxLength;
+const MAX_QUERY_LENGTH = PARAMETER_LIMITS.search_members.query.maxLength;
 
 export default function MembersScreen() {
   const { t } = useTranslation();

@@ -73,7 +73,7 @@ export const common = defineSection({
     },
     website: {
       title: 'Co-op career website',
-      open: 'Open the co-op career website',
+      open: 'Open the co-op website',
       openInBrowser: 'Open in browser',
       failed: "The website didn't load. Check your connection.",
     },
