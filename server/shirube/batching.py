@@ -2,24 +2,29 @@
 
 import asyncio
 from collections.abc import Awaitable, Callable, Hashable
+from contextlib import AbstractAsyncContextManager
 from typing import Generic, TypeVar
 
 KeyT = TypeVar("KeyT", bound=Hashable)
+ResourceT = TypeVar("ResourceT")
 InputT = TypeVar("InputT")
 OutputT = TypeVar("OutputT")
 
 
-class Batcher(Generic[KeyT, InputT, OutputT]):
-    """Runs one batch per key at a time; inputs that arrive meanwhile form the next batch.
+class Batcher(Generic[KeyT, ResourceT, InputT, OutputT]):
+    """Runs one batch per key at a time: every input that has arrived once its resource is held.
 
     There is no collection delay, so an input that arrives alone is processed at once.
-    `process_batch` returns one output per input, in order. If it raises, every input of that
-    batch gets the exception.
+    `process_batch` returns one output per input, in order, and callers get them after the
+    resource is released. If any step raises, every input of that batch gets the exception.
     """
 
     def __init__(
-        self, process_batch: Callable[[KeyT, list[InputT]], Awaitable[list[OutputT]]]
+        self,
+        acquire_resource: Callable[[KeyT], AbstractAsyncContextManager[ResourceT]],
+        process_batch: Callable[[ResourceT, list[InputT]], Awaitable[list[OutputT]]],
     ) -> None:
+        self.acquire_resource = acquire_resource
         self.process_batch = process_batch
         self.pending_by_key: dict[KeyT, list[tuple[InputT, asyncio.Future[OutputT]]]] = {}
         self.task_by_key: dict[KeyT, asyncio.Task[None]] = {}
@@ -33,10 +38,15 @@ class Batcher(Generic[KeyT, InputT, OutputT]):
         return await asyncio.shield(future)
 
     async def process_pending(self, key: KeyT) -> None:
-        while batch := self.pending_by_key.pop(key, None):
+        while batch := self.pending_by_key.get(key):
             try:
-                outputs = await self.process_batch(key, [value for value, _ in batch])
+                async with self.acquire_resource(key) as resource:
+                    # Inputs kept joining `batch` during the wait; later ones start the next.
+                    del self.pending_by_key[key]
+                    outputs = await self.process_batch(resource, [value for value, _ in batch])
             except Exception as error:
+                if self.pending_by_key.get(key) is batch:
+                    del self.pending_by_key[key]
                 for _, future in batch:
                     future.set_exception(error)
             else:

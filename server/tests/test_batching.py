@@ -1,4 +1,5 @@
 import asyncio
+from contextlib import asynccontextmanager, nullcontext
 
 from shirube.batching import Batcher
 
@@ -16,7 +17,7 @@ class RecordingProcessor:
 
 
 async def test_each_caller_gets_the_output_of_its_input():
-    batcher = Batcher(RecordingProcessor())
+    batcher = Batcher(nullcontext, RecordingProcessor())
 
     outputs = await asyncio.gather(*(batcher.submit("key", value) for value in "abc"))
 
@@ -25,7 +26,7 @@ async def test_each_caller_gets_the_output_of_its_input():
 
 async def test_concurrent_inputs_form_one_batch_per_key():
     processor = RecordingProcessor()
-    batcher = Batcher(processor)
+    batcher = Batcher(nullcontext, processor)
 
     await asyncio.gather(batcher.submit(1, "a"), batcher.submit(2, "b"), batcher.submit(1, "c"))
 
@@ -33,7 +34,7 @@ async def test_concurrent_inputs_form_one_batch_per_key():
 
 
 async def test_failure_reaches_every_caller_of_the_batch():
-    batcher = Batcher(RecordingProcessor())
+    batcher = Batcher(nullcontext, RecordingProcessor())
 
     outcomes = await asyncio.gather(
         batcher.submit(1, "a"), batcher.submit(1, "invalid"), return_exceptions=True
@@ -43,17 +44,44 @@ async def test_failure_reaches_every_caller_of_the_batch():
 
 
 async def test_batch_after_a_failure_is_processed():
-    batcher = Batcher(RecordingProcessor())
+    batcher = Batcher(nullcontext, RecordingProcessor())
     await asyncio.gather(batcher.submit(1, "invalid"), return_exceptions=True)
 
     assert await batcher.submit(1, "a") == "A"
 
 
 async def test_cancelled_caller_does_not_affect_the_others():
-    batcher = Batcher(RecordingProcessor())
+    batcher = Batcher(nullcontext, RecordingProcessor())
     cancelled, remaining = (asyncio.create_task(batcher.submit(1, value)) for value in "ab")
     await asyncio.sleep(0)
 
     cancelled.cancel()
 
     assert await remaining == "B"
+
+
+async def test_input_that_arrives_while_the_resource_is_awaited_joins_the_batch():
+    lock, processor = asyncio.Lock(), RecordingProcessor()
+    batcher = Batcher(lambda key: lock, processor)
+    calls = []
+
+    async with lock:
+        for value in "abc":
+            calls.append(asyncio.create_task(batcher.submit(1, value)))
+            await asyncio.sleep(0)
+    await asyncio.gather(*calls)
+
+    assert [values for _, values in processor.batches] == [["a", "b", "c"]]
+
+
+async def test_failure_to_release_the_resource_withholds_the_outputs():
+    @asynccontextmanager
+    async def fail_on_commit(key):
+        yield key
+        raise ConnectionError("commit failed")
+
+    batcher = Batcher(fail_on_commit, RecordingProcessor())
+
+    [outcome] = await asyncio.gather(batcher.submit(1, "a"), return_exceptions=True)
+
+    assert isinstance(outcome, ConnectionError)

@@ -6,12 +6,11 @@ from uuid import UUID
 
 import jwt
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, func, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, AsyncSession
 
 from shirube.auth.models import UserSession
 from shirube.batching import Batcher
 from shirube.context import AppContext
-from shirube.database import Database
 from shirube.errors import UnauthorizedError
 from shirube.flags.models import FeatureFlag
 from shirube.settings import Settings
@@ -58,9 +57,8 @@ async def create_session_token(session: AsyncSession, settings: Settings, user_i
     return jwt.encode(claims, load_signing_key(settings), JWT_ALGORITHM)
 
 
-async def load_callers(database: Database, session_ids: list[UUID]) -> list[Caller | None]:
-    async with database.autocommit_engine.connect() as connection:
-        rows = await connection.execute(SELECT_CALLERS, {"session_ids": session_ids})
+async def load_callers(connection: AsyncConnection, session_ids: list[UUID]) -> list[Caller | None]:
+    rows = await connection.execute(SELECT_CALLERS, {"session_ids": session_ids})
     caller_by_session_id = {
         row.session_id: Caller(
             UserRead.model_validate(row._asdict()), row.session_id, row.disabled_features
@@ -71,7 +69,7 @@ async def load_callers(database: Database, session_ids: list[UUID]) -> list[Call
 
 
 # Concurrent requests share a statement. It starts after they arrive, so no result is stale.
-caller_batcher = Batcher(load_callers)
+caller_batcher = Batcher(AsyncEngine.connect, load_callers)
 
 
 async def authenticate_token(context: AppContext, session_token: str) -> Caller:
@@ -80,7 +78,7 @@ async def authenticate_token(context: AppContext, session_token: str) -> Caller:
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("session token is invalid or expired") from error
     session_id = UUID(claims["sid"])
-    caller = await caller_batcher.submit(context.database, session_id)
+    caller = await caller_batcher.submit(context.database.autocommit_engine, session_id)
     if caller is None:
         raise UnauthorizedError(f"session_id={session_id} has ended")
     return caller

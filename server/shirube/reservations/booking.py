@@ -4,11 +4,13 @@ Requests for one event that reach a process together share one transaction, so a
 row lock and one commit per batch. Each request is answered only after that commit.
 """
 
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import exists, insert, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, exists, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shirube.batching import Batcher
@@ -24,29 +26,26 @@ from shirube.users.schemas import UserRead
 
 Outcome = ReservationRead | AppError
 
+# Keeps the users from being deleted, and tells whether each already holds a reservation.
+LOCK_USERS = (
+    select(
+        User.id,
+        exists().where(
+            Reservation.event_id == bindparam("event_id"),
+            Reservation.user_id == User.id,
+            Reservation.status != ReservationStatus.CANCELLED,
+        ),
+    )
+    .where(User.id == any_(bindparam("user_ids", type_=ARRAY(Uuid))))
+    .with_for_update(read=True, key_share=True)
+)
+
 
 @dataclass(frozen=True)
 class BookingRequest:
     user_id: UUID
     fields: ReservationCreate
     received_at: datetime
-
-
-async def lock_users(
-    session: AsyncSession, event_id: UUID, user_ids: list[UUID]
-) -> dict[UUID, bool]:
-    """Keep the users from being deleted, and return whether each already holds a reservation."""
-    holds_reservation = exists().where(
-        Reservation.event_id == event_id,
-        Reservation.user_id == User.id,
-        Reservation.status != ReservationStatus.CANCELLED,
-    )
-    rows = await session.execute(
-        select(User.id, holds_reservation)
-        .where(User.id.in_(user_ids))
-        .with_for_update(read=True, key_share=True)
-    )
-    return dict(rows.all())
 
 
 def find_refusal(
@@ -89,13 +88,23 @@ def allocate_reservation(event: Event, request: BookingRequest) -> ReservationRe
     )
 
 
+@asynccontextmanager
+async def begin_booking(target: tuple[Database, UUID]) -> AsyncIterator[tuple[AsyncSession, Event]]:
+    """Yield a transaction with its locked event, and commit on exit."""
+    database, event_id = target
+    async with database.create_session.begin() as session:
+        yield session, await lock_event(session, event_id)
+
+
 async def apply_requests(
-    session: AsyncSession, event_id: UUID, requests: list[BookingRequest]
+    booking: tuple[AsyncSession, Event], requests: list[BookingRequest]
 ) -> list[Outcome]:
-    """Decide `requests` in order and insert the accepted ones, in the open transaction."""
-    event = await lock_event(session, event_id)
+    """Decide `requests` in order and insert the accepted ones."""
+    session, event = booking
+    connection = await session.connection()
     user_ids = [request.user_id for request in requests]
-    is_holder_by_user_id = await lock_users(session, event_id, user_ids)
+    users = await connection.execute(LOCK_USERS, {"event_id": event.id, "user_ids": user_ids})
+    is_holder_by_user_id = dict(users.all())
 
     outcomes: list[Outcome] = []
     rows = []
@@ -108,19 +117,11 @@ async def apply_requests(
             outcomes.append(reservation)
             rows.append({**reservation.model_dump(), "user_id": request.user_id})
     if rows:
-        await session.execute(insert(Reservation).execution_options(render_nulls=True), rows)
+        await connection.execute(insert(Reservation), rows)
     return outcomes
 
 
-async def commit_requests(
-    target: tuple[Database, UUID], requests: list[BookingRequest]
-) -> list[Outcome]:
-    database, event_id = target
-    async with database.create_session.begin() as session:
-        return await apply_requests(session, event_id, requests)
-
-
-batcher = Batcher(commit_requests)
+batcher = Batcher(begin_booking, apply_requests)
 
 
 async def create_reservation(

@@ -19,7 +19,7 @@ async def test_reservation_committed_during_the_deletion_is_released(
 ):
     event = await create_event(session, capacity=1)
     request = BookingRequest(student.user.id, ReservationCreate(), datetime.now(UTC))
-    await apply_requests(session, event.id, [request])
+    await apply_requests((session, await lock_event(session, event.id)), [request])
     deletion = await start_blocked_task(student.delete("/me"), database)
 
     await session.commit()
