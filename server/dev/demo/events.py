@@ -20,7 +20,14 @@ from shirube.reservations.models import Reservation, ReservationStatus
 from shirube.users.models import User
 
 EVENTS_PATH = Path(__file__).with_name("events.toml")
-NOTES = ["", "", "", "", "", "I may be five minutes late after class.", "車いすで参加します。"]
+NOTES = [
+    *[""] * 20,
+    "I may be five minutes late after class.",
+    "Could I sit near the front?",
+    "I will bring my draft in English.",
+    "車いすで参加します。",
+    "ゼミのため途中で退出します。",
+]
 
 
 def build_reservation(event: Event, user: User, generator: random.Random) -> Reservation:

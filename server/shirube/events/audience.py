@@ -65,6 +65,8 @@ def get_notification_kind(before: EventSnapshot, after: EventSnapshot) -> Notifi
     has_ended = max(before.ends_at, after.ends_at) < datetime.now(UTC)
     if before == after or has_ended or after.status is EventStatus.DRAFT:
         return None
+    if before.status is EventStatus.CANCELLED and after.status is EventStatus.PUBLISHED:
+        return NotificationKind.EVENT_REINSTATED
     if after.status is EventStatus.PUBLISHED:
         return NotificationKind.EVENT_CHANGED
     return NotificationKind.EVENT_CANCELLED if before.status is EventStatus.PUBLISHED else None

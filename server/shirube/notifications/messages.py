@@ -13,6 +13,7 @@ TITLES = {
     Locale.EN: {
         NotificationKind.WAITLIST_PROMOTED: "You have a place",
         NotificationKind.EVENT_CHANGED: "Event updated",
+        NotificationKind.EVENT_REINSTATED: "Event is back on",
         NotificationKind.EVENT_CANCELLED: "Event cancelled",
         NotificationKind.RESERVATION_CANCELLED: "Staff cancelled your reservation",
         NotificationKind.ANNOUNCEMENT: "Message from the host",
@@ -22,6 +23,7 @@ TITLES = {
     Locale.JA: {
         NotificationKind.WAITLIST_PROMOTED: "繰り上がりで予約が確定しました",
         NotificationKind.EVENT_CHANGED: "イベントの内容が変更されました",
+        NotificationKind.EVENT_REINSTATED: "中止されたイベントの開催が決まりました",
         NotificationKind.EVENT_CANCELLED: "イベントが中止になりました",
         NotificationKind.RESERVATION_CANCELLED: "担当者が予約をキャンセルしました",
         NotificationKind.ANNOUNCEMENT: "主催者からのお知らせ",

@@ -11,6 +11,7 @@ from shirube.database import Base, CreatedAt, PrimaryKey
 class NotificationKind(StrEnum):
     WAITLIST_PROMOTED = "waitlist_promoted"
     EVENT_CHANGED = "event_changed"
+    EVENT_REINSTATED = "event_reinstated"
     EVENT_CANCELLED = "event_cancelled"
     RESERVATION_CANCELLED = "reservation_cancelled"
     ANNOUNCEMENT = "announcement"

@@ -19,6 +19,7 @@ MAILED_KINDS = frozenset(
     {
         NotificationKind.WAITLIST_PROMOTED,
         NotificationKind.EVENT_CHANGED,
+        NotificationKind.EVENT_REINSTATED,
         NotificationKind.EVENT_CANCELLED,
         NotificationKind.RESERVATION_CANCELLED,
     }

@@ -123,6 +123,16 @@ async def test_change_pushes_once_to_each_user_who_favorited_or_reserved(
     )
 
 
+async def test_reinstatement_has_its_own_notification(staff, student, session, push_gateway):
+    event = await create_event(session)
+    await reserve_event(student, event)
+    await update_event(staff, event, status="cancelled")
+
+    await update_event(staff, event, status="published")
+
+    assert [push.title for push in push_gateway.sent] == ["Event cancelled", "Event is back on"]
+
+
 async def test_text_correction_notifies_nobody(staff, student, session, push_gateway):
     event = await create_event(session)
     await reserve_event(student, event)

@@ -17,6 +17,7 @@ import type { Tone } from '@/tokens';
 const TILE_BY_KIND: Record<InboxEntry['kind'], { icon: LucideIcon; tone: Tone }> = {
   waitlist_promoted: { icon: TicketCheck, tone: 'green' },
   event_changed: { icon: CalendarClock, tone: 'amber' },
+  event_reinstated: { icon: CalendarClock, tone: 'green' },
   event_cancelled: { icon: Ban, tone: 'red' },
   reservation_cancelled: { icon: TicketX, tone: 'red' },
   announcement: { icon: Megaphone, tone: 'blue' },

@@ -8,10 +8,10 @@ import { Box } from '@/components/ui/Box';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { formatDaysAhead } from '@/core/dates';
+import { formatDate, formatDaysAhead } from '@/core/dates';
 import { joinDetails } from '@/core/text';
 import { createThemedStyles, useColors } from '@/core/theme';
-import { formatEventSummary, getFirstDay } from '@/domains/events/format';
+import { formatEventVenue, getFirstDay } from '@/domains/events/format';
 import type { ReservedEvent } from '@/domains/reservations/rules';
 import { radius, size, spacing } from '@/tokens';
 
@@ -19,6 +19,7 @@ export function UpNextCard({ event, reservation, now }: ReservedEvent & { now: n
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const startText = formatDate(getFirstDay(event), event.allDay ? 'day' : 'dayAndTime');
   return (
     <Card isPrimary>
       <Box isRow isWrapping gap="sm" justify="space-between">
@@ -37,7 +38,7 @@ export function UpNextCard({ event, reservation, now }: ReservedEvent & { now: n
             {event.title}
           </Text>
           <Text variant="caption" color="onAccent" numberOfLines={2}>
-            {formatEventSummary(event)}
+            {joinDetails(startText, formatEventVenue(event))}
           </Text>
         </Touchable>
         {reservation.status === 'confirmed' && (

@@ -13,7 +13,7 @@ import { getEntryTone } from './entryTone';
 
 const MAX_DOT_COUNT = 3;
 const DOT_DIAMETER = 6;
-// Seven cells share one row, whatever the text size.
+// Seven cells share one row, at any text size.
 const MAX_FONT_SCALE = 1.2;
 
 interface DayCellProps {

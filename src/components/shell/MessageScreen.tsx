@@ -9,7 +9,7 @@ interface MessageScreenProps extends ComponentProps<typeof EmptyState> {
   children?: ReactNode;
 }
 
-/** A whole screen that states one thing, such as an unknown route. */
+/** A whole screen with one message, such as an unknown route. */
 export function MessageScreen({ children, ...stateProps }: MessageScreenProps) {
   return (
     <Screen>

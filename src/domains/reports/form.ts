@@ -18,7 +18,7 @@ const stepShapeSchema = z.object({
   action: z.string(),
 });
 
-/** The shape of `ReportContent` without any limit, so it accepts whatever has been typed. */
+/** The shape of `ReportContent` without any limit, so it accepts any typed value. */
 export const contentShapeSchema = z.object({
   industry: z.custom<Industry>().nullable(),
   companyCategory: z.string(),

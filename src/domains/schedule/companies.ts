@@ -15,7 +15,7 @@ export interface CompanyProgress {
   nextStep: ItemEntry | undefined;
 }
 
-/** Groups by name, whatever its width, letter case or spacing; the first spelling is kept. */
+/** Groups by name, ignoring width, letter case and spacing; the first spelling is kept. */
 function groupByCompany(sortedEntries: AgendaEntry[]): Map<string, ItemEntry[]> {
   const nameByKey = new Map<string, string>();
   const stepsByName = new Map<string, ItemEntry[]>();

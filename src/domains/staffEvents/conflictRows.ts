@@ -40,7 +40,7 @@ function formatGroup(group: FieldGroup, fields: EventFields, event: CampusEvent)
   }
 }
 
-/** One row for each thing that the remote edit changed. */
+/** One row for each field group that the remote edit changed. */
 export function listConflictRows(conflict: EditConflict): ConflictRow[] {
   const { base, local, remote, baseEvent, remoteEvent } = conflict;
   const localGroups = listChangedGroups(base, local);

@@ -13,7 +13,7 @@ from shirube.feeds.parsers.times import convert_to_instant
 
 Window = tuple[datetime, datetime]
 
-# Applies to events that do not repeat, which are imported whatever their date.
+# Applies to events that do not repeat, which are imported regardless of their date.
 UNRESTRICTED_WINDOW = (datetime(100, 1, 1, tzinfo=UTC), datetime(9000, 1, 1, tzinfo=UTC))
 SUPPORTED_FREQUENCIES = {"DAILY", "WEEKLY", "MONTHLY", "YEARLY"}
 TIME_PROPERTIES = {"DTSTART", "DTEND", "DURATION", "RRULE", "RDATE", "EXDATE", "RECURRENCE-ID"}
