@@ -66,7 +66,7 @@ export const reservations = defineSection({
     },
     waitlistBadge: 'キャンセル待ち{{position}}番',
     upNext: '次の予定',
-    confirmedTitle: '予約が確定しました',
+    confirmedTitle: '予約確定',
     confirmedMessage: '席を確保しました。',
     position: 'キャンセル待ち {{position}}番目',
     waitlistMessage: '空きが出たら自動で予約が確定し、お知らせします。',
