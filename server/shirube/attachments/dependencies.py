@@ -1,6 +1,6 @@
 from fastapi import BackgroundTasks, Depends
 
-from shirube.attachments.storage import purge_orphaned_attachments
+from shirube.attachments.purge import purge_orphaned_attachments
 from shirube.context import Context
 from shirube.periodic import run_job
 

@@ -6,6 +6,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from shirube.database import Base, CreatedAt, PrimaryKey
 
+# The byte_count of a row whose file is still being written; no valid upload is empty.
+PENDING_BYTE_COUNT = 0
+
 
 class MediaType(StrEnum):
     JPEG = "image/jpeg"

@@ -1,17 +1,19 @@
+from collections.abc import Awaitable, Callable
 from datetime import timedelta
 from typing import Annotated, Any
 from uuid import UUID
 
 import aiofiles.os
-from fastapi import APIRouter, Form, UploadFile
+from fastapi import APIRouter, Depends, Form, UploadFile
 from fastapi.responses import FileResponse
 
 from shirube.attachments import service
 from shirube.attachments.dependencies import PURGE_ATTACHMENTS
 from shirube.attachments.models import Attachment, MediaType
-from shirube.attachments.parents import EventParent, MessageParent
+from shirube.attachments.parents import EventParent, MessageParent, Parent
+from shirube.attachments.purge import purge_orphaned_attachments
 from shirube.attachments.schemas import AttachmentList, AttachmentRead
-from shirube.attachments.storage import get_file_path, purge_orphaned_attachments
+from shirube.attachments.storage import get_file_path
 from shirube.attachments.uploads import read_upload
 from shirube.auth.dependencies import ConsoleCaller, CurrentCaller, require_feature
 from shirube.context import Context, Session
@@ -31,14 +33,6 @@ FILE_HEADERS = {
 
 RetryId = Annotated[UUID | None, Form(alias="id", description=RETRY_ID_DESCRIPTION)]
 
-event_router = APIRouter(
-    prefix="/events/{event_id}", dependencies=[require_feature(Feature.EVENTS)]
-)
-message_router = APIRouter(
-    prefix="/advisor-messages/{message_id}",
-    dependencies=[require_feature(Feature.ADVISOR_MESSAGES)],
-)
-
 
 async def build_file_response(settings: Settings, attachment: Attachment) -> FileResponse:
     path = get_file_path(settings, attachment.id)
@@ -56,93 +50,82 @@ async def build_file_response(settings: Settings, attachment: Attachment) -> Fil
     )
 
 
-@event_router.get("/attachments")
-async def list_event_attachments(
-    event_id: UUID, caller: CurrentCaller, session: Session
-) -> AttachmentList:
-    return await service.list_attachments(session, EventParent(event_id), caller.user)
+def create_parent_router(noun: str, get_parent: Callable[..., Awaitable[Parent]]) -> APIRouter:
+    """Build the routes of one kind of parent. `noun` makes their operation ids unique."""
+    parent_router = APIRouter()
 
+    @parent_router.get("/attachments", name=f"list_{noun}_attachments")
+    async def list_attachments(
+        parent: Annotated[Parent, Depends(get_parent)], caller: CurrentCaller, session: Session
+    ) -> AttachmentList:
+        return await service.list_attachments(session, parent, caller.user)
 
-@event_router.post("/attachments", status_code=201)
-async def upload_event_attachment(
-    event_id: UUID,
-    file: UploadFile,
-    caller: ConsoleCaller,
-    session: Session,
-    context: Context,
-    attachment_id: RetryId = None,
-) -> AttachmentRead:
-    upload = await read_upload(file)
-    return await service.create_attachment(
-        session, context.settings, EventParent(event_id), upload, attachment_id
+    @parent_router.post("/attachments", name=f"upload_{noun}_attachment", status_code=201)
+    async def upload_attachment(
+        parent: Annotated[Parent, Depends(get_parent)],
+        file: UploadFile,
+        caller: ConsoleCaller,
+        session: Session,
+        context: Context,
+        attachment_id: RetryId = None,
+    ) -> AttachmentRead:
+        upload = await read_upload(file)
+        return await service.create_attachment(
+            session, context.settings, parent, upload, attachment_id
+        )
+
+    @parent_router.get(
+        "/attachments/{attachment_id}",
+        name=f"download_{noun}_attachment",
+        response_class=FileResponse,
+        responses=FILE_RESPONSES,
     )
+    async def download_attachment(
+        parent: Annotated[Parent, Depends(get_parent)],
+        attachment_id: UUID,
+        caller: CurrentCaller,
+        session: Session,
+        context: Context,
+    ) -> FileResponse:
+        attachment = await service.get_attachment(session, parent, attachment_id, caller.user)
+        return await build_file_response(context.settings, attachment)
 
-
-@event_router.get(
-    "/attachments/{attachment_id}", response_class=FileResponse, responses=FILE_RESPONSES
-)
-async def download_event_attachment(
-    event_id: UUID, attachment_id: UUID, caller: CurrentCaller, session: Session, context: Context
-) -> FileResponse:
-    parent = EventParent(event_id)
-    attachment = await service.get_attachment(session, parent, attachment_id, caller.user)
-    return await build_file_response(context.settings, attachment)
-
-
-@event_router.delete(
-    "/attachments/{attachment_id}", status_code=204, dependencies=[PURGE_ATTACHMENTS]
-)
-async def delete_event_attachment(
-    event_id: UUID, attachment_id: UUID, caller: ConsoleCaller, session: Session
-) -> None:
-    await service.orphan_attachment(session, EventParent(event_id), attachment_id)
-
-
-@message_router.get("/attachments")
-async def list_message_attachments(
-    message_id: UUID, caller: CurrentCaller, session: Session
-) -> AttachmentList:
-    return await service.list_attachments(session, MessageParent(message_id), caller.user)
-
-
-@message_router.post("/attachments", status_code=201)
-async def upload_message_attachment(
-    message_id: UUID,
-    file: UploadFile,
-    caller: ConsoleCaller,
-    session: Session,
-    context: Context,
-    attachment_id: RetryId = None,
-) -> AttachmentRead:
-    upload = await read_upload(file)
-    return await service.create_attachment(
-        session, context.settings, MessageParent(message_id), upload, attachment_id
+    @parent_router.delete(
+        "/attachments/{attachment_id}",
+        name=f"delete_{noun}_attachment",
+        status_code=204,
+        dependencies=[PURGE_ATTACHMENTS],
     )
+    async def delete_attachment(
+        parent: Annotated[Parent, Depends(get_parent)],
+        attachment_id: UUID,
+        caller: ConsoleCaller,
+        session: Session,
+    ) -> None:
+        await service.orphan_attachment(session, parent, attachment_id)
+
+    return parent_router
 
 
-@message_router.get(
-    "/attachments/{attachment_id}", response_class=FileResponse, responses=FILE_RESPONSES
-)
-async def download_message_attachment(
-    message_id: UUID, attachment_id: UUID, caller: CurrentCaller, session: Session, context: Context
-) -> FileResponse:
-    parent = MessageParent(message_id)
-    attachment = await service.get_attachment(session, parent, attachment_id, caller.user)
-    return await build_file_response(context.settings, attachment)
+async def get_event_parent(event_id: UUID) -> EventParent:
+    return EventParent(event_id)
 
 
-@message_router.delete(
-    "/attachments/{attachment_id}", status_code=204, dependencies=[PURGE_ATTACHMENTS]
-)
-async def delete_message_attachment(
-    message_id: UUID, attachment_id: UUID, caller: ConsoleCaller, session: Session
-) -> None:
-    await service.orphan_attachment(session, MessageParent(message_id), attachment_id)
+async def get_message_parent(message_id: UUID) -> MessageParent:
+    return MessageParent(message_id)
 
 
 router = APIRouter(
     tags=["attachments"],
     lifespan=create_periodic_lifespan(purge_orphaned_attachments, PURGE_INTERVAL),
 )
-router.include_router(event_router)
-router.include_router(message_router)
+router.include_router(
+    create_parent_router("event", get_event_parent),
+    prefix="/events/{event_id}",
+    dependencies=[require_feature(Feature.EVENTS)],
+)
+router.include_router(
+    create_parent_router("message", get_message_parent),
+    prefix="/advisor-messages/{message_id}",
+    dependencies=[require_feature(Feature.ADVISOR_MESSAGES)],
+)

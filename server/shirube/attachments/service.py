@@ -6,10 +6,10 @@ from sqlalchemy import func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from shirube.attachments.models import Attachment
+from shirube.attachments.models import PENDING_BYTE_COUNT, Attachment
 from shirube.attachments.parents import Parent
 from shirube.attachments.schemas import MAX_ATTACHMENT_COUNT, AttachmentList, AttachmentRead
-from shirube.attachments.storage import PENDING_BYTE_COUNT, get_file_path, remove_file, write_file
+from shirube.attachments.storage import get_file_path, remove_file, write_file
 from shirube.attachments.uploads import ValidUpload
 from shirube.errors import AppError, ConflictError, NotFoundError
 from shirube.settings import Settings

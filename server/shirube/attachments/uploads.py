@@ -8,10 +8,10 @@ from urllib.parse import unquote
 import filetype
 from fastapi import UploadFile
 
-from shirube.attachments.file_names import build_file_name
 from shirube.attachments.models import MediaType
 from shirube.attachments.schemas import MAX_BYTE_COUNT
 from shirube.errors import AppError
+from shirube.file_names import build_file_name
 
 
 class AttachmentTooLargeError(AppError):

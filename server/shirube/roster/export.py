@@ -8,8 +8,8 @@ from zoneinfo import ZoneInfo
 
 import xlsxwriter
 
-from shirube.attachments.file_names import build_file_name
 from shirube.events.schemas import EventRead
+from shirube.file_names import build_file_name
 from shirube.localization import Locale
 from shirube.reservations.models import ReservationStatus
 from shirube.roster.schemas import RosterEntry

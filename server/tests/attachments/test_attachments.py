@@ -3,8 +3,8 @@ from uuid import uuid4
 
 import pytest
 
+from shirube.attachments.purge import purge_orphaned_attachments
 from shirube.attachments.schemas import MAX_ATTACHMENT_COUNT, MAX_BYTE_COUNT
-from shirube.attachments.storage import purge_orphaned_attachments
 from tests.support.attachments import PDF, create_attachment_path, list_stored_names, upload_file
 from tests.support.factories import build_event_body, create_event
 from tests.support.requests import fetch_items, get_error

@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 import time_machine
 
-from shirube.attachments.storage import PENDING_UPLOAD_TIMEOUT, purge_orphaned_attachments
+from shirube.attachments.purge import PENDING_UPLOAD_TIMEOUT, purge_orphaned_attachments
 from shirube.events.queries import lock_event
 from tests.support.attachments import PDF, create_attachment_path, list_stored_names, upload_file
 from tests.support.factories import create_event, get_future_instant

@@ -1,7 +1,7 @@
 import pytest
 from hypothesis import given, strategies
 
-from shirube.attachments.file_names import build_file_name
+from shirube.file_names import build_file_name
 
 
 @pytest.mark.parametrize(
