@@ -6,11 +6,12 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 
 import psycopg
+from alembic import command
 from psycopg import sql
 from psycopg.rows import TupleRow
 from sqlalchemy import make_url
 
-from shirube.migrations import upgrade_database
+from shirube.migrations import create_alembic_config
 
 DEFAULT_DATABASE_URL = "postgresql://localhost/shirube_dev"
 
@@ -44,13 +45,13 @@ def create_database_if_missing(database_url: str) -> None:
 
 
 @contextmanager
-def create_temporary_database() -> Iterator[str]:
-    """Yield the URL of a new, migrated database on the configured server, then drop it."""
+def create_temporary_database(revision: str = "head") -> Iterator[str]:
+    """Yield the URL of a new database on the configured server, at `revision`, then drop it."""
     name = f"shirube_temporary_{secrets.token_hex(6)}"
     database_url = replace_database_name(get_database_url(), name)
     create_database_if_missing(database_url)
     try:
-        upgrade_database(database_url)
+        command.upgrade(create_alembic_config(database_url), revision)
         yield database_url
     finally:
         with connect_to_server(database_url) as connection:

@@ -1,5 +1,6 @@
 """Attaches `flyer.png` to one demo event."""
 
+from hashlib import sha256
 from pathlib import Path
 from uuid import uuid4
 
@@ -24,6 +25,7 @@ async def load_flyer(session: AsyncSession, settings: Settings) -> None:
         file_name="Entry sheet clinic.png",
         media_type=MediaType.PNG,
         byte_count=len(content),
+        content_digest=sha256(content).hexdigest(),
     )
     await write_file(get_file_path(settings, attachment.id), content)
     session.add(attachment)

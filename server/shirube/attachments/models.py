@@ -40,4 +40,6 @@ class Attachment(Base):
     file_name: Mapped[str]
     media_type: Mapped[MediaType]
     byte_count: Mapped[int]
+    # SHA-256 in hexadecimal. Null for a file stored under a revision before 0009.
+    content_digest: Mapped[str | None]
     created_at: Mapped[CreatedAt]

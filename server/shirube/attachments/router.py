@@ -69,6 +69,7 @@ def create_parent_router(noun: str, get_parent: Callable[..., Awaitable[Parent]]
         context: Context,
         attachment_id: RetryId = None,
     ) -> AttachmentRead:
+        """Content that the parent already has returns the existing attachment."""
         upload = await read_upload(file)
         return await service.create_attachment(
             session, context.settings, parent, upload, attachment_id

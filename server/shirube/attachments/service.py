@@ -2,7 +2,7 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select, update
+from sqlalchemy import ColumnElement, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -28,26 +28,18 @@ class AttachmentLimitError(ConflictError):
 
 
 async def find_attachment(
-    session: AsyncSession, parent: Parent, attachment_id: UUID
+    session: AsyncSession, parent: Parent, condition: ColumnElement[bool]
 ) -> Attachment | None:
-    return await session.scalar(
-        select(Attachment).where(Attachment.id == attachment_id, parent.build_condition())
-    )
+    return await session.scalar(select(Attachment).where(parent.build_condition(), condition))
 
 
-async def complete_attachment(
-    session: AsyncSession, parent: Parent, attachment: Attachment, byte_count: int
-) -> None:
-    await parent.lock_row(session)
+async def enforce_attachment_limit(session: AsyncSession, parent: Parent) -> None:
     attachment_count = await session.scalars(select(func.count()).where(parent.build_condition()))
     if attachment_count.one() >= MAX_ATTACHMENT_COUNT:
         raise AttachmentLimitError(
             f"parent already has max_attachment_count={MAX_ATTACHMENT_COUNT} attachments",
             {"maxAttachmentCount": MAX_ATTACHMENT_COUNT},
         )
-    parent.link_attachment(attachment)
-    attachment.byte_count = byte_count
-    await session.commit()
 
 
 async def insert_pending_attachment(
@@ -55,13 +47,32 @@ async def insert_pending_attachment(
 ) -> Attachment:
     """Commit a row before its file exists, so that the purge finds the file if the process dies."""
     statement = insert(Attachment).values(
-        file_name=upload.file_name, media_type=upload.media_type, byte_count=PENDING_BYTE_COUNT
+        file_name=upload.file_name,
+        media_type=upload.media_type,
+        byte_count=PENDING_BYTE_COUNT,
+        content_digest=upload.content_digest,
     )
     attachment = await session.scalar(
         statement.values(id=attachment_id).on_conflict_do_nothing().returning(Attachment)
     )
-    if attachment is None:  # An attempt that did not complete holds attachment_id and its file.
+    if attachment is None:  # An earlier request holds attachment_id and its file.
         attachment = (await session.scalars(statement.returning(Attachment))).one()
+    await session.commit()
+    return attachment
+
+
+async def link_attachment_once(
+    session: AsyncSession, parent: Parent, pending: Attachment, upload: ValidUpload, retry_id: UUID
+) -> Attachment:
+    """Link `pending` to `parent`, or return the attachment that `upload` repeats."""
+    await parent.lock_row(session)
+    is_repeated = (Attachment.id == retry_id) | (Attachment.content_digest == upload.content_digest)
+    attachment = await find_attachment(session, parent, is_repeated)
+    if attachment is None:
+        await enforce_attachment_limit(session, parent)
+        attachment = pending
+        parent.link_attachment(attachment)
+        attachment.byte_count = len(upload.content)
     await session.commit()
     return attachment
 
@@ -73,21 +84,20 @@ async def create_attachment(
     upload: ValidUpload,
     attachment_id: UUID | None,
 ) -> AttachmentRead:
-    """Store `upload`, or return the attachment that a request with `attachment_id` has created."""
+    """Store `upload`, or return the parent's attachment with `attachment_id` or equal content."""
     attachment_id = attachment_id or uuid4()
-    if existing_attachment := await find_attachment(session, parent, attachment_id):
-        return AttachmentRead.model_validate(existing_attachment)
-
-    attachment = await insert_pending_attachment(session, attachment_id, upload)
-    path = get_file_path(settings, attachment.id)
+    pending = await insert_pending_attachment(session, attachment_id, upload)
+    path = get_file_path(settings, pending.id)
     # Written before the parent is locked, because reservations wait for an event's lock.
     await write_file(path, upload.content)
     try:
-        await complete_attachment(session, parent, attachment, len(upload.content))
+        attachment = await link_attachment_once(session, parent, pending, upload, attachment_id)
     except AppError:
         # Not on a database error, after which the commit may have succeeded.
         await remove_file(path)
         raise
+    if attachment is not pending:
+        await remove_file(path)
     return AttachmentRead.model_validate(attachment)
 
 
@@ -103,7 +113,7 @@ async def get_attachment(
     session: AsyncSession, parent: Parent, attachment_id: UUID, user: UserRead
 ) -> Attachment:
     await parent.check_visibility(session, user)
-    attachment = await find_attachment(session, parent, attachment_id)
+    attachment = await find_attachment(session, parent, Attachment.id == attachment_id)
     if attachment is None:
         raise AttachmentNotFoundError(attachment_id)
     return attachment

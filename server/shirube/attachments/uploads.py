@@ -1,6 +1,7 @@
 """Validation of an uploaded file."""
 
 from dataclasses import dataclass
+from hashlib import sha256
 from http import HTTPStatus
 from pathlib import PureWindowsPath
 from urllib.parse import unquote
@@ -29,6 +30,7 @@ class ValidUpload:
     file_name: str
     media_type: MediaType
     content: bytes
+    content_digest: str
 
 
 async def read_upload(file: UploadFile) -> ValidUpload:
@@ -44,4 +46,4 @@ async def read_upload(file: UploadFile) -> ValidUpload:
     # React Native percent-encodes the name. PureWindowsPath splits on both kinds of slash.
     stem = PureWindowsPath(unquote(file.filename or "")).stem
     file_name = build_file_name(stem, file_type.extension)
-    return ValidUpload(file_name, MediaType(file_type.mime), content)
+    return ValidUpload(file_name, MediaType(file_type.mime), content, sha256(content).hexdigest())

@@ -3,31 +3,19 @@ from uuid import uuid4
 
 import pytest
 
-from shirube.attachments.purge import purge_orphaned_attachments
 from shirube.attachments.schemas import MAX_ATTACHMENT_COUNT, MAX_BYTE_COUNT
-from tests.support.attachments import PDF, create_attachment_path, list_stored_names, upload_file
-from tests.support.factories import build_event_body, create_event
+from tests.support.attachments import (
+    PDF,
+    build_unique_pdf,
+    create_attachment_path,
+    list_stored_names,
+    upload_file,
+)
 from tests.support.requests import fetch_items, get_error
 
 PNG = b"\x89PNG\r\n\x1a\n\x00\x00\x00\x0dIHDR" + bytes(17)
 JPEG = b"\xff\xd8\xff\xe0\x00\x10JFIF\x00"
 WEBP = b"RIFF\x1a\x00\x00\x00WEBPVP8L" + bytes(18)
-DRAFT_BODIES = {
-    "/events": build_event_body(status="draft"),
-    "/advisor-messages": {"title": "Tips", "body": "Text", "topic": "other", "status": "draft"},
-}
-
-
-@pytest.fixture(params=DRAFT_BODIES)
-async def parent_path(request, staff):
-    """The path of a draft of each kind of parent."""
-    response = await staff.post(request.param, json=DRAFT_BODIES[request.param])
-    return f"{request.param}/{response.raise_for_status().json()['id']}"
-
-
-@pytest.fixture
-async def event_path(session):
-    return f"/events/{(await create_event(session, status='draft')).id}"
 
 
 @pytest.mark.parametrize(
@@ -86,7 +74,9 @@ async def test_upload_to_an_unknown_parent_leaves_no_file(staff, settings):
 
 
 async def test_simultaneous_uploads_stop_at_the_limit(staff, parent_path, settings):
-    uploads = [upload_file(staff, parent_path) for _ in range(MAX_ATTACHMENT_COUNT + 2)]
+    uploads = [
+        upload_file(staff, parent_path, build_unique_pdf()) for _ in range(MAX_ATTACHMENT_COUNT + 2)
+    ]
 
     responses = await asyncio.gather(*uploads)
 
@@ -97,7 +87,7 @@ async def test_simultaneous_uploads_stop_at_the_limit(staff, parent_path, settin
 
 async def test_list_is_in_upload_order(staff, parent_path):
     for file_name in ["b.pdf", "a.pdf"]:
-        await upload_file(staff, parent_path, file_name=file_name)
+        await upload_file(staff, parent_path, build_unique_pdf(), file_name)
 
     attachments = await fetch_items(staff, f"{parent_path}/attachments")
 
@@ -133,7 +123,7 @@ async def test_file_is_not_reachable_through_another_parent(staff, parent_path, 
 
 
 async def test_deleting_an_attachment_removes_only_its_file(staff, parent_path, settings):
-    kept_attachment = (await upload_file(staff, parent_path)).json()
+    kept_attachment = (await upload_file(staff, parent_path, build_unique_pdf())).json()
 
     await staff.delete(await create_attachment_path(staff, parent_path))
 
@@ -141,18 +131,9 @@ async def test_deleting_an_attachment_removes_only_its_file(staff, parent_path, 
     assert list_stored_names(settings) == [kept_attachment["id"]]
 
 
-async def test_deleting_an_event_removes_its_files(staff, event_path, settings):
-    await create_attachment_path(staff, event_path)
-
-    await staff.delete(event_path)
-
-    assert list_stored_names(settings) == []
-
-
-async def test_purge_removes_the_files_of_a_deleted_parent(staff, parent_path, context):
+async def test_deleting_the_parent_removes_its_files(staff, parent_path, settings):
     await create_attachment_path(staff, parent_path)
+
     await staff.delete(parent_path)
 
-    await purge_orphaned_attachments(context)
-
-    assert list_stored_names(context.settings) == []
+    assert list_stored_names(settings) == []

@@ -6,7 +6,13 @@ import time_machine
 
 from shirube.attachments.purge import PENDING_UPLOAD_TIMEOUT, purge_orphaned_attachments
 from shirube.events.queries import lock_event
-from tests.support.attachments import PDF, create_attachment_path, list_stored_names, upload_file
+from tests.support.attachments import (
+    PDF,
+    build_unique_pdf,
+    create_attachment_path,
+    list_stored_names,
+    upload_file,
+)
 from tests.support.factories import create_event, get_future_instant
 from tests.support.locks import start_blocked_task
 from tests.support.requests import fetch_items, get_error
@@ -55,11 +61,11 @@ async def test_file_purged_during_a_download_is_not_found(staff, event, settings
     assert get_error(await staff.get(attachment_path)) == (404, "attachment_not_found")
 
 
-async def test_retry_of_a_completed_upload_returns_its_attachment(staff, event):
+async def test_repeated_id_returns_its_attachment(staff, event):
     event_path = f"/events/{event.id}"
     await upload_file(staff, event_path, id=UPLOAD_ID)
 
-    response = await upload_file(staff, event_path, id=UPLOAD_ID)
+    response = await upload_file(staff, event_path, build_unique_pdf(), id=UPLOAD_ID)
 
     assert await fetch_items(staff, f"{event_path}/attachments") == [response.json()]
 

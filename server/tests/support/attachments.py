@@ -1,4 +1,10 @@
+from uuid import uuid4
+
 PDF = b"%PDF-1.7\n%%EOF\n"
+
+
+def build_unique_pdf():
+    return PDF + uuid4().bytes
 
 
 async def upload_file(client, parent_path, content=PDF, file_name="flyer.pdf", **fields):

@@ -8,6 +8,7 @@ from shirube.feeds.models import EventLink, Feed, ListingState
 from shirube.users.models import Role
 from tests.support.advisor_messages import create_message
 from tests.support.articles import create_article
+from tests.support.attachments import build_unique_pdf, upload_file
 from tests.support.factories import create_event, get_future_instant
 from tests.support.reports import build_step, publish_report, submit_report
 from tests.support.requests import reserve_event
@@ -28,8 +29,7 @@ class Campus:
     message: dict
 
     async def upload_attachment(self, parent_path):
-        files = {"file": ("handout.pdf", b"%PDF-1.7\n")}
-        response = await self.reviewer.post(f"{parent_path}/attachments", files=files)
+        response = await upload_file(self.reviewer, parent_path, build_unique_pdf())
         return response.raise_for_status().json()
 
     async def add_event_rows(self):
