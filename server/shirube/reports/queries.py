@@ -7,7 +7,6 @@ from uuid import UUID
 from sqlalchemy import (
     JSON,
     ColumnElement,
-    Row,
     Select,
     func,
     inspect,
@@ -23,7 +22,7 @@ from shirube.reports.errors import ReportNotFoundError
 from shirube.reports.models import Report, ReportStatus, ReportStep
 
 # The attributes of a Report, with each step as a dictionary.
-ReportRow = Row[*tuple[Any, ...]]
+ReportRow = dict[str, Any]
 
 REPORT_COLUMNS = [
     attribute.class_attribute
@@ -48,7 +47,8 @@ def build_status_condition(status: ReportStatus) -> ColumnElement[bool]:
 async def fetch_reports(session: AsyncSession, statement: Select[Report]) -> Sequence[ReportRow]:
     """Read plain rows, because building an ORM object for each step dominates a list request."""
     # One statement, so one snapshot: a second query could read steps edited after a withdrawal.
-    return (await session.execute(statement.with_only_columns(*REPORT_COLUMNS, STEPS))).all()
+    rows = await session.execute(statement.with_only_columns(*REPORT_COLUMNS, STEPS))
+    return [row._asdict() for row in rows]
 
 
 async def fetch_report(

@@ -20,7 +20,8 @@ CURSOR_ADAPTER: TypeAdapter[tuple[datetime | None, UUID]] = TypeAdapter(tuple[In
 
 
 def encode_cursor(report: ReportRow) -> str:
-    return urlsafe_b64encode(CURSOR_ADAPTER.dump_json((report.published_at, report.id))).decode()
+    sort_key = (report["published_at"], report["id"])
+    return urlsafe_b64encode(CURSOR_ADAPTER.dump_json(sort_key)).decode()
 
 
 def decode_cursor(cursor: str) -> tuple[datetime | None, UUID]:
