@@ -14,6 +14,10 @@ INSERT_ATTACHMENT = """
     SELECT id, 'flyer.pdf', 'application/pdf', 15 FROM message
     RETURNING to_jsonb(attachments)
 """
+INSERT_USER = """
+    INSERT INTO users (email, display_name, student_no)
+    VALUES ('hana@example.ac.jp', '佐藤 花', '24E10582') RETURNING to_jsonb(users)
+"""
 
 
 def fetch_value(database_url, statement):
@@ -30,3 +34,13 @@ def test_attachment_of_revision_0008_is_kept_without_a_digest():
 
         upgraded = fetch_value(database_url, "SELECT to_jsonb(attachments) FROM attachments")
     assert upgraded == attachment | {"content_digest": None}
+
+
+def test_user_of_revision_0008_is_unchanged():
+    with create_temporary_database("0008") as database_url:
+        user = fetch_value(database_url, INSERT_USER)
+
+        upgrade_database(database_url)
+
+        upgraded = fetch_value(database_url, "SELECT to_jsonb(users) FROM users")
+    assert upgraded == user

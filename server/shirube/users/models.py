@@ -1,5 +1,6 @@
 from enum import StrEnum
 
+from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from shirube.database import Base, CreatedAt, PrimaryKey
@@ -19,12 +20,12 @@ CONSOLE_ROLES = frozenset({Role.STAFF, Role.ADVISOR})
 
 class User(Base):
     __tablename__ = "users"
-    __table_args__ = (create_ngram_index("users"),)
+    __table_args__ = (Index(None, "display_name", "email"), create_ngram_index("users"))
 
     id: Mapped[PrimaryKey]
     email: Mapped[str] = mapped_column(unique=True)
     display_name: Mapped[str | None]
-    student_no: Mapped[str | None]
+    student_no: Mapped[str | None] = mapped_column(index=True)
     faculty: Mapped[str | None]
     grad_year: Mapped[int | None]
     role: Mapped[Role] = mapped_column(server_default=Role.STUDENT.value, index=True)

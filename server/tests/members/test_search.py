@@ -1,6 +1,7 @@
 import pytest
 
 from shirube.members.schemas import MAX_SEARCH_RESULTS
+from shirube.members.service import SCANNED_USER_COUNT
 from shirube.users.models import User
 from tests.support.requests import fetch_items, get_invalid_fields
 
@@ -59,3 +60,29 @@ async def test_results_are_bounded(staff, session):
     result = (await staff.get("/members/search", params={"query": "example"})).json()
 
     assert (len(result["items"]), result["hasMore"]) == (MAX_SEARCH_RESULTS, True)
+
+
+@pytest.fixture
+async def leading_mailboxes(session):
+    """Users whose names sort before all others and fill the scan for common terms."""
+    mailboxes = [f"{index:04d}hana" for index in range(SCANNED_USER_COUNT)]
+    session.add_all(
+        User(email=f"{mailbox}@example.ac.jp", display_name=mailbox)
+        for mailbox in reversed(mailboxes)
+    )
+    await session.commit()
+    return mailboxes
+
+
+async def test_common_term_lists_the_first_users_by_name(staff, leading_mailboxes):
+    assert await search_mailboxes(staff, "example") == leading_mailboxes[:MAX_SEARCH_RESULTS]
+
+
+async def test_exact_address_precedes_many_partial_matches(staff, leading_mailboxes):
+    mailboxes = await search_mailboxes(staff, "hana@example.ac.jp")
+
+    assert mailboxes[:2] == ["hana", leading_mailboxes[0]]
+
+
+async def test_rare_term_finds_a_user_beyond_the_scanned_ones(staff, leading_mailboxes):
+    assert await search_mailboxes(staff, "髙橋") == ["hina"]
