@@ -41,6 +41,23 @@ def test_publication_time_is_read_in_its_time_zone(time):
     assert parse_feed(body).articles[0].published_at == get_tokyo_instant("2041-04-10T13:00")
 
 
+@pytest.mark.parametrize(
+    ("references", "expected_title"),
+    [
+        ("&#55357;&#56832;", "A😀B"),
+        ("&#xD83D;&#xde00;", "A😀B"),
+        ("&#xD83D;", "AB"),
+        ("&#1114112;", "AB"),
+        ("&#0;", "AB"),
+        ("&#60;&#x9762;", "A<面B"),
+    ],
+)
+def test_numeric_references_do_not_fail_the_feed(references, expected_title):
+    [article] = parse_feed(build_rss(f"<title>A{references}B</title>")).articles
+
+    assert article.title == expected_title
+
+
 def test_entry_without_text_is_reported_and_the_rest_are_read():
     feed = parse_feed(build_rss("<guid>1</guid>", "<title>A</title>"))
 

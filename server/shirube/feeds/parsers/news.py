@@ -3,6 +3,7 @@
 import html
 import io
 import re
+import sys
 from collections import Counter
 from datetime import datetime
 from typing import Any
@@ -26,6 +27,24 @@ Entry = dict[str, Any]
 
 ROOT_END_TAG = re.compile(r"</(\w+:)?(rss|feed|RDF)\s*>")
 ENTRY_END_TAG = re.compile(r"</(\w+:)?(item|entry)\s*>")
+NUMERIC_REFERENCE = re.compile(r"&#(?:([0-9]+)|[xX]([0-9a-fA-F]+));")
+SURROGATES = range(0xD800, 0xE000)
+
+
+def decode_surrogate_reference(reference: re.Match[str]) -> str:
+    code_point = int(reference[1]) if reference[1] else int(reference[2], 16)
+    if code_point in SURROGATES:
+        return chr(code_point)
+    return reference[0] if code_point <= sys.maxunicode else ""
+
+
+def repair_references(text: str) -> str:
+    """Join the surrogate pairs that sites write for an emoji, and drop other invalid code points.
+
+    feedparser fails the whole document on a reference to either.
+    """
+    decoded_text = NUMERIC_REFERENCE.sub(decode_surrogate_reference, text)
+    return decoded_text.encode("utf-16", "surrogatepass").decode("utf-16", "ignore")
 
 
 def get_identifier(entry: Entry) -> str:
@@ -76,7 +95,7 @@ def parse_news(text: str, base_url: str, time_zone: ZoneInfo) -> ParsedFeed:
     check_item_count(len(ENTRY_END_TAG.findall(text)))
     # A stream, because feedparser opens a str or bytes argument as a path or a URL.
     result = feedparser.parse(
-        io.BytesIO(text.strip().encode()),
+        io.BytesIO(repair_references(text).strip().encode()),
         response_headers={"content-type": "application/xml; charset=utf-8"},
     )
     base_url = base_url or result.feed.get("link", "")
