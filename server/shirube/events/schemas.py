@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, HttpUrl, PlainSerializer
+from pydantic import AfterValidator, Field, HttpUrl, PlainSerializer
 
 from shirube.events.models import EventStatus, HostBody
 from shirube.schemas import (
@@ -16,11 +16,22 @@ from shirube.schemas import (
 )
 from shirube.versioning import Version
 
+
+def validate_encoded_url(url: HttpUrl) -> HttpUrl:
+    """HttpUrl limits the length of its input, but the percent-encoded form is what is stored."""
+    return HttpUrl(str(url))
+
+
 Description = Annotated[str, Field(max_length=5000), MULTILINE]
 Venue = Annotated[str, Field(max_length=200), SINGLE_LINE]
 CancelReason = Annotated[str, Field(max_length=200), MULTILINE]
 Capacity = Annotated[int, Field(ge=1, le=100_000)]
-WebUrl = Annotated[HttpUrl, SINGLE_LINE, PlainSerializer(str, return_type=str)]
+WebUrl = Annotated[
+    HttpUrl,
+    SINGLE_LINE,
+    AfterValidator(validate_encoded_url),
+    PlainSerializer(str, return_type=str),
+]
 
 
 class EventCreate(ApiModel):

@@ -59,6 +59,7 @@ async def test_custom_deadline_survives_a_changed_start(staff, session):
         ({"reserveDeadline": get_future_instant(days=4)}, "reserveDeadline"),
         ({"capacity": 0}, "capacity"),
         ({"onlineUrl": "javascript:alert(1)"}, "onlineUrl"),
+        ({"sourceUrl": "https://example.jp/" + "あ" * 300}, "sourceUrl"),
     ],
 )
 async def test_invalid_event_gets_a_422_that_names_the_field(staff, overrides, expected_field):

@@ -100,6 +100,12 @@ def test_relative_link_does_not_disclose_the_path_of_the_calendar():
     assert str(content.source_url) == "https://coop.example.jp/fair.html"
 
 
+def test_link_that_is_too_long_once_encoded_is_dropped():
+    [content] = parse_contents(build_vevent(url="https://coop.example.jp/" + "あ" * 300))
+
+    assert content.source_url is None
+
+
 def test_private_event_is_omitted():
     assert parse_contents(build_vevent("CLASS:PRIVATE")) == []
 

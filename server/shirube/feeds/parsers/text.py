@@ -8,7 +8,7 @@ from bs4 import BeautifulSoup
 from markdownify import ATX, MarkdownConverter
 from pydantic import HttpUrl, TypeAdapter
 
-from shirube.events.schemas import Description
+from shirube.events.schemas import Description, validate_encoded_url
 from shirube.schemas import FORBIDDEN_CHARACTER, Title
 
 MAX_LINE_LENGTH: int = TypeAdapter(Title).json_schema()["maxLength"]
@@ -28,7 +28,7 @@ def resolve_url(reference: str, base_url: str) -> str | None:
     if not reference or reference.startswith(("#", "?")):
         return None
     try:
-        return str(HttpUrl(urljoin(base_url, reference)))
+        return str(validate_encoded_url(HttpUrl(urljoin(base_url, reference))))
     except ValueError:
         return None
 
