@@ -4,7 +4,7 @@ import re
 import unicodedata
 from collections.abc import Sequence
 
-from sqlalchemy import or_, select, union
+from sqlalchemy import Text, func, or_, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shirube.members.schemas import MAX_SEARCH_RESULTS, MemberRead, MemberSearchResult
@@ -21,9 +21,11 @@ async def list_console_members(session: AsyncSession) -> Sequence[User]:
     return (await session.scalars(statement)).all()
 
 
-def split_query(query: str) -> list[str]:
+async def split_query(session: AsyncSession, query: str) -> list[str]:
     """Fold width and case, and drop the `+tag` that stored addresses never have."""
-    return EMAIL_TAG.sub("", unicodedata.normalize("NFKC", query).lower()).split()
+    text = EMAIL_TAG.sub("", unicodedata.normalize("NFKC", query))
+    # PostgreSQL folds the case, as it does for search_text; Python's rules differ, as for "İ".
+    return (await session.scalars(select(func.lower(text, type_=Text)))).one().split()
 
 
 async def list_matching_users(session: AsyncSession, terms: list[str]) -> Sequence[User]:
@@ -51,7 +53,7 @@ async def list_matching_users(session: AsyncSession, terms: list[str]) -> Sequen
 
 async def search_members(session: AsyncSession, query: str) -> MemberSearchResult:
     """Find the users who match every term of `query`."""
-    terms = split_query(query)
+    terms = await split_query(session, query)
     users = await list_matching_users(session, terms) if terms else []
     return MemberSearchResult(
         items=[MemberRead.model_validate(user) for user in users[:MAX_SEARCH_RESULTS]],

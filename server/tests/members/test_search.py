@@ -43,6 +43,13 @@ async def test_wildcard_or_blank_query_matches_nobody(staff, query):
     assert await search_mailboxes(staff, query) == []
 
 
+@pytest.mark.parametrize("name", ["İpek", "ΝΙΚΟΣ", "Émile"])
+async def test_name_with_non_ascii_capitals_is_found_as_stored(staff, create_client, name):
+    await create_client(email="exchange@example.ac.jp", display_name=name)
+
+    assert await search_mailboxes(staff, name) == ["exchange"]
+
+
 async def test_exact_address_is_listed_first(staff):
     assert await search_mailboxes(staff, "ana@example.ac.jp") == ["ana", "hana"]
 
