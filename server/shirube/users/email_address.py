@@ -11,8 +11,9 @@ from pydantic_core import PydanticCustomError
 from shirube.errors import ForbiddenError
 from shirube.settings import Settings
 
-# Excludes "%" and "!", with which some mail servers relay to another domain.
-MAILBOX_PATTERN = re.compile(r"[a-z0-9._'-]+")
+# Excludes "%" and "!", with which some mail servers relay to another domain, and the final dot
+# that removing a tag can leave.
+MAILBOX_PATTERN = re.compile(r"[a-z0-9._'-]+(?<!\.)")
 
 
 class DomainNotAllowedError(ForbiddenError):

@@ -59,6 +59,7 @@ async def test_address_outside_university_domain_gets_no_mail(anonymous, mailer,
         "a@example.ac.jp\r\nBcc: b@example.com",
         "a%example.com@example.ac.jp",
         "+tag@example.ac.jp",
+        "hana.+tag@example.ac.jp",
         "",
     ],
 )
