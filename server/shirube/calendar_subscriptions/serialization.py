@@ -45,8 +45,9 @@ def serialize_calendar(calendar_id: UUID, entries: Sequence[CalendarEntry]) -> b
         uid=calendar_id,
         name=CALENDAR_NAME,
         prodid=PRODUCT_ID,
-        refresh_interval=REFRESH_INTERVAL,
         subcomponents=[build_component(entry) for entry in entries],
     )
+    # RFC 7986 requires the VALUE parameter, which Calendar.new omits.
+    calendar.add("refresh-interval", REFRESH_INTERVAL, parameters={"VALUE": "DURATION"})
     content: bytes = calendar.to_ical()
     return content

@@ -42,6 +42,12 @@ async def test_address_serves_a_calendar_without_a_session(student, anonymous):
     assert response.headers["Content-Type"] == "text/calendar; charset=utf-8"
 
 
+async def test_refresh_interval_declares_its_value_type(student, anonymous):
+    response = await anonymous.get(await create_url(student))
+
+    assert "REFRESH-INTERVAL;VALUE=DURATION:PT1H" in response.text.splitlines()
+
+
 async def test_revoked_address_stays_invalid_after_a_new_subscription(student, anonymous):
     revoked_url = await create_url(student)
     await student.delete("/calendar-subscription")
