@@ -5,8 +5,13 @@ from enum import StrEnum
 from typing import Annotated, Any, ClassVar
 from uuid import UUID
 
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, func, make_url
-from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, func, make_url, select
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 # Contention on one event row lowers throughput as connections are added, so the pools are small.
@@ -17,6 +22,9 @@ LOCK_TIMEOUT_SECONDS = 2
 
 PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, server_default=func.gen_random_uuid())]
 CreatedAt = Annotated[datetime, mapped_column(server_default=func.clock_timestamp())]
+UpdatedAt = Annotated[
+    datetime, mapped_column(server_default=func.clock_timestamp(), onupdate=func.clock_timestamp())
+]
 
 
 def get_enum_values(enum_class: type[StrEnum]) -> list[str]:
@@ -69,9 +77,9 @@ def create_pooled_engine(
 class Database:
     """Two pools on one database.
 
-    `create_session` serves transactions. `autocommit_engine` serves authentication and the
-    health check: single reads that never wait behind a lock, and that BEGIN, COMMIT or a ping
-    would slow by a round trip each.
+    `create_session` serves transactions. `autocommit_engine` serves single statements, such as
+    authentication and the health check. They never queue behind transactions that wait for a
+    lock, and they save the round trips of BEGIN, COMMIT and a ping.
     """
 
     def __init__(self, database_url: str) -> None:
@@ -84,3 +92,8 @@ class Database:
     async def close(self) -> None:
         await self.engine.dispose()
         await self.autocommit_engine.dispose()
+
+
+async def acquire_advisory_lock(session: AsyncSession, name: str) -> None:
+    """Wait for the lock called `name`, and hold it until the transaction ends."""
+    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))

@@ -2,10 +2,10 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, func, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from shirube.database import Base, PrimaryKey
+from shirube.database import Base, PrimaryKey, UpdatedAt
 from shirube.search.columns import create_ngram_index, create_search_column
 
 
@@ -44,9 +44,7 @@ class AdvisorMessage(Base):
     published_at: Mapped[datetime | None] = mapped_column(index=True)
     # Counts edits; a PATCH that names an older version is refused.
     version: Mapped[int] = mapped_column(server_default="1")
-    updated_at: Mapped[datetime] = mapped_column(
-        server_default=func.clock_timestamp(), onupdate=func.clock_timestamp()
-    )
+    updated_at: Mapped[UpdatedAt]
     search_title: Mapped[str] = create_search_column("title")
     search_text: Mapped[str] = create_search_column("title", "strip_markdown(body)")
 

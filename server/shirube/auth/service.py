@@ -12,6 +12,7 @@ from shirube.auth.models import SignInChallenge
 from shirube.auth.schemas import SignInLinkRequest, SignInResult, SignInVerification
 from shirube.auth.sessions import create_session_token
 from shirube.context import AppContext
+from shirube.database import acquire_advisory_lock
 from shirube.errors import RateLimitError, UnauthorizedError
 from shirube.mail.mailer import MailDeliveryError
 from shirube.settings import Settings
@@ -49,7 +50,7 @@ async def count_recent_mails(session: AsyncSession, condition: ColumnElement[boo
 
 async def enforce_rate_limits(session: AsyncSession, email: str, ip_address: str) -> None:
     # Serializes concurrent requests for one address until the new challenge is committed.
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(email, 0))))
+    await acquire_advisory_lock(session, email)
     if await count_recent_mails(session, SignInChallenge.email == email) >= MAX_MAILS_PER_EMAIL:
         raise SignInRateLimitError(f"email exceeded {MAX_MAILS_PER_EMAIL} mails per hour")
     ip_mail_count = await count_recent_mails(session, SignInChallenge.ip_address == ip_address)

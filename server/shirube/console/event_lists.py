@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shirube.console.schemas import ConsoleEvent, EventGroup
 from shirube.events.models import Event, EventStatus
+from shirube.events.queries import IS_EVENT_VISIBLE, build_upcoming_condition
 from shirube.events.rules import is_deletable
 from shirube.events.schemas import EventRead
 from shirube.pagination import Page, build_page, limit_to_page
@@ -30,16 +31,23 @@ async def build_console_events(
 
 
 def select_group(group: EventGroup) -> Select[Event]:
-    is_draft = Event.status == EventStatus.DRAFT
-    has_ended = Event.ends_at <= datetime.now(UTC)
     match group:
         case EventGroup.UPCOMING:
-            return select(Event).where(~is_draft, ~has_ended).order_by(Event.starts_at, Event.id)
-        case EventGroup.DRAFTS:
-            return select(Event).where(is_draft).order_by(Event.updated_at.desc(), Event.id)
-        case EventGroup.PAST:
             return (
-                select(Event).where(~is_draft, has_ended).order_by(Event.ends_at.desc(), Event.id)
+                select(Event).where(build_upcoming_condition()).order_by(Event.starts_at, Event.id)
+            )
+        case EventGroup.DRAFTS:
+            return (
+                select(Event)
+                .where(Event.status == EventStatus.DRAFT)
+                .order_by(Event.updated_at.desc(), Event.id)
+            )
+        case EventGroup.PAST:
+            has_ended = Event.ends_at <= datetime.now(UTC)
+            return (
+                select(Event)
+                .where(IS_EVENT_VISIBLE, has_ended)
+                .order_by(Event.ends_at.desc(), Event.id)
             )
 
 

@@ -12,7 +12,7 @@ from shirube.events.models import Event, EventStatus
 from shirube.favorites.models import Favorite
 from shirube.notifications.models import NotificationKind
 from shirube.notifications.service import notify_about_event
-from shirube.reservations.models import Reservation, ReservationStatus
+from shirube.reservations.models import IS_RESERVATION_HELD, Reservation
 from shirube.users.models import User
 
 
@@ -42,9 +42,7 @@ def is_audience_member(event_id: UUID) -> ColumnElement[bool]:
 
 
 def select_holder_ids(event_id: UUID) -> Select[UUID | None]:
-    return select(Reservation.user_id).where(
-        Reservation.event_id == event_id, Reservation.status != ReservationStatus.CANCELLED
-    )
+    return select(Reservation.user_id).where(Reservation.event_id == event_id, IS_RESERVATION_HELD)
 
 
 async def notify_matching_users(

@@ -1,11 +1,11 @@
 from datetime import date, datetime
 from enum import StrEnum
 
-from sqlalchemy import CheckConstraint, ColumnElement, Computed, func
+from sqlalchemy import CheckConstraint, ColumnElement, Computed
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
-from shirube.database import Base, PrimaryKey
+from shirube.database import Base, PrimaryKey, UpdatedAt
 from shirube.search.columns import create_search_column
 
 
@@ -63,9 +63,7 @@ class Event(Base):
     # Counts edits, not reservations; a PATCH that names an older version is refused.
     version: Mapped[int] = mapped_column(server_default="1")
     # The database clock, which the sync cursor is compared with.
-    updated_at: Mapped[datetime] = mapped_column(
-        server_default=func.clock_timestamp(), onupdate=func.clock_timestamp()
-    )
+    updated_at: Mapped[UpdatedAt]
     # Indexed instead of updated_at. It changes once a day, so the updates of a rush write no
     # index entry while they hold the row lock.
     updated_on: Mapped[date] = mapped_column(

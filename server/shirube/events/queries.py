@@ -1,12 +1,17 @@
-"""Reading and locking single events."""
+"""Which events a user can see, and reading and locking one."""
 
+from datetime import UTC, datetime
 from uuid import UUID
 
+from sqlalchemy import ColumnElement
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shirube.errors import NotFoundError
 from shirube.events.models import Event, EventStatus
 from shirube.users.models import CONSOLE_ROLES, Role
+
+# Students see cancelled events too.
+IS_EVENT_VISIBLE = Event.status != EventStatus.DRAFT
 
 
 class EventNotFoundError(NotFoundError):
@@ -14,6 +19,11 @@ class EventNotFoundError(NotFoundError):
 
     def __init__(self, event_id: UUID) -> None:
         super().__init__(f"event_id={event_id} does not exist")
+
+
+def build_upcoming_condition() -> ColumnElement[bool]:
+    """Match the events that students can see and that have not ended."""
+    return IS_EVENT_VISIBLE & (Event.ends_at > datetime.now(UTC))
 
 
 async def get_event(session: AsyncSession, event_id: UUID) -> Event:

@@ -6,6 +6,7 @@ from sqlalchemy import and_, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shirube.events.models import Event, EventStatus
+from shirube.events.queries import build_upcoming_condition
 from shirube.events.schemas import EventRead, EventSync
 
 # A transaction can commit after a later updated_at was read. Nothing still uncommitted is older
@@ -23,7 +24,7 @@ SELECT_EVENT_FIELDS = select(*(getattr(Event, name) for name in EventRead.model_
 async def sync_events(session: AsyncSession, updated_since: datetime | None) -> EventSync:
     synced_at = (await session.scalars(SELECT_SYNC_CURSOR)).one()  # Must precede the rows.
     if updated_since is None:
-        condition = and_(Event.ends_at > datetime.now(UTC), Event.status != EventStatus.DRAFT)
+        condition = build_upcoming_condition()
     else:
         condition = and_(
             Event.updated_on >= updated_since.astimezone(UTC).date(),

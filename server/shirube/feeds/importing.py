@@ -4,9 +4,10 @@ from datetime import UTC, datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import func, select, text
+from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from shirube.database import acquire_advisory_lock
 from shirube.feeds.article_import import import_articles
 from shirube.feeds.event_import import import_events
 from shirube.feeds.items import ParsedFeed
@@ -14,7 +15,7 @@ from shirube.feeds.models import Feed
 from shirube.feeds.schemas import ImportOutcome, ImportResult
 
 # Imports run one at a time, so that each finds the items that other feeds have created.
-LOCK_IMPORTS = select(func.pg_advisory_xact_lock(func.hashtextextended("feed-import", 0)))
+IMPORT_LOCK_NAME = "feed-import"
 EXTEND_LOCK_TIMEOUT = text("SET LOCAL lock_timeout = '60s'")
 
 
@@ -23,7 +24,7 @@ async def import_items(
 ) -> ImportResult:
     """Import `parsed_feed` in the open transaction, under the feed's row lock."""
     await session.execute(EXTEND_LOCK_TIMEOUT)
-    await session.execute(LOCK_IMPORTS)
+    await acquire_advisory_lock(session, IMPORT_LOCK_NAME)
     feed = await session.get_one(Feed, feed_id, with_for_update=True)
     result = ImportResult(outcome=ImportOutcome.IMPORTED)
     for item in parsed_feed.invalid_items:

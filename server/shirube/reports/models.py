@@ -2,11 +2,11 @@ import datetime as dt
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, event, func, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, event, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from shirube.database import Base, CreatedAt, PrimaryKey
+from shirube.database import Base, CreatedAt, PrimaryKey, UpdatedAt
 from shirube.search.columns import create_ngram_index, create_search_column
 from shirube.step_kind import StepKind
 
@@ -90,9 +90,7 @@ class Report(Base):
     submitted_at: Mapped[dt.datetime | None]
     published_at: Mapped[dt.datetime | None]
     created_at: Mapped[CreatedAt]
-    updated_at: Mapped[dt.datetime] = mapped_column(
-        server_default=func.clock_timestamp(), onupdate=func.clock_timestamp()
-    )
+    updated_at: Mapped[UpdatedAt]
     # summarize_steps writes these two columns, so that search and the timeline read no steps.
     step_text: Mapped[str] = mapped_column(server_default="", deferred=True)
     # For each kind, the days from EPOCH to its earliest step.

@@ -19,7 +19,7 @@ from shirube.errors import AppError, UnauthorizedError
 from shirube.events.models import Event, EventStatus
 from shirube.events.queries import EventNotFoundError, lock_event
 from shirube.reservations import errors
-from shirube.reservations.models import Reservation, ReservationStatus
+from shirube.reservations.models import IS_RESERVATION_HELD, Reservation, ReservationStatus
 from shirube.reservations.schemas import ReservationCreate, ReservationRead
 from shirube.users.models import User
 from shirube.users.schemas import UserRead
@@ -33,7 +33,7 @@ LOCK_USERS = (
         exists().where(
             Reservation.event_id == bindparam("event_id"),
             Reservation.user_id == User.id,
-            Reservation.status != ReservationStatus.CANCELLED,
+            IS_RESERVATION_HELD,
         ),
     )
     .where(User.id == any_(bindparam("user_ids", type_=ARRAY(Uuid))))

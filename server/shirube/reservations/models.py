@@ -49,3 +49,7 @@ class Reservation(Base):
     @property
     def is_attendance_marked(self) -> bool:
         return self.status in (ReservationStatus.ATTENDED, ReservationStatus.NO_SHOW)
+
+
+# The condition of the unique index: a user holds at most one such reservation for an event.
+IS_RESERVATION_HELD = Reservation.status != ReservationStatus.CANCELLED

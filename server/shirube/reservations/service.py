@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shirube.events.queries import lock_event
 from shirube.reservations import errors
-from shirube.reservations.models import Reservation, ReservationStatus
+from shirube.reservations.models import IS_RESERVATION_HELD, Reservation
 from shirube.reservations.waitlist import release_reservation
 
 
@@ -20,7 +20,7 @@ async def find_held_reservation(
         select(Reservation).where(
             Reservation.event_id == event_id,
             Reservation.user_id == user_id,
-            Reservation.status != ReservationStatus.CANCELLED,
+            IS_RESERVATION_HELD,
         )
     )
 

@@ -1,10 +1,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, func
+from sqlalchemy import CheckConstraint, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from shirube.database import Base
+from shirube.database import Base, UpdatedAt
 from shirube.step_kind import StepKind
 
 
@@ -35,6 +35,4 @@ class ScheduleItem(Base):
     )
     # Counts edits, for the SEQUENCE property of the calendar subscription.
     version: Mapped[int] = mapped_column(server_default="1")
-    updated_at: Mapped[datetime] = mapped_column(
-        server_default=func.clock_timestamp(), onupdate=func.clock_timestamp()
-    )
+    updated_at: Mapped[UpdatedAt]

@@ -1,6 +1,5 @@
 """Finds the rows that contain every term; those with more terms in their title come first."""
 
-from datetime import UTC, datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Integer, SQLColumnExpression, cast, literal, select
@@ -18,7 +17,8 @@ from shirube.articles.models import Article
 from shirube.articles.schemas import ArticleRead
 from shirube.articles.service import NEWEST_ARTICLE_FIRST
 from shirube.auth.sessions import Caller
-from shirube.events.models import Event, EventStatus
+from shirube.events.models import Event
+from shirube.events.queries import build_upcoming_condition
 from shirube.events.schemas import EventRead
 from shirube.flags.models import Feature
 from shirube.reports.models import Report, ReportStatus
@@ -37,7 +37,7 @@ async def search_events(session: AsyncSession, terms: list[str]) -> list[EventRe
     # Events have no n-gram index: few are upcoming, and every reservation rewrites its event.
     events = await session.scalars(
         select(Event)
-        .where(Event.ends_at > datetime.now(UTC), Event.status != EventStatus.DRAFT)
+        .where(build_upcoming_condition())
         .where(*(match_text(Event.search_text, term) for term in terms))
         .order_by(count_matches(Event.search_title, terms).desc(), Event.starts_at, Event.id)
         .limit(MAX_GROUP_SIZE)

@@ -1,9 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from shirube.database import acquire_advisory_lock
 from shirube.errors import ConflictError, ForbiddenError, NotFoundError, UnauthorizedError
 from shirube.localization import Locale
 from shirube.users.models import CONSOLE_ROLES, Role, User
@@ -58,8 +59,7 @@ async def reject_last_staff(session: AsyncSession, user: User) -> None:
     if user.role is not Role.STAFF:
         return
     # Held until the commit, so that two staff users cannot each count on the other remaining.
-    lock_key = func.hashtextextended(STAFF_REMOVAL_LOCK_NAME, 0)
-    await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    await acquire_advisory_lock(session, STAFF_REMOVAL_LOCK_NAME)
     has_other_staff = exists().where(User.role == Role.STAFF, User.id != user.id)
     if not await session.scalar(select(has_other_staff)):
         raise LastStaffError(f"email={user.email} is the last user with role=staff")
