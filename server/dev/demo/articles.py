@@ -5,7 +5,6 @@ from pathlib import Path
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.demo.accounts import DemoAccounts
 from dev.demo.dates import get_relative_instant
 from shirube.articles.models import Article
 from shirube.events.models import HostBody
@@ -13,7 +12,7 @@ from shirube.events.models import HostBody
 ARTICLES_PATH = Path(__file__).with_name("articles.toml")
 
 
-async def load_articles(session: AsyncSession, accounts: DemoAccounts) -> None:
+async def load_articles(session: AsyncSession) -> None:
     for row in tomllib.loads(ARTICLES_PATH.read_text(encoding="utf-8"))["articles"]:
         session.add(
             Article(

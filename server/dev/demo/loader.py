@@ -25,7 +25,7 @@ async def load_demo_data_once(settings: Settings) -> None:
             await load_schedule(session, accounts)
             await load_reports(session, accounts)
             await load_advisor_messages(session, accounts)
-            await load_articles(session, accounts)
+            await load_articles(session)
             await load_feeds(session, settings)
             # Demo notifications belong in the inbox but not in the delivery log.
             await session.execute(update(Notification).values(push_due_at=None))

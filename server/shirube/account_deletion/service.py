@@ -26,7 +26,7 @@ from shirube.reservations.models import Reservation, ReservationStatus
 from shirube.reservations.service import list_reservations
 from shirube.reservations.waitlist import release_reservation
 from shirube.users.models import User
-from shirube.users.service import reject_last_staff
+from shirube.users.roles import reject_last_staff
 
 LOCK_TIMEOUT = "250ms"
 MAX_ATTEMPTS = 12

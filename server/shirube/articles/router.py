@@ -19,4 +19,4 @@ async def list_articles(session: Session, page: PageNumber = 1) -> Page[ArticleR
 
 @router.get("/articles/{article_id}")
 async def get_article(article_id: UUID, session: Session) -> ArticleRead:
-    return await service.get_article(session, article_id)
+    return ArticleRead.model_validate(await service.get_article(session, article_id))

@@ -21,8 +21,8 @@ async def list_articles(session: AsyncSession, page: int) -> Page[ArticleRead]:
     return build_page([ArticleRead.model_validate(article) for article in articles], page)
 
 
-async def get_article(session: AsyncSession, article_id: UUID) -> ArticleRead:
+async def get_article(session: AsyncSession, article_id: UUID) -> Article:
     article = await session.get(Article, article_id)
     if article is None:
         raise ArticleNotFoundError(f"article_id={article_id} does not exist")
-    return ArticleRead.model_validate(article)
+    return article

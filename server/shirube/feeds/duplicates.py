@@ -62,7 +62,7 @@ async def find_duplicate_event_links(
     }
 
 
-async def is_kept_current(session: AsyncSession, link: EventLink) -> bool:
+async def is_listed_by_registered_feed(session: AsyncSession, link: EventLink) -> bool:
     """Return whether a polled feed still lists the event of `link`."""
     owner = await session.get_one(Feed, link.feed_id)
     return owner.is_registered and link.state is ListingState.LISTED

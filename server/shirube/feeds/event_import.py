@@ -11,7 +11,7 @@ from shirube.events.models import Event, EventStatus
 from shirube.events.queries import lock_event
 from shirube.events.schemas import EventCreate, EventUpdate
 from shirube.events.service import apply_event_changes, build_event
-from shirube.feeds.duplicates import find_duplicate_event_links, is_kept_current
+from shirube.feeds.duplicates import find_duplicate_event_links, is_listed_by_registered_feed
 from shirube.feeds.items import (
     EventContent,
     EventItem,
@@ -127,7 +127,9 @@ async def import_events(
     new_items = [item for item in parsed_feed.events if item.key not in unmatched_links]
     duplicate_links = await find_duplicate_event_links(session, feed, new_items)
     for key, duplicate_link in duplicate_links.items():
-        if duplicate_link.feed_id != feed.id and not await is_kept_current(session, duplicate_link):
+        if duplicate_link.feed_id != feed.id and not await is_listed_by_registered_feed(
+            session, duplicate_link
+        ):
             duplicate_link.feed_id, duplicate_link.key = feed.id, key
             unmatched_links[key] = duplicate_link
 

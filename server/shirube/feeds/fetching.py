@@ -33,7 +33,7 @@ def remove_credentials(url: str | httpx2.URL) -> str:
     return str(httpx2.URL(url).copy_with(userinfo=b""))
 
 
-def check_body_size(byte_count: int) -> None:
+def enforce_size_limit(byte_count: int) -> None:
     if byte_count > MAX_BODY_BYTES:
         raise FeedTooLargeError(f"body exceeds the limit of {MAX_BODY_BYTES} bytes")
 
@@ -44,18 +44,18 @@ async def read_file(path: str) -> Document:
             body = await file.read(MAX_BODY_BYTES + 1)
     except OSError as error:
         raise FeedUnreachableError(f"cannot read path={path}: {error.strerror}") from error
-    check_body_size(len(body))
+    enforce_size_limit(len(body))
     return Document(body)
 
 
 async def read_response(response: httpx2.Response) -> Document:
     if response.status_code != HTTPStatus.OK:
         raise FeedUnreachableError(f"server answered with status={response.status_code}")
-    check_body_size(int(response.headers.get("Content-Length", 0)))
+    enforce_size_limit(int(response.headers.get("Content-Length", 0)))
     body = bytearray()
     async for chunk in response.aiter_bytes():
         body += chunk
-        check_body_size(len(body))
+        enforce_size_limit(len(body))
     return Document(
         body=bytes(body),
         content_type=response.headers.get("Content-Type"),

@@ -16,7 +16,7 @@ MAX_ITEM_COUNT = 5000
 MAX_SKIP_DETAIL_LENGTH = 300
 
 
-def check_item_count(item_count: int) -> None:
+def enforce_item_limit(item_count: int) -> None:
     if item_count > MAX_ITEM_COUNT:
         raise TooManyItemsError(f"feed exceeds the limit of {MAX_ITEM_COUNT} items")
 

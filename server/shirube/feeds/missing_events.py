@@ -23,7 +23,7 @@ class DecisionNotPendingError(ConflictError):
     code = "decision_not_pending"
 
 
-def is_open_to_withdrawal(link: EventLink) -> bool:
+def is_withdrawable(link: EventLink) -> bool:
     return (
         link.state is not ListingState.RESOLVED
         and link.event.status is EventStatus.PUBLISHED
@@ -54,11 +54,11 @@ async def handle_missing_events(
     last_listed_start = max(item.content.starts_at for item in parsed_feed.events)
     # An invalid item without an identifier or a title could be any of the missing events.
     is_listing_complete = all(item.series_key or item.title for item in parsed_feed.invalid_items)
-    for candidate in filter(is_open_to_withdrawal, links):
+    for candidate in filter(is_withdrawable, links):
         if is_listed_as_invalid(candidate, parsed_feed.invalid_items):
             continue
         link = await lock_link(session, candidate.event_id)
-        if link is None or not is_open_to_withdrawal(link):
+        if link is None or not is_withdrawable(link):
             continue
         event = link.event
         link.missing_since = link.missing_since or datetime.now(UTC)
@@ -81,12 +81,12 @@ async def list_awaiting_links(session: AsyncSession) -> Sequence[EventLink]:
         .where(EventLink.state == ListingState.AWAITING_DECISION)
         .order_by(Event.starts_at, Event.id)
     )
-    return list(filter(is_open_to_withdrawal, links))
+    return list(filter(is_withdrawable, links))
 
 
 async def apply_decision(session: AsyncSession, event_id: UUID, body: DecisionCreate) -> Event:
     link = await lock_link(session, event_id)
-    if not (link and link.state is ListingState.AWAITING_DECISION and is_open_to_withdrawal(link)):
+    if not (link and link.state is ListingState.AWAITING_DECISION and is_withdrawable(link)):
         raise DecisionNotPendingError(f"event_id={event_id} does not await a decision")
     link.state = ListingState.RESOLVED
     if body.decision is Decision.CANCEL:

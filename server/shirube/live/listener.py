@@ -1,4 +1,4 @@
-"""The one LISTEN connection of a process. Triggers in migration 0008 send the signals."""
+"""The one LISTEN connection of a process. The signal_change triggers send the signals."""
 
 import asyncio
 import logging

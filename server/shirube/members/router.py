@@ -8,7 +8,7 @@ from shirube.context import Session
 from shirube.members import service
 from shirube.members.schemas import MemberRead, MemberSearchResult, RoleUpdate
 from shirube.schemas import SINGLE_LINE, ItemList
-from shirube.users.service import change_role
+from shirube.users.roles import change_role
 
 router = APIRouter(tags=["members"])
 

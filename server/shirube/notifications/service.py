@@ -14,7 +14,7 @@ from shirube.notifications.models import Notification, NotificationKind, Notific
 from shirube.notifications.schemas import INBOX_SIZE, NotificationRead
 from shirube.users.schemas import UserRead
 
-# The kinds that affect a user's place or plans, which must arrive even with push turned off.
+# The kinds that affect a reservation or an agenda, which must arrive even with push turned off.
 MAILED_KINDS = frozenset(
     {
         NotificationKind.WAITLIST_PROMOTED,

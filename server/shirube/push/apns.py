@@ -9,9 +9,9 @@ import jwt
 
 from shirube.push.gateway import PushDeliveryError
 from shirube.push.provider import (
-    DeadTokenError,
     PushMessage,
     PushRejectedError,
+    UnregisteredTokenError,
     encode_payload,
     get_retry_delay,
     is_transient_failure,
@@ -59,15 +59,15 @@ class ApnsProvider:
             },
         )
         if not response.is_success:
-            raise self.handle_refusal(response)
+            raise self.handle_error_response(response)
 
-    def handle_refusal(self, response: httpx2.Response) -> Exception:
+    def handle_error_response(self, response: httpx2.Response) -> Exception:
         """Return the error to raise, and discard the provider token if it has expired."""
         detail = f"APNs answered status={response.status_code}"
         if is_transient_failure(response):
             return PushDeliveryError(detail, get_retry_delay(response))
         if response.status_code == httpx2.codes.GONE:
-            return DeadTokenError()
+            return UnregisteredTokenError()
         reason = response.json()["reason"]
         if reason == "ExpiredProviderToken":
             self.provider_token = None

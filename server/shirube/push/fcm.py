@@ -10,9 +10,9 @@ from pydantic import BaseModel, Field, HttpUrl, SecretStr
 
 from shirube.push.gateway import PushDeliveryError
 from shirube.push.provider import (
-    DeadTokenError,
     PushMessage,
     PushRejectedError,
+    UnregisteredTokenError,
     encode_payload,
     get_retry_delay,
     is_transient_failure,
@@ -88,9 +88,9 @@ class FcmProvider:
             },
         )
         if not response.is_success:
-            raise self.handle_refusal(response)
+            raise self.handle_error_response(response)
 
-    def handle_refusal(self, response: httpx2.Response) -> Exception:
+    def handle_error_response(self, response: httpx2.Response) -> Exception:
         """Return the error to raise, and discard the access token if FCM refused it."""
         detail = f"FCM answered status={response.status_code}"
         if response.status_code == httpx2.codes.TOO_MANY_REQUESTS:
@@ -103,7 +103,7 @@ class FcmProvider:
         # A 404 alone is not enough: a wrong project_id gives one too.
         error_code = get_error_code(response)
         if error_code == "UNREGISTERED":
-            return DeadTokenError()
+            return UnregisteredTokenError()
         return PushRejectedError(f"{detail} error_code={error_code}")
 
     async def get_access_token(self) -> str:

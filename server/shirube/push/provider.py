@@ -16,7 +16,7 @@ MAX_PAYLOAD_BYTES = 4096
 DEFAULT_RETRY_DELAY = timedelta(seconds=10)
 
 
-class DeadTokenError(Exception):
+class UnregisteredTokenError(Exception):
     """The device token is permanently invalid."""
 
 
@@ -35,7 +35,7 @@ class PushProvider(Protocol):
     token_pattern: re.Pattern[str]
 
     async def send(self, token: str, message: PushMessage) -> None:
-        """Raise `DeadTokenError`, `PushRejectedError` or `PushDeliveryError` on a refusal."""
+        """Raise `UnregisteredTokenError`, `PushRejectedError` or `PushDeliveryError` on a refusal."""
 
 
 def encode_payload(build_payload: Callable[[str], object], body: str) -> bytes:

@@ -13,10 +13,10 @@ from shirube.push.gateway import PushDeliveryError
 from shirube.push.models import DevicePlatform, DeviceToken
 from shirube.push.provider import (
     DEFAULT_RETRY_DELAY,
-    DeadTokenError,
     PushMessage,
     PushProvider,
     PushRejectedError,
+    UnregisteredTokenError,
 )
 
 logger = logging.getLogger(__name__)
@@ -50,7 +50,9 @@ class ProviderPushGateway:
     ) -> None:
         message = PushMessage(title, body, data)
         devices = await self.list_devices(user_id, only_tokens)
-        results = await asyncio.gather(*(self.try_device(device, message) for device in devices))
+        results = await asyncio.gather(
+            *(self.send_to_device(device, message) for device in devices)
+        )
         errors = {
             device.token: error for device, error in zip(devices, results, strict=True) if error
         }
@@ -75,14 +77,14 @@ class ProviderPushGateway:
         async with self.database.create_session() as session:
             return (await session.scalars(statement)).all()
 
-    async def try_device(
+    async def send_to_device(
         self, device: DeviceToken, message: PushMessage
     ) -> PushDeliveryError | None:
         """Send to one device; return the error if a retry can succeed."""
         try:
             async with asyncio.timeout(DEVICE_TIMEOUT_SECONDS):
                 await self.providers[device.platform].send(device.token, message)
-        except DeadTokenError:
+        except UnregisteredTokenError:
             await self.delete_device(device)
         except PushRejectedError as error:
             logger.error("push rejected: user_id=%s error=%s", device.user_id, error)

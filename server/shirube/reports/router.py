@@ -80,7 +80,7 @@ async def replace_report(
     return OwnReportRead.model_validate(report)
 
 
-# The next four routes accept any role, so a writer keeps control of a report after a role change.
+# Reading, withdrawing and deleting accept any role, so that they survive a role change.
 @router.get("/me/reports")
 async def list_own_reports(caller: CurrentCaller, session: Session) -> ItemList[OwnReportRead]:
     reports = await writing.list_own_reports(session, caller.user.id)

@@ -48,7 +48,7 @@ class BookingRequest:
     received_at: datetime
 
 
-def find_refusal(
+def find_booking_error(
     event: Event, request: BookingRequest, is_holder_by_user_id: dict[UUID, bool]
 ) -> AppError | None:
     if request.user_id not in is_holder_by_user_id:
@@ -70,7 +70,7 @@ def find_refusal(
 
 
 def allocate_reservation(event: Event, request: BookingRequest) -> ReservationRead:
-    """Take a free place of the locked event, or the next position of its waitlist."""
+    """Confirm the request if the locked event has capacity left, or append it to the waitlist."""
     if event.remaining_capacity == 0:
         event.waitlist_count += 1
         status, position = ReservationStatus.WAITLISTED, event.waitlist_count
@@ -109,8 +109,8 @@ async def apply_requests(
     outcomes: list[Outcome] = []
     rows = []
     for request in requests:
-        if refusal := find_refusal(event, request, is_holder_by_user_id):
-            outcomes.append(refusal)
+        if error := find_booking_error(event, request, is_holder_by_user_id):
+            outcomes.append(error)
         else:
             reservation = allocate_reservation(event, request)
             is_holder_by_user_id[request.user_id] = True

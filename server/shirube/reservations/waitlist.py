@@ -1,4 +1,4 @@
-"""Releasing places and promoting the waitlist. The caller holds the event's row lock."""
+"""Releasing reservations and promoting the waitlist. The caller holds the event's row lock."""
 
 from datetime import UTC, datetime
 
@@ -51,7 +51,7 @@ async def promote_waitlist(session: AsyncSession, event: Event) -> None:
 async def release_reservation(
     session: AsyncSession, event: Event, reservation: Reservation
 ) -> None:
-    """Cancel `reservation`, which must not be cancelled yet, and pass its place on."""
+    """Cancel `reservation`, which must not be cancelled yet, and promote the waitlist."""
     position = reservation.position
     reservation.status = ReservationStatus.CANCELLED
     reservation.position = None

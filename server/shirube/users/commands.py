@@ -3,7 +3,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shirube.commands import parse_email_argument, run_with_session
 from shirube.settings import Settings
-from shirube.users import service
+from shirube.users import roles
 from shirube.users.email_address import require_university_domain
 from shirube.users.models import Role, User
 
@@ -17,7 +17,7 @@ def grant_role(email: str, role: Role) -> None:
 
     async def update_user(session: AsyncSession) -> User:
         require_university_domain(normalized_email, Settings())
-        return await service.grant_role(session, normalized_email, role)
+        return await roles.grant_role(session, normalized_email, role)
 
     user = run_with_session(update_user)
     typer.echo(f"{user.email} has role {user.role}")

@@ -1,24 +1,13 @@
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from shirube.database import acquire_advisory_lock
-from shirube.errors import ConflictError, ForbiddenError, NotFoundError, UnauthorizedError
+from shirube.errors import ForbiddenError, UnauthorizedError
 from shirube.localization import Locale
-from shirube.users.models import CONSOLE_ROLES, Role, User
+from shirube.users.models import CONSOLE_ROLES, User
 from shirube.users.schemas import UserUpdate
-
-STAFF_REMOVAL_LOCK_NAME = "staff-removal"
-
-
-class UserNotFoundError(NotFoundError):
-    code = "user_not_found"
-
-
-class LastStaffError(ConflictError):
-    code = "last_staff"
 
 
 async def get_or_create_user(session: AsyncSession, email: str, locale: Locale = Locale.EN) -> User:
@@ -52,30 +41,3 @@ async def update_profile(session: AsyncSession, user_id: UUID, changes: UserUpda
         setattr(user, field_name, value)
     await session.commit()
     return user
-
-
-async def reject_last_staff(session: AsyncSession, user: User) -> None:
-    """Raise if `user`, locked and about to be demoted or deleted, is the only staff user."""
-    if user.role is not Role.STAFF:
-        return
-    # Held until the commit, so that two staff users cannot each count on the other remaining.
-    await acquire_advisory_lock(session, STAFF_REMOVAL_LOCK_NAME)
-    has_other_staff = exists().where(User.role == Role.STAFF, User.id != user.id)
-    if not await session.scalar(select(has_other_staff)):
-        raise LastStaffError(f"email={user.email} is the last user with role=staff")
-
-
-async def change_role(session: AsyncSession, user_id: UUID, role: Role) -> User:
-    user = await lock_user(session, user_id)
-    if user is None:
-        raise UserNotFoundError(f"user_id={user_id} does not exist")
-    if role is not Role.STAFF:
-        await reject_last_staff(session, user)
-    user.role = role
-    await session.commit()
-    return user
-
-
-async def grant_role(session: AsyncSession, email: str, role: Role) -> User:
-    user = await get_or_create_user(session, email)
-    return await change_role(session, user.id, role)

@@ -43,7 +43,7 @@ async def test_lock_cycle_fails_neither_transaction(student, session, database):
     assert (await deletion).status_code == 204
 
 
-async def test_concurrent_deletions_and_reservations_leak_no_place(create_client, session):
+async def test_concurrent_deletions_and_reservations_leak_no_capacity(create_client, session):
     events = [await create_event(session, capacity=2) for _ in range(3)]
     deleted_clients = [await create_client() for _ in range(6)]
     remaining_clients = [await create_client() for _ in range(3)]

@@ -61,7 +61,7 @@ async def test_deletion_keeps_the_data_of_other_users(student, other_student):
     assert await fetch_items(other_student, "/schedule-items") == [item]
 
 
-async def test_deletion_frees_the_place(student, other_student, event):
+async def test_deletion_restores_the_capacity(student, other_student, event):
     await reserve_event(student, event)
 
     await student.delete("/me")

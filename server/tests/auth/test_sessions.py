@@ -2,7 +2,7 @@ from sqlalchemy import update
 
 from shirube.auth.models import UserSession
 from shirube.users.models import Role
-from shirube.users.service import grant_role
+from shirube.users.roles import grant_role
 from tests.support.factories import get_future_instant
 from tests.support.requests import get_error
 

@@ -59,7 +59,7 @@ async def test_unpublished_event_is_reported_as_removed(student, staff, session)
     assert (sync["items"], sync["removedIds"]) == ([], [str(event.id)])
 
 
-async def test_cancellation_reaches_another_client_as_a_free_place(student, other_student, session):
+async def test_cancellation_syncs_the_remaining_capacity(student, other_student, session):
     event = await create_event(session, capacity=1)
     await reserve_event(student, event)
     first_sync = await sync_events(other_student)

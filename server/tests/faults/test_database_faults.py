@@ -50,7 +50,7 @@ async def test_lost_connection_is_503(interrupted_response):
     assert get_error(interrupted_response) == SERVICE_UNAVAILABLE
 
 
-async def test_retry_after_a_lost_connection_takes_one_place(interrupted_response, student, event):
+async def test_retry_after_a_lost_connection_reserves_once(interrupted_response, student, event):
     (await reserve_event(student, event)).raise_for_status()
 
     assert (await fetch_event(student, event))["occupiedCount"] == 1

@@ -10,5 +10,5 @@ def website():
     with Website() as server:
         threading.Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
         yield server
-        server.may_respond.set()
+        server.response_enabled.set()
         server.shutdown()

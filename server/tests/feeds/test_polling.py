@@ -109,7 +109,7 @@ async def test_failure_is_recorded_and_changes_no_event(
 
 async def test_unresponsive_website_times_out(context, feed, website, staff, monkeypatch):
     monkeypatch.setattr(fetching, "FETCH_TIMEOUT_SECONDS", 0.2)
-    website.may_respond.clear()
+    website.response_enabled.clear()
 
     await poll_due_feeds(context)
 

@@ -64,7 +64,7 @@ async def open_socket(live_app, context):
 
 
 @pytest.fixture
-def subscribe(open_socket):
+def subscribe_client(open_socket):
     async def open_authenticated_socket(client):
         socket = await open_socket()
         await send_session_token(socket, client)
@@ -101,17 +101,19 @@ async def collect_topics(session, *sockets):
     return topic_sets
 
 
-async def test_flag_change_is_signalled(subscribe, student, staff):
-    socket = await subscribe(student)
+async def test_flag_change_is_signalled(subscribe_client, student, staff):
+    socket = await subscribe_client(student)
 
     await staff.put("/flags/reports", json={"enabled": False})
 
     assert await receive_message(socket) == {"type": "changed", "topics": ["flags"]}
 
 
-async def test_reservation_signals_its_holder_alone(subscribe, session, student, other_student):
+async def test_reservation_signals_its_holder_alone(
+    subscribe_client, session, student, other_student
+):
     event = await create_event(session)
-    sockets = [await subscribe(student), await subscribe(other_student)]
+    sockets = [await subscribe_client(student), await subscribe_client(other_student)]
 
     await reserve_event(student, event)
 
@@ -119,29 +121,31 @@ async def test_reservation_signals_its_holder_alone(subscribe, session, student,
 
 
 async def test_cancellation_signals_the_users_whose_position_changed(
-    subscribe, session, create_client
+    subscribe_client, session, create_client
 ):
     event = await create_event(session, capacity=1)
-    holder, ahead, leaving, behind = [await create_client() for _ in range(4)]
-    for client in (holder, ahead, leaving, behind):
+    holder, preceding, cancelling, following = [await create_client() for _ in range(4)]
+    for client in (holder, preceding, cancelling, following):
         await reserve_event(client, event)
-    sockets = [await subscribe(ahead), await subscribe(behind)]
+    sockets = [await subscribe_client(preceding), await subscribe_client(following)]
 
-    await cancel_reservation(leaving, event)
+    await cancel_reservation(cancelling, event)
 
     assert await collect_topics(session, *sockets) == [{"events"}, {"events", "reservations"}]
 
 
-async def test_notification_signals_its_user_alone(subscribe, session, student, other_student):
-    sockets = [await subscribe(student), await subscribe(other_student)]
+async def test_notification_signals_its_user_alone(
+    subscribe_client, session, student, other_student
+):
+    sockets = [await subscribe_client(student), await subscribe_client(other_student)]
 
     await create_promotion_notification(session, student)
 
     assert await collect_topics(session, *sockets) == [{"events", "notifications"}, {"events"}]
 
 
-async def test_draft_signals_nothing(subscribe, session, student, staff):
-    socket = await subscribe(student)
+async def test_draft_signals_nothing(subscribe_client, session, student, staff):
+    socket = await subscribe_client(student)
 
     event = await create_event(session, status="draft")
     (await staff.patch(f"/events/{event.id}", json={"title": "Renamed"})).raise_for_status()
@@ -150,9 +154,11 @@ async def test_draft_signals_nothing(subscribe, session, student, staff):
 
 
 @pytest.mark.parametrize(("before", "after"), [("draft", "published"), ("published", "draft")])
-async def test_visibility_change_is_signalled(subscribe, session, student, staff, before, after):
+async def test_visibility_change_is_signalled(
+    subscribe_client, session, student, staff, before, after
+):
     event = await create_event(session, status=before)
-    socket = await subscribe(student)
+    socket = await subscribe_client(student)
 
     await staff.patch(f"/events/{event.id}", json={"status": after})
 
@@ -187,16 +193,16 @@ async def test_database_outage_closes_with_1013(
     assert await receive_close_code(socket) == 1013
 
 
-async def test_sign_out_closes_with_4401(subscribe, student):
-    socket = await subscribe(student)
+async def test_sign_out_closes_with_4401(subscribe_client, student):
+    socket = await subscribe_client(student)
 
     await student.delete("/auth/session")
 
     assert await receive_close_code(socket) == 4401
 
 
-async def test_reconnected_listener_refreshes_every_topic(subscribe, context, student):
-    socket = await subscribe(student)
+async def test_reconnected_listener_refreshes_every_topic(subscribe_client, context, student):
+    socket = await subscribe_client(student)
 
     await disconnect_listener(context)
 
@@ -205,10 +211,10 @@ async def test_reconnected_listener_refreshes_every_topic(subscribe, context, st
 
 
 async def test_sign_out_during_a_listener_outage_closes_with_4401(
-    subscribe, context, student, monkeypatch
+    subscribe_client, context, student, monkeypatch
 ):
     monkeypatch.setattr("shirube.live.listener.RECONNECT_DELAY_SECONDS", 1)
-    socket = await subscribe(student)
+    socket = await subscribe_client(student)
     await disconnect_listener(context)
 
     await student.delete("/auth/session")
@@ -216,17 +222,17 @@ async def test_sign_out_during_a_listener_outage_closes_with_4401(
     assert await receive_close_code(socket) == 4401
 
 
-async def test_open_socket_holds_no_pooled_connection(subscribe, database, student):
-    await subscribe(student)
+async def test_open_socket_holds_no_pooled_connection(subscribe_client, database, student):
+    await subscribe_client(student)
 
     pools = [database.engine.pool, database.autocommit_engine.pool]
     assert [pool.checkedout() for pool in pools] == [0, 0]
 
 
 async def test_disconnect_ends_the_subscription_without_an_error(
-    subscribe, live_app, student, caplog
+    subscribe_client, live_app, student, caplog
 ):
-    socket = await subscribe(student)
+    socket = await subscribe_client(student)
 
     await socket.close()
 

@@ -46,7 +46,7 @@ async def deliver_after_retry_delay(context, session):
         (NotificationKind.REPORT_APPROVED, 0),
     ],
 )
-async def test_change_of_a_place_is_mailed_even_with_push_off(
+async def test_reservation_change_is_mailed_even_with_push_off(
     context, session, create_client, mailer, kind, expected_count
 ):
     await deliver_notification(context, session, await create_client(push_enabled=False), kind)

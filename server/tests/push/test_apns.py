@@ -74,7 +74,7 @@ async def test_long_body_is_truncated_to_the_payload_limit(send_push, apns):
 
 
 @pytest.mark.parametrize("reason", ["Unregistered", "ExpiredToken"])
-async def test_dead_token_is_deleted(send_push, apns, session, reason):
+async def test_unregistered_token_is_deleted(send_push, apns, session, reason):
     apns.responses = [MockResponse(410, {"reason": reason})]
 
     await send_push()

@@ -12,11 +12,11 @@ async def run_concurrent_changes(staff, create_client, event, generator):
     """Fill the event and its waitlist, then send every kind of change at once."""
     holders = [await create_client() for _ in range(14)]
     reservation_ids = [(await reserve_event(holder, event)).json()["id"] for holder in holders]
-    newcomers = [await create_client() for _ in range(8)]
+    new_clients = [await create_client() for _ in range(8)]
     requests = [
-        *(reserve_event(client, event) for client in newcomers),
+        *(reserve_event(client, event) for client in new_clients),
         *(cancel_reservation(client, event) for client in generator.sample(holders, 3)),
-        *(client.delete("/me") for client in generator.sample(holders + newcomers, 5)),
+        *(client.delete("/me") for client in generator.sample(holders + new_clients, 5)),
         *(
             set_reservation_status(staff, reservation_id, status)
             for reservation_id, status in zip(

@@ -38,7 +38,7 @@ async def test_null_capacity_is_unlimited(student, session):
     assert (await reserve_event(student, event)).json()["status"] == "confirmed"
 
 
-async def test_50_concurrent_requests_for_the_last_place_confirm_one(create_client, session):
+async def test_50_concurrent_requests_at_capacity_1_confirm_one(create_client, session):
     event = await create_event(session, capacity=1)
     clients = [await create_client() for _ in range(50)]
 
@@ -48,7 +48,7 @@ async def test_50_concurrent_requests_for_the_last_place_confirm_one(create_clie
     assert positions == Counter([None, *range(1, 50)])
 
 
-async def test_concurrent_requests_of_one_user_take_one_place(student, session):
+async def test_concurrent_requests_of_one_user_create_one_reservation(student, session):
     event = await create_event(session, capacity=2)
 
     responses = await asyncio.gather(reserve_event(student, event), reserve_event(student, event))

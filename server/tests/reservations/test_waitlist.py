@@ -85,7 +85,7 @@ async def test_nobody_is_promoted_on_a_cancelled_event(event, holder, waitlist, 
     assert await fetch_reservation_state(waitlist[0]) == ("waitlisted", 1)
 
 
-async def test_reinstating_an_event_fills_its_free_places(event, holder, waitlist, staff):
+async def test_reinstating_an_event_fills_its_remaining_capacity(event, holder, waitlist, staff):
     await staff.patch(f"/events/{event.id}", json={"status": "cancelled"})
     await cancel_reservation(holder, event)
 
@@ -119,7 +119,7 @@ async def test_cancellation_is_refused_after_the_start(event, holder):
     assert get_error(response) == (409, "cancellation_closed")
 
 
-async def test_repeated_cancellation_frees_one_place(event, holder, waitlist):
+async def test_repeated_cancellation_promotes_one_reservation(event, holder, waitlist):
     await cancel_reservation(holder, event)
 
     await cancel_reservation(holder, event)

@@ -98,7 +98,7 @@ async def test_unknown_reservation_is_not_found(staff):
     assert get_error(response) == (404, "reservation_not_found")
 
 
-async def test_marking_the_rest_changes_only_confirmed_reservations(staff, create_client, session):
+async def test_bulk_no_show_changes_only_confirmed_reservations(staff, create_client, session):
     event = await create_event(session, capacity=3)
     responses = [await reserve_event(await create_client(), event) for _ in range(4)]
     await set_reservation_status(staff, responses[0].json()["id"], "attended")
@@ -110,7 +110,7 @@ async def test_marking_the_rest_changes_only_confirmed_reservations(staff, creat
     assert statuses == ["attended", "no_show", "no_show", "waitlisted"]
 
 
-async def test_marking_the_rest_leaves_other_events_alone(staff, student, confirmed_id, session):
+async def test_bulk_no_show_does_not_affect_other_events(staff, student, confirmed_id, session):
     other_event = await create_event(session)
 
     with time_machine.travel(other_event.starts_at):
@@ -119,7 +119,7 @@ async def test_marking_the_rest_leaves_other_events_alone(staff, student, confir
     assert await fetch_reservation_state(student) == ("confirmed", None)
 
 
-async def test_marking_the_rest_is_refused_before_the_start(staff, event):
+async def test_bulk_no_show_is_refused_before_the_start(staff, event):
     response = await staff.post(f"/events/{event.id}/no-shows")
 
     assert get_error(response) == (409, "event_not_started")

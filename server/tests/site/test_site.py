@@ -8,15 +8,15 @@ FINGERPRINT = ":".join(["AB"] * 32)
 
 
 @pytest.fixture
-def configure(app, context):
-    def override_settings(**values):
+def override_settings(app, context):
+    def replace_settings(**values):
         app.state.context = replace(context, settings=context.settings.model_copy(update=values))
 
-    return override_settings
+    return replace_settings
 
 
-async def test_apple_file_links_the_sign_in_path(anonymous, configure):
-    configure(apple_team_id="TEAM123456", ios_bundle_id="jp.example.shirube")
+async def test_apple_file_links_the_sign_in_path(anonymous, override_settings):
+    override_settings(apple_team_id="TEAM123456", ios_bundle_id="jp.example.shirube")
 
     response = await anonymous.get(APPLE_PATH)
 
@@ -25,8 +25,10 @@ async def test_apple_file_links_the_sign_in_path(anonymous, configure):
     ]
 
 
-async def test_android_file_names_the_package_and_its_certificates(anonymous, configure):
-    configure(android_package="jp.example.shirube", android_certificate_fingerprints=[FINGERPRINT])
+async def test_android_file_names_the_package_and_its_certificates(anonymous, override_settings):
+    override_settings(
+        android_package="jp.example.shirube", android_certificate_fingerprints=[FINGERPRINT]
+    )
 
     [statement] = (await anonymous.get(ANDROID_PATH)).json()
 
@@ -65,8 +67,8 @@ async def test_deletion_page_uses_the_requested_language(
     [(None, "shirube@example.ac.jp"), ("help@example.ac.jp", "help@example.ac.jp")],
 )
 async def test_deletion_page_links_the_contact_address(
-    anonymous, configure, support_email, expected_address
+    anonymous, override_settings, support_email, expected_address
 ):
-    configure(support_email=support_email)
+    override_settings(support_email=support_email)
 
     assert f'href="mailto:{expected_address}"' in (await anonymous.get("/delete-account")).text

@@ -79,7 +79,7 @@ class WebsiteHandler(BaseHTTPRequestHandler):
     def do_GET(self):
         website = self.server
         website.request_count += 1
-        website.may_respond.wait()
+        website.response_enabled.wait()
         etag = f'"{compute_digest(website.body)}"'
         is_unmodified = self.headers["If-None-Match"] == etag
         self.send_response(304 if is_unmodified else website.status)
@@ -96,5 +96,5 @@ class Website(ThreadingHTTPServer):
         self.status = 200
         self.body = build_calendar(build_vevent())
         self.request_count = 0
-        self.may_respond = threading.Event()
-        self.may_respond.set()
+        self.response_enabled = threading.Event()
+        self.response_enabled.set()

@@ -38,7 +38,7 @@ class MockServer:
         self.requests = []
         self.responses = []
 
-    def answer_request(self, request):
+    def handle_request(self, request):
         self.requests.append(request)
         return self.responses.pop(0) if self.responses else MockResponse()
 
@@ -58,7 +58,7 @@ class MockFcmServer(MockServer):
     async def receive_message(self, request: Request):
         content = await request.body()
         token = json.loads(content)["message"]["token"]
-        response = self.answer_request(RecordedRequest(token, dict(request.headers), content))
+        response = self.handle_request(RecordedRequest(token, dict(request.headers), content))
         return JSONResponse(response.body, response.status, response.headers)
 
 
@@ -88,7 +88,7 @@ class MockApnsProtocol(asyncio.Protocol):
         self.transport.write(self.connection.data_to_send())
 
     def send_response(self, stream_id):
-        response = self.server.answer_request(self.requests_by_stream_id.pop(stream_id))
+        response = self.server.handle_request(self.requests_by_stream_id.pop(stream_id))
         headers = [(":status", str(response.status)), *response.headers.items()]
         self.connection.send_headers(stream_id, headers)
         content = json.dumps(response.body).encode() if response.body else b""

@@ -14,7 +14,7 @@ from shirube.feeds.items import (
     EventItem,
     ParsedFeed,
     build_invalid_item,
-    check_item_count,
+    enforce_item_limit,
 )
 from shirube.feeds.parsers.recurrence import (
     Series,
@@ -53,7 +53,7 @@ def read_calendars(text: str) -> list[icalendar.Calendar]:
     block = CALENDAR_BLOCK.match(TRAILING_SPACE.sub("", re.sub(r"\r\n?", "\n", text)))
     if block is None:
         raise FeedUnparsableError("calendar is incomplete: END:VCALENDAR is missing")
-    check_item_count(block[1].upper().count("\nBEGIN:VEVENT"))
+    enforce_item_limit(block[1].upper().count("\nBEGIN:VEVENT"))
     # Empties the process-wide cache, in which another feed may have defined the same TZID.
     icalendar.use_zoneinfo()
     calendars = icalendar.Calendar.from_ical(
@@ -122,5 +122,5 @@ def parse_ical(text: str, feed_url: str, time_zone: ZoneInfo, window: Window) ->
             except Exception as error:  # The libraries raise many types for a malformed VEVENT.
                 title = clean_line(get_text(series.components[0], "SUMMARY"))
                 feed.invalid_items.append(build_invalid_item(title, error, series.key))
-            check_item_count(len(feed.events))
+            enforce_item_limit(len(feed.events))
     return feed

@@ -17,7 +17,7 @@ from shirube.feeds.items import (
     EventItem,
     ParsedFeed,
     build_invalid_item,
-    check_item_count,
+    enforce_item_limit,
 )
 from shirube.feeds.parsers.text import clean_description, clean_line, resolve_url, unescape_entities
 from shirube.feeds.parsers.times import ONE_DAY, TimeSpan, build_time_span, parse_time
@@ -130,7 +130,7 @@ def parse_json_ld(text: str, base_url: str, time_zone: ZoneInfo) -> ParsedFeed:
     ]
     if not events and not feed.invalid_items:
         raise FeedUnparsableError("body is not iCalendar, RSS, Atom or a page with JSON-LD events")
-    check_item_count(len(events))
+    enforce_item_limit(len(events))
     node_by_id = {str(node["@id"]): node for node in nodes if node.get("@id") and len(node) > 1}
     for event in events:
         try:

@@ -16,8 +16,8 @@ from shirube.feeds.items import (
     ArticleItem,
     ParsedFeed,
     build_invalid_item,
-    check_item_count,
     compute_digest,
+    enforce_item_limit,
 )
 from shirube.feeds.parsers.text import clean_line, convert_to_markdown, resolve_url
 from shirube.feeds.parsers.times import convert_to_instant, parse_time
@@ -92,7 +92,7 @@ def parse_news(text: str, base_url: str, time_zone: ZoneInfo) -> ParsedFeed:
     # feedparser accepts a truncated document, whose last entry would lose its text.
     if not ROOT_END_TAG.search(text):
         raise FeedUnparsableError("feed is incomplete: the root element has no end tag")
-    check_item_count(len(ENTRY_END_TAG.findall(text)))
+    enforce_item_limit(len(ENTRY_END_TAG.findall(text)))
     # A stream, because feedparser opens a str or bytes argument as a path or a URL.
     result = feedparser.parse(
         io.BytesIO(repair_references(text).strip().encode()),
