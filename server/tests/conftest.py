@@ -1,17 +1,21 @@
+import asyncio
 import itertools
 
 import httpx2
 import pytest
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import text
+from typer.testing import CliRunner
 
 from dev.databases import create_temporary_database
 from dev.settings import create_dev_settings
 from shirube.application import create_api
 from shirube.auth.sessions import create_session_token
+from shirube.cli import cli
 from shirube.context import AppContext
 from shirube.database import Base, Database
 from shirube.users.models import Role, User
+from tests.support.environment import build_environment
 from tests.support.fakes import FakeMailer, FakePushGateway
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -139,3 +143,10 @@ async def staff(create_client):
 @pytest.fixture
 async def advisor(create_client):
     return await create_client(Role.ADVISOR)
+
+
+@pytest.fixture
+def run_command(database_url, context):
+    """Return a function that runs the `shirube` executable, which needs its own event loop."""
+    runner = CliRunner(env=build_environment(database_url))
+    return lambda *arguments, **options: asyncio.to_thread(runner.invoke, cli, arguments, **options)

@@ -35,7 +35,7 @@ class PushProvider(Protocol):
     token_pattern: re.Pattern[str]
 
     async def send(self, token: str, message: PushMessage) -> None:
-        """Raise `UnregisteredTokenError`, `PushRejectedError` or `PushDeliveryError` on a refusal."""
+        """Raise `UnregisteredTokenError`, `PushRejectedError` or `PushDeliveryError`."""
 
 
 def encode_payload(build_payload: Callable[[str], object], body: str) -> bytes:

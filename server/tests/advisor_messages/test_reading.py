@@ -52,13 +52,27 @@ async def test_invalid_list_parameter_is_refused(student, name, value):
 
 
 async def test_list_item_equals_the_detail(advisor, student):
-    message = await create_message(advisor, body="## Plan\n\nStart **today**.")
+    message = await create_message(advisor)
 
     detail = (await student.get(f"/advisor-messages/{message['id']}")).json()
 
     assert await fetch_items(student, "/advisor-messages") == [detail]
-    assert detail["body"] == "## Plan\n\nStart **today**."
-    assert detail["authorName"] == advisor.user.display_name
+
+
+async def test_body_keeps_its_markdown(advisor, student):
+    await create_message(advisor, body="## Plan\n\nStart **today**.")
+
+    [message] = await fetch_items(student, "/advisor-messages")
+
+    assert message["body"] == "## Plan\n\nStart **today**."
+
+
+async def test_message_names_its_author(advisor, student):
+    await create_message(advisor)
+
+    [message] = await fetch_items(student, "/advisor-messages")
+
+    assert message["authorName"] == advisor.user.display_name
 
 
 async def test_message_outlives_its_author(advisor, student, session):

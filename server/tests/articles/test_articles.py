@@ -35,7 +35,14 @@ async def test_list_item_equals_the_detail(student, session):
     detail = (await student.get(f"/articles/{article.id}")).json()
 
     assert await fetch_items(student, "/articles") == [detail]
-    assert (detail["body"], detail["excerpt"]) == (article.body, "The desk opens at nine.")
+
+
+async def test_only_the_excerpt_is_without_markup(student, session):
+    await create_article(session, body="Open at **nine**.")
+
+    [article] = await fetch_items(student, "/articles")
+
+    assert (article["body"], article["excerpt"]) == ("Open at **nine**.", "Open at nine.")
 
 
 async def test_unknown_article_is_not_found(student):

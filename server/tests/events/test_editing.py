@@ -3,11 +3,7 @@ from datetime import datetime, timedelta
 import pytest
 
 from tests.support.factories import build_event_body, create_event, get_future_instant
-from tests.support.requests import get_error, get_invalid_fields, reserve_event
-
-
-async def update_event(client, event, **body):
-    return await client.patch(f"/events/{event.id}", json=body)
+from tests.support.requests import get_error, get_invalid_fields, reserve_event, update_event
 
 
 def build_time_change(days):

@@ -1,19 +1,6 @@
-import asyncio
-
-import pytest
-from typer.testing import CliRunner
-
-from shirube.cli import cli
-from tests.support.environment import build_environment
 from tests.support.feeds import build_calendar, build_vevent
 
 FEED_URL = "https://coop.example.jp/events.ics"
-
-
-@pytest.fixture
-def run_command(database_url, context):
-    runner = CliRunner(env=build_environment(database_url))
-    return lambda *arguments: asyncio.to_thread(runner.invoke, cli, arguments)
 
 
 async def test_import_feed_prints_what_was_created_and_skipped(run_command, tmp_path):

@@ -8,7 +8,7 @@ from tests.support.feeds import (
     import_feed,
     list_events,
 )
-from tests.support.requests import fetch_event, fetch_items
+from tests.support.requests import fetch_event, fetch_items, update_event
 
 MOVED_START = "20410410T150000"
 
@@ -23,7 +23,7 @@ async def event(session, student):
 
 
 async def edit_event(staff, event, **changes):
-    (await staff.patch(f"/events/{event.id}", json=changes)).raise_for_status()
+    (await update_event(staff, event, **changes)).raise_for_status()
 
 
 async def fetch_notification_kinds(client):

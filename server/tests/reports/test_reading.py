@@ -2,8 +2,8 @@ import pytest
 from sqlalchemy import func, update
 
 from shirube.reports.models import Report
+from tests.support.factories import CURRENT_YEAR
 from tests.support.reports import (
-    CURRENT_YEAR,
     build_step,
     get_ids,
     post_action,

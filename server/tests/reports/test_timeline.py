@@ -5,7 +5,8 @@ import time_machine
 
 from shirube.reports.timeline import get_reader_day_offset
 from shirube.users.models import Role
-from tests.support.reports import CURRENT_YEAR, build_step, publish_report, submit_report
+from tests.support.factories import CURRENT_YEAR
+from tests.support.reports import build_step, publish_report, submit_report
 from tests.support.requests import fetch_items
 
 PATH = "/reports/timeline"

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.reports import CURRENT_YEAR, build_step, post_report, submit_report
+from tests.support.factories import CURRENT_YEAR
+from tests.support.reports import build_step, post_report, submit_report
 from tests.support.requests import get_invalid_fields
 
 

@@ -110,10 +110,17 @@ async def test_resubmission_clears_the_reject_reason(offer_holder, staff):
 async def test_withdrawn_report_is_hidden_from_readers(offer_holder, staff, student):
     report = await publish_report(offer_holder, staff)
 
+    await post_action(offer_holder, report, "withdraw")
+
+    assert await fetch_items(student, "/reports") == []
+
+
+async def test_withdrawn_report_is_a_draft(offer_holder, staff):
+    report = await publish_report(offer_holder, staff)
+
     response = await post_action(offer_holder, report, "withdraw")
 
     assert response.json()["status"] == "draft"
-    assert await fetch_items(student, "/reports") == []
 
 
 async def test_writer_deletes_a_report_after_a_role_change(offer_holder, staff):

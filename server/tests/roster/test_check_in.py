@@ -23,10 +23,15 @@ async def test_confirmed_ticket_is_checked_in(staff, student, event, confirmed_i
     assert await fetch_reservation_state(student) == ("attended", None)
 
 
-async def test_result_names_the_holder_and_the_progress(staff, student, event, confirmed_id):
+async def test_result_names_the_holder(staff, student, event, confirmed_id):
     result = await scan_ticket(staff, event, confirmed_id)
 
     assert result["entry"]["displayName"] == student.user.display_name
+
+
+async def test_result_counts_include_the_scan(staff, event, confirmed_id):
+    result = await scan_ticket(staff, event, confirmed_id)
+
     assert (result["counts"]["attended"], result["counts"]["confirmed"]) == (1, 0)
 
 

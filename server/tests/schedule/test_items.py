@@ -125,25 +125,28 @@ async def test_item_is_editable_at_the_item_limit(student, session):
 
 
 @pytest.mark.parametrize("role", [Role.STUDENT, Role.STAFF])
-class TestAnotherUser:
-    async def test_cannot_read_an_item(self, student, create_client, role):
-        await create_item(student)
+async def test_another_user_cannot_read_an_item(student, create_client, role):
+    await create_item(student)
 
-        assert await fetch_items(await create_client(role), "/schedule-items") == []
+    assert await fetch_items(await create_client(role), "/schedule-items") == []
 
-    async def test_cannot_overwrite_an_item(self, student, create_client, role):
-        item = await create_item(student)
 
-        await save_item(await create_client(role), item["id"], title="Overwritten")
+@pytest.mark.parametrize("role", [Role.STUDENT, Role.STAFF])
+async def test_another_user_cannot_overwrite_an_item(student, create_client, role):
+    item = await create_item(student)
 
-        assert await fetch_items(student, "/schedule-items") == [item]
+    await save_item(await create_client(role), item["id"], title="Overwritten")
 
-    async def test_cannot_delete_an_item(self, student, create_client, role):
-        item = await create_item(student)
+    assert await fetch_items(student, "/schedule-items") == [item]
 
-        await (await create_client(role)).delete(f"/schedule-items/{item['id']}")
 
-        assert await fetch_items(student, "/schedule-items") == [item]
+@pytest.mark.parametrize("role", [Role.STUDENT, Role.STAFF])
+async def test_another_user_cannot_delete_an_item(student, create_client, role):
+    item = await create_item(student)
+
+    await (await create_client(role)).delete(f"/schedule-items/{item['id']}")
+
+    assert await fetch_items(student, "/schedule-items") == [item]
 
 
 async def test_link_to_an_unknown_event_is_dropped(student):

@@ -3,6 +3,8 @@ from datetime import UTC, datetime, timedelta
 from shirube.events.schemas import EventCreate
 from shirube.events.service import create_event as insert_event
 
+CURRENT_YEAR = datetime.now(UTC).year
+
 
 def get_future_instant(**offset):
     return datetime.now(UTC).replace(microsecond=0) + timedelta(**offset)

@@ -1,6 +1,4 @@
-from datetime import UTC, datetime
-
-CURRENT_YEAR = datetime.now(UTC).year
+from tests.support.factories import CURRENT_YEAR
 
 
 def build_step(date="2025-03-03", **overrides):

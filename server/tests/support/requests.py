@@ -9,6 +9,10 @@ async def cancel_reservation(client, event):
     return await client.delete(f"/events/{event.id}/reservation")
 
 
+async def update_event(client, event, **body):
+    return await client.patch(f"/events/{event.id}", json=body)
+
+
 async def fetch_items(client, path, **params):
     response = await client.get(path, params=params)
     return response.raise_for_status().json()["items"]

@@ -1,11 +1,8 @@
-from datetime import UTC, datetime
-
 import pytest
 
 from shirube.users.models import Role
+from tests.support.factories import CURRENT_YEAR
 from tests.support.requests import get_invalid_fields
-
-CURRENT_YEAR = datetime.now(UTC).year
 
 
 @pytest.mark.parametrize("student_no", ["２４ｅ１０５８２", " 24e10582 ", "24E1 0582"])
