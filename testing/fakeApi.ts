@@ -6,7 +6,7 @@ import type { Reservation } from '@/domains/reservations/rules';
 import type { ScheduleItem } from '@/domains/schedule/types';
 import type { Session } from '@/domains/session/store';
 
-function getLastSegment(url = '') {
+function getLastPathSegment(url = '') {
   return url.slice(url.lastIndexOf('/') + 1);
 }
 
@@ -28,7 +28,7 @@ export function createFakeApi(session: Session) {
     /** Applies each write to a schedule item, and then drops its response. */
     isDroppingResponses: false,
     flags: { events: true, schedule: true, reports: true, advisorMessages: true, articles: true },
-    /** Makes every request fail: with a status, with a network error, or by never answering. */
+    /** Makes every request fail: with a status, a network error or a timeout, or by never answering. */
     outage: null as number | 'network' | 'timeout' | 'noResponse' | null,
   };
 
@@ -50,17 +50,17 @@ export function createFakeApi(session: Session) {
     .onGet('/favorites')
     .reply(() => [200, { items: [...api.favoriteIds].map((eventId) => ({ eventId })) }]);
   mock.onPut(/^\/favorites\//).reply(({ url }) => {
-    api.favoriteIds.add(getLastSegment(url));
+    api.favoriteIds.add(getLastPathSegment(url));
     return [204];
   });
   mock.onDelete(/^\/favorites\//).reply(({ url }) => {
-    api.favoriteIds.delete(getLastSegment(url));
+    api.favoriteIds.delete(getLastPathSegment(url));
     return [204];
   });
   mock.onGet('/schedule/past-events').reply(() => [200, { items: api.pastEvents }]);
   mock.onGet('/schedule-items').reply(() => [200, { items: [...api.scheduleItems.values()] }]);
   mock.onAny(/^\/schedule-items\//).reply(({ method, url, data }) => {
-    const id = getLastSegment(url);
+    const id = getLastPathSegment(url);
     if (api.refusalCodes.has(id)) return [409, { code: api.refusalCodes.get(id) }];
     if (method === 'put') api.scheduleItems.set(id, { ...JSON.parse(data), id });
     else api.scheduleItems.delete(id);

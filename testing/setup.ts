@@ -28,9 +28,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-beforeEach(() => AsyncStorage.clear());
-
-beforeEach(() => {
+beforeEach(async () => {
+  await AsyncStorage.clear();
   FakeWebSocket.instances = [];
   Object.assign(globalThis, { WebSocket: FakeWebSocket });
 });

@@ -7,7 +7,8 @@ test('a return to the foreground before watching starts is reported', () => {
   focusManager.setFocused(false);
   AppState.currentState = 'active';
 
-  watchAppState();
+  const stopWatching = watchAppState();
 
   expect(focusManager.isFocused()).toBe(true);
+  stopWatching();
 });

@@ -7,12 +7,13 @@ jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
 
 function requestLoad(url: string) {
-  jest.clearAllMocks();
   render(
     <SiteWebView url="https://career.example.ac.jp/" onLoad={jest.fn()} onError={jest.fn()} />,
   );
   return screen.root.props.onShouldStartLoadWithRequest({ url, isTopFrame: true });
 }
+
+beforeEach(() => jest.clearAllMocks());
 
 test('a page of the same host loads in the web view', () => {
   expect(requestLoad('https://career.example.ac.jp/events')).toBe(true);

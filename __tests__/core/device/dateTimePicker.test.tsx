@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { dateTimePicker } from '@/core/device/native/dateTimePicker';
 
@@ -9,9 +10,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
-const { presentation, Picker } = dateTimePicker;
+const { Picker } = dateTimePicker;
 // The inline picker of iOS opens no dialog.
-const expectedDialogCount = presentation === 'dialog' ? 1 : 0;
+const expectedDialogCount = Platform.OS === 'android' ? 1 : 0;
 
 function buildPicker() {
   return (
@@ -27,7 +28,7 @@ function buildPicker() {
 
 beforeEach(() => jest.clearAllMocks());
 
-test('a render of the parent does not reopen the dialog', () => {
+test('on Android alone, the dialog opens once across renders', () => {
   render(buildPicker());
 
   screen.rerender(buildPicker());
@@ -35,7 +36,7 @@ test('a render of the parent does not reopen the dialog', () => {
   expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(expectedDialogCount);
 });
 
-test('the dialog closes with its screen', () => {
+test('on Android alone, unmounting dismisses the dialog', () => {
   render(buildPicker());
 
   screen.unmount();

@@ -19,7 +19,7 @@ jest.mock('expo-file-system', () => {
   };
 });
 
-const sharedFile = {
+const SHARED_FILE = {
   name: 'map.pdf',
   mediaType: 'application/pdf',
   content: new Uint8Array([1, 2]).buffer,
@@ -27,35 +27,55 @@ const sharedFile = {
 
 beforeEach(() => jest.clearAllMocks());
 
-test('a picked document becomes the multipart field "file"', async () => {
+describe('a picked document', () => {
   const asset = { uri: 'file:///cache/DocumentPicker/1.pdf', name: 'map.pdf' };
-  jest.mocked(getDocumentAsync).mockResolvedValue({
-    canceled: false,
-    assets: [{ ...asset, mimeType: 'application/pdf', size: 2, lastModified: 0 }],
-  });
-  const append = jest.spyOn(FormData.prototype, 'append').mockImplementation();
+  const appendField = jest.spyOn(FormData.prototype, 'append').mockImplementation();
 
-  const file = await files.pickFile(['application/pdf']);
-
-  expect(getDocumentAsync).toHaveBeenCalledWith({
-    type: ['application/pdf'],
-    copyToCacheDirectory: true,
+  beforeEach(() => {
+    jest.mocked(getDocumentAsync).mockResolvedValue({
+      canceled: false,
+      assets: [{ ...asset, mimeType: 'application/pdf', size: 2, lastModified: 0 }],
+    });
   });
-  expect(append).toHaveBeenCalledWith('file', { ...asset, type: 'application/pdf' });
-  expect(file?.byteCount).toBe(2);
+
+  test('is requested as a cached copy of the given media types', async () => {
+    await files.pickFile(['application/pdf']);
+
+    expect(getDocumentAsync).toHaveBeenCalledWith({
+      type: ['application/pdf'],
+      copyToCacheDirectory: true,
+    });
+  });
+
+  test('becomes the multipart field "file"', async () => {
+    await files.pickFile(['application/pdf']);
+
+    expect(appendField).toHaveBeenCalledWith('file', { ...asset, type: 'application/pdf' });
+  });
+
+  test('has the byte count that the picker reports', async () => {
+    const file = await files.pickFile(['application/pdf']);
+
+    expect(file?.byteCount).toBe(2);
+  });
 });
 
-test('closing the picker gives no file', async () => {
+test('closing the picker resolves to null', async () => {
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
 
   expect(await files.pickFile(['application/pdf'])).toBeNull();
 });
 
-test('a shared file is written to the cache and passed to the share sheet', async () => {
-  await files.shareFile(sharedFile);
+test('a shared file is written with its content', async () => {
+  await files.shareFile(SHARED_FILE);
 
   expect(mockFileSystem.create).toHaveBeenCalledWith({ intermediates: true, overwrite: true });
   expect(mockFileSystem.write).toHaveBeenCalledWith(new Uint8Array([1, 2]));
+});
+
+test('the share sheet receives the copy in the cache directory', async () => {
+  await files.shareFile(SHARED_FILE);
+
   expect(shareAsync).toHaveBeenCalledWith('file:///cache/shared/map.pdf', {
     mimeType: 'application/pdf',
     dialogTitle: 'map.pdf',
@@ -63,7 +83,7 @@ test('a shared file is written to the cache and passed to the share sheet', asyn
 });
 
 test('sharing deletes the previously shared file', async () => {
-  await files.shareFile(sharedFile);
+  await files.shareFile(SHARED_FILE);
 
   expect(mockFileSystem.delete.mock.calls).toEqual([['file:///cache/shared']]);
 });

@@ -18,7 +18,7 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
 }));
 
-const library = jest.mocked(Notifications);
+const mockedLibrary = jest.mocked(Notifications);
 const REMINDER = {
   id: 'event:1',
   fireAt: 1900000000000,
@@ -28,11 +28,12 @@ const REMINDER = {
 };
 
 beforeEach(() => jest.clearAllMocks());
+afterEach(() => jest.useRealTimers());
 
 test('a reminder uses a date trigger on the default channel', async () => {
   await notifications.schedule(REMINDER);
 
-  expect(library.scheduleNotificationAsync.mock.calls[0][0]).toMatchObject({
+  expect(mockedLibrary.scheduleNotificationAsync.mock.calls[0][0]).toMatchObject({
     identifier: 'event:1',
     trigger: { type: 'date', date: REMINDER.fireAt, channelId: 'default' },
   });
@@ -40,8 +41,8 @@ test('a reminder uses a date trigger on the default channel', async () => {
 
 test('a scheduled reminder is listed as it was given', async () => {
   await notifications.schedule(REMINDER);
-  library.getAllScheduledNotificationsAsync.mockResolvedValue(
-    library.scheduleNotificationAsync.mock.calls[0],
+  mockedLibrary.getAllScheduledNotificationsAsync.mockResolvedValue(
+    mockedLibrary.scheduleNotificationAsync.mock.calls[0],
   );
 
   expect(await notifications.listScheduled()).toEqual([REMINDER]);
@@ -49,8 +50,8 @@ test('a scheduled reminder is listed as it was given', async () => {
 
 test('on Android alone, the channel is created before the permission prompt', async () => {
   let channelCountAtPrompt;
-  library.requestPermissionsAsync.mockImplementation(async () => {
-    channelCountAtPrompt = library.setNotificationChannelAsync.mock.calls.length;
+  mockedLibrary.requestPermissionsAsync.mockImplementation(async () => {
+    channelCountAtPrompt = mockedLibrary.setNotificationChannelAsync.mock.calls.length;
     return { granted: true };
   });
 
@@ -60,14 +61,14 @@ test('on Android alone, the channel is created before the permission prompt', as
 });
 
 test('a device that cannot receive pushes has no token', async () => {
-  library.getDevicePushTokenAsync.mockRejectedValue(new Error('unavailable in Expo Go'));
+  mockedLibrary.getDevicePushTokenAsync.mockRejectedValue(new Error('unavailable in Expo Go'));
 
   expect(await notifications.getPushToken()).toBeNull();
 });
 
-test('a token request that is never answered ends without a token', async () => {
+test('a token request that times out resolves to null', async () => {
   jest.useFakeTimers();
-  library.getDevicePushTokenAsync.mockReturnValue(new Promise(() => {}));
+  mockedLibrary.getDevicePushTokenAsync.mockReturnValue(new Promise(() => {}));
 
   const request = notifications.getPushToken();
   await jest.runAllTimersAsync();
@@ -79,18 +80,32 @@ test.each([
   [true, 'undetermined'],
   [false, 'denied'],
 ])('status=denied with canAskAgain=%s is %s', async (canAskAgain, expectedStatus) => {
-  library.getPermissionsAsync.mockResolvedValue({ status: 'denied', granted: false, canAskAgain });
+  mockedLibrary.getPermissionsAsync.mockResolvedValue({
+    status: 'denied',
+    granted: false,
+    canAskAgain,
+  });
 
   expect(await notifications.getPermission()).toBe(expectedStatus);
 });
 
-test('the tap that started the app is reported and cleared', () => {
-  const response = { notification: { request: { content: { data: { eventId: '1' } } } } };
-  library.getLastNotificationResponse.mockReturnValue(response);
-  const listener = jest.fn();
+describe('the tap that started the app', () => {
+  beforeEach(() => {
+    const response = { notification: { request: { content: { data: { eventId: '1' } } } } };
+    mockedLibrary.getLastNotificationResponse.mockReturnValue(response);
+  });
 
-  notifications.subscribeToTaps(listener);
+  test('is reported to a new subscriber', () => {
+    const listener = jest.fn();
 
-  expect(listener).toHaveBeenCalledWith({ eventId: '1' });
-  expect(library.clearLastNotificationResponse).toHaveBeenCalled();
+    notifications.subscribeToTaps(listener);
+
+    expect(listener).toHaveBeenCalledWith({ eventId: '1' });
+  });
+
+  test('is cleared once it has been reported', () => {
+    notifications.subscribeToTaps(jest.fn());
+
+    expect(mockedLibrary.clearLastNotificationResponse).toHaveBeenCalled();
+  });
 });

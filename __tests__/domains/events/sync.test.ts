@@ -10,9 +10,8 @@ function mergeEvents(cachedEvents, sync) {
 }
 
 test('a changed event replaces its cached version and is re-sorted', () => {
-  const [first, second] = [48, 72].map((hours) =>
-    buildEvent({ startsAt: getFutureInstant(hours) }),
-  );
+  const first = buildEvent({ startsAt: getFutureInstant(48) });
+  const second = buildEvent({ startsAt: getFutureInstant(72) });
   const postponed = buildEvent({ id: first.id, startsAt: getFutureInstant(96) });
 
   expect(mergeEvents([first, second], { items: [postponed] })).toEqual([second, postponed]);
@@ -25,9 +24,8 @@ test('a removed identifier drops its event', () => {
 });
 
 test('an event is dropped a week after its end', () => {
-  const [old, recent] = [-8, -6].map((days) =>
-    buildEvent({ startsAt: getFutureInstant(days * 24) }),
-  );
+  const expired = buildEvent({ startsAt: getFutureInstant(-8 * 24) });
+  const retained = buildEvent({ startsAt: getFutureInstant(-6 * 24) });
 
-  expect(mergeEvents([old, recent], {})).toEqual([recent]);
+  expect(mergeEvents([expired, retained], {})).toEqual([retained]);
 });

@@ -1,8 +1,13 @@
 import { connectLiveSocket } from '@/domains/live/socket';
 import { FakeWebSocket } from '@testing/FakeWebSocket';
 
+const ABNORMAL_CLOSE_CODE = 1006;
+const SESSION_ENDED_CLOSE_CODE = 4401;
+
+jest.useFakeTimers();
+afterEach(() => jest.clearAllTimers());
+
 function connectSocket() {
-  jest.useFakeTimers();
   const onSessionEnded = jest.fn();
   connectLiveSocket({
     apiUrl: 'https://shirube.test',
@@ -13,7 +18,7 @@ function connectSocket() {
   return { socket: FakeWebSocket.instances[0], onSessionEnded };
 }
 
-test('the token goes in the first message and not in the URL', () => {
+test('the token is sent in the first message and not in the URL', () => {
   const { socket } = connectSocket();
 
   socket.onopen();
@@ -25,18 +30,25 @@ test('the token goes in the first message and not in the URL', () => {
 test('a lost connection is reopened', () => {
   const { socket } = connectSocket();
 
-  socket.onclose({ code: 1006 });
+  socket.onclose({ code: ABNORMAL_CLOSE_CODE });
   jest.advanceTimersByTime(2000);
 
   expect(FakeWebSocket.instances).toHaveLength(2);
 });
 
-test('an ended session is reported and not reconnected', () => {
+test('an ended session is reported', () => {
   const { socket, onSessionEnded } = connectSocket();
 
-  socket.onclose({ code: 4401 });
-  jest.runAllTimers();
+  socket.onclose({ code: SESSION_ENDED_CLOSE_CODE });
 
   expect(onSessionEnded).toHaveBeenCalled();
+});
+
+test('an ended session is not reconnected', () => {
+  const { socket } = connectSocket();
+
+  socket.onclose({ code: SESSION_ENDED_CLOSE_CODE });
+  jest.runAllTimers();
+
   expect(FakeWebSocket.instances).toHaveLength(1);
 });

@@ -23,11 +23,14 @@ test('after the day-before time, a deadline is reminded two hours ahead', () => 
   ]);
 });
 
-test('an item linked to a cancelled event has no reminder', () => {
-  const event = buildEvent({ status: 'cancelled' });
+test.each(['published', 'cancelled'] as const)(
+  'an item linked to a %s event has no reminder of its own',
+  (status) => {
+    const event = buildEvent({ status });
 
-  expect(listFireTimes({ eventId: event.id }, { events: [event] })).toEqual([]);
-});
+    expect(listFireTimes({ eventId: event.id }, { events: [event] })).toEqual([]);
+  },
+);
 
 test('an item whose event is not visible is reminded at its own time', () => {
   expect(listFireTimes({ eventId: 'withdrawn' })).toEqual([Date.parse('2030-01-12T18:00')]);

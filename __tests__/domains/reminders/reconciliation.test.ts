@@ -5,7 +5,8 @@ import { createFakeNotifications } from '@testing/fakeDevice';
 const NOW = Date.now();
 const TEXT = { title: 'Title', body: 'Body' };
 
-function buildReminder(hoursAhead: number, id = `reminder-${hoursAhead}`) {
+function buildReminder(hoursAhead: number) {
+  const id = `reminder-${hoursAhead}`;
   return { id, fireAt: NOW + hoursAhead * HOUR_MS, formatText: () => TEXT, target: {} };
 }
 
@@ -27,7 +28,7 @@ test('an unchanged reminder is not scheduled again', async () => {
   expect(adapter.schedule).toHaveBeenCalledTimes(1);
 });
 
-test('overlapping reconciliations end on the later one', async () => {
+test('of two concurrent reconciliations, the later one decides the result', async () => {
   const adapter = createFakeNotifications();
 
   await Promise.all([
@@ -40,7 +41,7 @@ test('overlapping reconciliations end on the later one', async () => {
 
 test('a reminder that is due but not yet delivered is kept', async () => {
   const adapter = createFakeNotifications();
-  await adapter.schedule(buildReminder(-0.1));
+  await adapter.schedule({ id: 'due', fireAt: NOW - 1, ...TEXT, target: {} });
 
   await reconcileReminders(adapter, []);
 

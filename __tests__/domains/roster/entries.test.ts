@@ -1,7 +1,7 @@
 import { countRecipients, searchEntries } from '@/domains/roster/entries';
 import { buildRosterEntry } from '@testing/rosterApp';
 
-const entries = [
+const ENTRIES = [
   buildRosterEntry({ displayName: 'Yui Abe', studentNo: '24L20117' }),
   buildRosterEntry({ displayName: '髙橋 さくら', studentNo: '24E10233' }),
   buildRosterEntry({ displayName: null, studentNo: null, isAccountDeleted: true }),
@@ -15,7 +15,7 @@ test.each([
   ['高橋さくら', '髙橋 さくら'],
   ['ｻｸﾗ', '髙橋 さくら'],
 ])('the search text "%s" matches only %s', (searchText, expectedName) => {
-  const matches = searchEntries(entries, searchText);
+  const matches = searchEntries(ENTRIES, searchText);
 
   expect(matches.map((entry) => entry.displayName)).toEqual([expectedName]);
 });
@@ -31,6 +31,11 @@ test('matches are ordered confirmed, waitlisted, cancelled', () => {
   expect(matches.map((entry) => entry.status)).toEqual(['attended', 'waitlisted', 'cancelled']);
 });
 
-test('cancelled reservations and deleted accounts are not recipients', () => {
-  expect(countRecipients([...entries, buildRosterEntry({ status: 'cancelled' })])).toBe(2);
+test.each([
+  ['a cancelled reservation', { status: 'cancelled' }],
+  ['a deleted account', { isAccountDeleted: true }],
+] as const)('%s is not a recipient', (_description, overrides) => {
+  const entries = [buildRosterEntry(), buildRosterEntry(), buildRosterEntry(overrides)];
+
+  expect(countRecipients(entries)).toBe(2);
 });

@@ -23,8 +23,10 @@ test('a code seen during another check-in is accepted only after it', () => {
   const gate = createScanGate();
   gate.acceptScan('first', 0);
 
-  const decisionDuring = gate.acceptScan('second', 100);
+  const isAcceptedDuring = gate.acceptScan('second', 100);
   gate.finishScan();
+  const isAcceptedAfter = gate.acceptScan('second', 200);
 
-  expect([decisionDuring, gate.acceptScan('second', 200)]).toEqual([false, true]);
+  expect(isAcceptedDuring).toBe(false);
+  expect(isAcceptedAfter).toBe(true);
 });

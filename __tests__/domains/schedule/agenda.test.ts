@@ -8,6 +8,13 @@ function listSectionDays(entries, firstDate: string) {
     .map((header) => new Date(header.key).getDate());
 }
 
+function buildEntriesOnDays(...daysOfJanuary: number[]) {
+  const items = daysOfJanuary.map((day) =>
+    buildItem({ startsAt: new Date(2030, 0, day, 10).toISOString() }),
+  );
+  return buildEntries({ items });
+}
+
 test('an event that is reserved, favourited and linked is listed once', () => {
   const event = buildEvent();
 
@@ -21,7 +28,7 @@ test('an event that is reserved, favourited and linked is listed once', () => {
   expect(entries).toHaveLength(1);
 });
 
-test('an event without a reservation, a star or a link is not listed', () => {
+test('an event that is not reserved, favourited or linked is not listed', () => {
   expect(buildEntries({ events: [buildEvent()] })).toEqual([]);
 });
 
@@ -41,12 +48,12 @@ test('an item whose event is not visible shows its own fields', () => {
   expect(buildEntries({ items: [item] })).toMatchObject([{ title: item.title, place: 'Room 2' }]);
 });
 
-test('sections start at the selected day and are in order', () => {
-  const items = [15, 9, 12].map((date) =>
-    buildItem({ startsAt: new Date(2030, 0, date, 10).toISOString() }),
-  );
+test('a day before the selected one has no section', () => {
+  expect(listSectionDays(buildEntriesOnDays(9, 12), '2030-01-10')).toEqual([12]);
+});
 
-  expect(listSectionDays(buildEntries({ items }), '2030-01-10')).toEqual([12, 15]);
+test('sections are in order of their days', () => {
+  expect(listSectionDays(buildEntriesOnDays(15, 12), '2030-01-10')).toEqual([12, 15]);
 });
 
 test('a plan in progress is listed once, under the selected day', () => {

@@ -2,7 +2,7 @@ import { listCompanyProgress, suggestCompanies } from '@/domains/schedule/compan
 import { getFutureInstant } from '@testing/factories';
 import { buildEntries, buildItem } from '@testing/scheduleFactories';
 
-function buildStep(hoursAhead: number, overrides = {}) {
+function buildCompanyItem(hoursAhead: number, overrides = {}) {
   return buildItem({ company: 'Aoba Bank', startsAt: getFutureInstant(hoursAhead), ...overrides });
 }
 
@@ -11,51 +11,54 @@ function listProgress(...items) {
 }
 
 test('spellings that differ in width, case or spacing are one company', () => {
-  const companies = listProgress(buildStep(1), buildStep(2, { company: 'ＡＯＢＡ　ｂａｎｋ' }));
+  const companies = listProgress(
+    buildCompanyItem(1),
+    buildCompanyItem(2, { company: 'ＡＯＢＡ　ｂａｎｋ' }),
+  );
 
   expect(companies.map(({ name }) => name)).toEqual(['Aoba Bank']);
 });
 
 test('the stage reached is the kind of the latest completed step', () => {
   const [company] = listProgress(
-    buildStep(-72, { kind: 'briefing' }),
-    buildStep(-48, { kind: 'aptitude_test' }),
-    buildStep(-24, { kind: 'other' }),
-    buildStep(24, { kind: 'interview' }),
+    buildCompanyItem(-72, { kind: 'briefing' }),
+    buildCompanyItem(-48, { kind: 'aptitude_test' }),
+    buildCompanyItem(-24, { kind: 'other' }),
+    buildCompanyItem(24, { kind: 'interview' }),
   );
 
   expect(company.stageReached).toBe('aptitude_test');
 });
 
 test('a completed step of kind "other" starts a company without reaching a stage', () => {
-  const [company] = listProgress(buildStep(-24, { kind: 'other' }));
+  const [company] = listProgress(buildCompanyItem(-24, { kind: 'other' }));
 
   expect(company).toMatchObject({ isStarted: true, stageReached: undefined });
 });
 
 test('a briefing after an offer leaves the stage at offer', () => {
   const [company] = listProgress(
-    buildStep(-48, { kind: 'offer' }),
-    buildStep(-24, { kind: 'briefing' }),
+    buildCompanyItem(-48, { kind: 'offer' }),
+    buildCompanyItem(-24, { kind: 'briefing' }),
   );
 
   expect(company.stageReached).toBe('offer');
 });
 
 test('an overdue deadline is still the next step', () => {
-  const deadline = buildStep(-24, { isDeadline: true });
+  const deadline = buildCompanyItem(-24, { isDeadline: true });
 
-  const [company] = listProgress(deadline, buildStep(24));
+  const [company] = listProgress(deadline, buildCompanyItem(24));
 
   expect(company.nextStep.item).toBe(deadline);
 });
 
 test('companies are ordered by their next step', () => {
   const companies = listProgress(
-    buildStep(-24, { company: 'Finished' }),
-    buildStep(-48, { company: 'Later' }),
-    buildStep(48, { company: 'Later' }),
-    buildStep(24, { company: 'Sooner' }),
+    buildCompanyItem(-24, { company: 'Finished' }),
+    buildCompanyItem(-48, { company: 'Later' }),
+    buildCompanyItem(48, { company: 'Later' }),
+    buildCompanyItem(24, { company: 'Sooner' }),
   );
 
   expect(companies.map(({ name }) => name)).toEqual(['Sooner', 'Later', 'Finished']);
@@ -63,7 +66,7 @@ test('companies are ordered by their next step', () => {
 
 test('suggestions contain the typed text', () => {
   const entries = buildEntries({
-    items: [buildStep(1), buildStep(2, { company: 'Minato Foods' })],
+    items: [buildCompanyItem(1), buildCompanyItem(2, { company: 'Minato Foods' })],
   });
 
   expect(suggestCompanies(entries, 'food')).toEqual(['Minato Foods']);

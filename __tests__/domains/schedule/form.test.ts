@@ -11,10 +11,10 @@ import { buildItem } from '@testing/scheduleFactories';
 const NOW = Date.parse('2030-01-10T09:20');
 
 test.each([
-  ['a plan today', false, '2030-01-10T00:00', '2030-01-10T10:00'],
-  ['a plan on another day', false, '2030-01-12T00:00', '2030-01-12T10:00'],
-  ['a deadline', true, '2030-01-12T00:00', '2030-01-12T23:59'],
-])('%s has a default start', (_description, isDeadline, day, expectedStart) => {
+  ['a plan today starts at the next full hour', false, '2030-01-10T00:00', '2030-01-10T10:00'],
+  ['a plan on another day starts at 10:00', false, '2030-01-12T00:00', '2030-01-12T10:00'],
+  ['a deadline is due at 23:59', true, '2030-01-12T00:00', '2030-01-12T23:59'],
+])('by default, %s', (_description, isDeadline, day, expectedStart) => {
   const item = createDraftItem(isDeadline, Date.parse(day), NOW);
 
   expect(Date.parse(item.startsAt)).toBe(Date.parse(expectedStart));
@@ -43,9 +43,9 @@ test('moving the start keeps the duration', () => {
 });
 
 test.each([
-  ['the default time is due at 23:59', '2030-01-12T10:00', '2030-01-12T23:59'],
-  ['a chosen time keeps it', '2030-01-12T12:00', '2030-01-12T12:00'],
-])('a plan that becomes a deadline with %s', (_description, start, expectedStart) => {
+  ['with the default time becomes a deadline at 23:59', '2030-01-12T10:00', '2030-01-12T23:59'],
+  ['with a chosen time keeps it as a deadline', '2030-01-12T12:00', '2030-01-12T12:00'],
+])('a plan %s', (_description, start, expectedStart) => {
   const values = getFormValues(buildItem({ startsAt: new Date(start).toISOString() }));
 
   const { startsAt } = switchDefaultTimes(values, true, NOW);

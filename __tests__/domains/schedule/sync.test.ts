@@ -25,11 +25,14 @@ const itemIdArbitrary = fc.constantFrom('a', 'b', 'c');
 const operationArbitrary = fc.oneof(
   fc.record({ type: fc.constant('save'), id: itemIdArbitrary, title: fc.string({ minLength: 1 }) }),
   fc.record({ type: fc.constant('delete'), id: itemIdArbitrary }),
-  fc.record({ type: fc.constant('network'), state: fc.constantFrom('up', 'down', 'lossy') }),
-  fc.record({ type: fc.constantFrom('restart', 'refetch', 'settle') }),
+  fc.record({
+    type: fc.constant('network'),
+    state: fc.constantFrom('online', 'offline', 'droppingResponses'),
+  }),
+  fc.record({ type: fc.constantFrom('restart', 'refetch', 'flush') }),
 );
 
-function waitUntilSettled() {
+function flushPromises() {
   return new Promise((resolve) => setImmediate(resolve));
 }
 
@@ -38,15 +41,15 @@ function getTitleById(items) {
 }
 
 /** The app's sync layer without its screens. Requests stay in flight across operations. */
-function createPhone(userId: string) {
+function createSyncClient(userId: string) {
   let stopObserving: () => void;
-  const phone = {
-    async launch() {
+  return {
+    async start() {
       await Promise.all([openCache(userId), openChangeQueue(userId)]);
       stopObserving = new QueryObserver(queryClient, savedItemsQueryOptions).subscribe(() => {});
     },
-    async kill() {
-      await waitUntilSettled();
+    async terminate() {
+      await flushPromises();
       stopObserving();
       queryClient.clear();
       closeChangeQueue();
@@ -57,18 +60,18 @@ function createPhone(userId: string) {
         useChangeQueue.getState().changes,
       ),
   };
-  return phone;
 }
 
-async function runOperations(operations) {
+/** Checks the visible items after each operation, and the server's once the queue is replayed. */
+async function assertItemsMatchEdits(operations) {
   await deleteCache();
   await AsyncStorage.clear();
   const session = buildSession();
   const api = createFakeApi(session);
-  const phone = createPhone(session.user.id);
+  const client = createSyncClient(session.user.id);
   const expectedTitleById = {};
-  await phone.launch();
-  await waitUntilSettled();
+  await client.start();
+  await flushPromises();
 
   for (const { type, id, title, state } of operations) {
     if (type === 'save') {
@@ -78,31 +81,34 @@ async function runOperations(operations) {
       delete expectedTitleById[id];
       await deleteScheduleItem(id);
     } else if (type === 'network') {
-      api.outage = state === 'down' ? 'network' : null;
-      api.isDroppingResponses = state === 'lossy';
+      api.outage = state === 'offline' ? 'network' : null;
+      api.isDroppingResponses = state === 'droppingResponses';
     } else if (type === 'restart') {
-      await phone.kill();
-      await phone.launch();
+      await client.terminate();
+      await client.start();
     } else if (type === 'refetch') {
       void queryClient.refetchQueries();
     } else {
-      await waitUntilSettled();
+      await flushPromises();
     }
     void replayChanges(HANDLERS);
-    expect(getTitleById(phone.listItems())).toEqual(expectedTitleById);
+    expect(getTitleById(client.listItems())).toEqual(expectedTitleById);
   }
 
   Object.assign(api, { outage: null, isDroppingResponses: false });
   await replayChanges(HANDLERS);
-  await waitUntilSettled();
+  await flushPromises();
   expect(useChangeQueue.getState().changes).toEqual([]);
   expect(getTitleById(api.scheduleItems.values())).toEqual(expectedTitleById);
-  expect(getTitleById(phone.listItems())).toEqual(expectedTitleById);
-  await phone.kill();
+  expect(getTitleById(client.listItems())).toEqual(expectedTitleById);
+  await client.terminate();
 }
 
-test('any sequence of edits, disconnections and restarts ends with phone and server equal', () =>
+test('no sequence of edits, disconnections and restarts loses an edit', () =>
   fc.assert(
-    fc.asyncProperty(fc.array(operationArbitrary, { maxLength: 40, size: 'max' }), runOperations),
+    fc.asyncProperty(
+      fc.array(operationArbitrary, { maxLength: 40, size: 'max' }),
+      assertItemsMatchEdits,
+    ),
     { seed: SEED, numRuns: 200 },
   ));

@@ -23,8 +23,8 @@ describe('splitByMatches', () => {
     ['a space before Latin letters', '自己 PRの例', '自己PR', ['自己 PR']],
     ['several words', 'Online interview', 'interview、online', ['Online', 'interview']],
     ['pattern characters literally', '20% off (a.b)', '% (a.', ['%', '(a.']],
-  ])('matches %s', (_name, text, query, expected) => {
-    expect(listMatches(text, query)).toEqual(expected);
+  ])('matches %s', (_description, text, query, expectedMatches) => {
+    expect(listMatches(text, query)).toEqual(expectedMatches);
   });
 
   test('matches a Latin word only from its start', () => {
@@ -36,11 +36,11 @@ describe('splitByMatches', () => {
   });
 
   test('returns segments that join to the text, also when matches overlap', () => {
-    const text = fc.string({
+    const textArbitrary = fc.string({
       unit: fc.constantFrom('a', 'B', ' ', 'é', 'ｶ', 'ﾞ', 'か', '𠮷', '㈱'),
     });
     fc.assert(
-      fc.property(text, text, (source, query) => {
+      fc.property(textArbitrary, textArbitrary, (source, query) => {
         const segments = splitByMatches(source, parseTerms(query));
         expect(segments.map((segment) => segment.text).join('')).toBe(source);
       }),

@@ -5,5 +5,7 @@ test('a query replaces an entry that differs only in width and case', () => {
 });
 
 test('a ninth query removes the oldest', () => {
-  expect(prependQuery([...'87654321'], '9')).toEqual([...'98765432']);
+  const queries = ['8', '7', '6', '5', '4', '3', '2', '1'];
+
+  expect(prependQuery(queries, '9')).toEqual(['9', '8', '7', '6', '5', '4', '3', '2']);
 });

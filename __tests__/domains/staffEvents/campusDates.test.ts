@@ -12,11 +12,15 @@ test.each([
 });
 
 test('campus midnight is the first instant of its date', () => {
-  const days = fc.date({ min: new Date(2020, 0), max: new Date(2040, 0), noInvalidDate: true });
-  const timeZones = fc.constantFrom('Asia/Tokyo', 'Europe/London', 'America/New_York');
+  const dayArbitrary = fc.date({
+    min: new Date(2020, 0),
+    max: new Date(2040, 0),
+    noInvalidDate: true,
+  });
+  const timeZoneArbitrary = fc.constantFrom('Asia/Tokyo', 'Europe/London', 'America/New_York');
 
   fc.assert(
-    fc.property(days, timeZones, (day, timeZone) => {
+    fc.property(dayArbitrary, timeZoneArbitrary, (day, timeZone) => {
       const date = day.toISOString().slice(0, 10);
       const midnight = Date.parse(getCampusMidnight(date, timeZone));
 

@@ -26,8 +26,8 @@ test.each([
   [' 30　', '30'],
   ['１，２００', '1200'],
   ['', ''],
-])('capacity "%s" is read as "%s"', (capacity, expected) => {
-  expect(parseValues({ capacity }).data?.capacity).toBe(expected);
+])('capacity "%s" is read as "%s"', (capacity, expectedCapacity) => {
+  expect(parseValues({ capacity }).data?.capacity).toBe(expectedCapacity);
 });
 
 test.each(['0', '-1', '2.5', '2,5', '1e3', '100001', 'ten'])(
@@ -41,8 +41,8 @@ test.each([
   [' meet.example.com/abc ', 'https://meet.example.com/abc'],
   ['ｈｔｔｐｓ：／／ｅｘａｍｐｌｅ．ｃｏｍ', 'https://example.com'],
   ['https://example.com/（案内）', 'https://example.com/（案内）'],
-])('link "%s" is read as "%s"', (onlineUrl, expected) => {
-  expect(parseValues({ onlineUrl }).data?.onlineUrl).toBe(expected);
+])('link "%s" is read as "%s"', (onlineUrl, expectedUrl) => {
+  expect(parseValues({ onlineUrl }).data?.onlineUrl).toBe(expectedUrl);
 });
 
 test.each(['Zoom', 'ftp://example.com', 'mailto:a@example.com', 'https://example.com/a b'])(

@@ -8,6 +8,10 @@ import {
 import { buildEvent } from '@testing/factories';
 
 const TIME_ZONE = 'Asia/Tokyo';
+const FIELDS = getEventFields(
+  buildEvent({ startsAt: '2027-03-01T04:00:00Z', hasCustomDeadline: true }),
+  TIME_ZONE,
+);
 
 test('an all-day event ends at the campus midnight after its last day', () => {
   const days = { startsAt: '2027-03-01T13:00:00+09:00', endsAt: '2027-03-02T09:00:00+09:00' };
@@ -26,24 +30,14 @@ test('an all-day event keeps its instants on a device far from the campus time z
 });
 
 test('an untouched form converts back to the fields that it started from', () => {
-  const fields = getEventFields(
-    buildEvent({ startsAt: '2027-03-01T04:00:00Z', hasCustomDeadline: true }),
-    TIME_ZONE,
-  );
+  const values = convertFieldsToValues(FIELDS, TIME_ZONE);
 
-  expect(convertValuesToFields(convertFieldsToValues(fields, TIME_ZONE), TIME_ZONE)).toEqual(
-    fields,
-  );
+  expect(convertValuesToFields(values, TIME_ZONE)).toEqual(FIELDS);
 });
 
 describe('a duplicate', () => {
-  const original = getEventFields(
-    buildEvent({ startsAt: '2027-03-01T04:00:00Z', hasCustomDeadline: true }),
-    TIME_ZONE,
-  );
-
   test('of an upcoming event is a week later, with its deadline', () => {
-    expect(buildDuplicateFields(original, Date.parse('2027-01-01'))).toMatchObject({
+    expect(buildDuplicateFields(FIELDS, Date.parse('2027-01-01'))).toMatchObject({
       startsAt: '2027-03-08T04:00:00.000Z',
       endsAt: '2027-03-08T05:00:00.000Z',
       reserveDeadline: '2027-03-07T04:00:00.000Z',
@@ -51,7 +45,7 @@ describe('a duplicate', () => {
   });
 
   test('of a past event is on the next same weekday', () => {
-    const duplicate = buildDuplicateFields(original, Date.parse('2027-04-01'));
+    const duplicate = buildDuplicateFields(FIELDS, Date.parse('2027-04-01'));
 
     expect(duplicate.startsAt).toBe('2027-04-05T04:00:00.000Z');
   });
