@@ -39,7 +39,8 @@ function getPropertyLimits(property: JsonSchema): object {
   return Object.fromEntries(keywords.filter(([keyword]) => LIMIT_KEYWORDS.includes(keyword)));
 }
 
-function mapToNonEmpty(
+/** Transforms each schema, and omits the names whose result is empty. */
+function mapSchemas(
   schemas: Record<string, JsonSchema>,
   transform: (schema: JsonSchema) => object,
 ): object {
@@ -50,9 +51,7 @@ function mapToNonEmpty(
 }
 
 function collectLimits(schemas: Record<string, JsonSchema>): object {
-  return mapToNonEmpty(schemas, (schema) =>
-    mapToNonEmpty(schema.properties ?? {}, getPropertyLimits),
-  );
+  return mapSchemas(schemas, (schema) => mapSchemas(schema.properties ?? {}, getPropertyLimits));
 }
 
 /** Describes each operation's parameters as one object schema, by `operationId`. */
