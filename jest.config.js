@@ -26,4 +26,7 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   // The first test of a file also pays for transforming the app.
   testTimeout: 120_000,
+  // Each file loads its own copy of the app, and V8 collects the old copies late. A worker would
+  // reach 2 GB, which takes longer to free than the 500 ms that Jest allows it for exiting.
+  workerIdleMemoryLimit: '512MB',
 };
