@@ -10,6 +10,11 @@ import type {
   QrScannerProps,
 } from '@/core/device/types';
 
+/** Renders nothing visible; a test finds it by its props and fires their events. */
+function PropsView(props: object) {
+  return createElement(View, props);
+}
+
 export function createFakeNotifications() {
   const fake = {
     permission: 'granted' as PermissionStatus,
@@ -20,11 +25,12 @@ export function createFakeNotifications() {
     emitTap: (_target: NotificationTarget) => {},
 
     getPermission: async () => fake.permission,
-    requestPermission: jest.fn(async () => fake.permission),
+    requestPermission: jest.fn(async (): Promise<PermissionStatus> => fake.permission),
     openSystemSettings: jest.fn(),
     listScheduled: async () => [...fake.scheduled.values()],
     schedule: jest.fn(
-      async (notification) => void fake.scheduled.set(notification.id, notification),
+      async (notification: LocalNotification): Promise<void> =>
+        void fake.scheduled.set(notification.id, notification),
     ),
     cancel: async (id: string) => void fake.scheduled.delete(id),
     clearAll: async () => fake.scheduled.clear(),
@@ -70,8 +76,8 @@ export function createFakeDevice() {
       shareFile: jest.fn(),
       deleteTemporaryFiles: jest.fn(),
     },
-    dateTimePicker: { presentation: 'inline', Picker: View },
-    WebView: View,
+    dateTimePicker: { presentation: 'inline', Picker: PropsView },
+    WebView: PropsView,
     shareText: jest.fn(),
   } satisfies DeviceAdapters;
 }

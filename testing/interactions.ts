@@ -10,7 +10,9 @@ export async function pressButton(name: string | RegExp) {
 
 export async function receiveChangeSignal(topic: string) {
   const data = JSON.stringify({ type: 'changed', topics: [topic] });
-  act(() => FakeWebSocket.instances.at(-1).onmessage({ data }));
+  const onMessage = FakeWebSocket.instances.at(-1)?.onmessage;
+  if (!onMessage) throw new Error(`no live socket is listening for topic=${topic}`);
+  act(() => onMessage({ data }));
   await advanceTime();
 }
 

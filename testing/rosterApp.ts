@@ -34,7 +34,9 @@ export function createRosterApp(entries: RosterEntry[], eventOverrides: Partial<
   app.api.mock.onGet(`${apiPath}/reservations`).reply(() => [200, { event, items: entries }]);
   app.api.mock.onPatch(/^\/reservations\//).reply(({ url, data }) => {
     const index = entries.findIndex(({ id }) => url?.endsWith(id));
-    entries[index] = { ...entries[index], status: JSON.parse(data).status };
+    const entry = entries[index];
+    if (!entry) return [404, { code: 'reservation_not_found' }];
+    entries[index] = { ...entry, status: JSON.parse(data).status };
     return [200, entries[index]];
   });
   return {
