@@ -4,7 +4,7 @@ import re
 import unicodedata
 from collections.abc import Sequence
 
-from sqlalchemy import Text, func, or_, select, union
+from sqlalchemy import Text, any_, func, or_, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shirube.members.schemas import MAX_SEARCH_RESULTS, MemberRead, MemberSearchResult
@@ -43,8 +43,10 @@ async def list_matching_users(session: AsyncSession, terms: list[str]) -> Sequen
         select(User.id).where(is_exact_match),
         select(User.id).order_by(*NAME_ORDER).limit(SCANNED_USER_COUNT),
     )
+    # An array, because PostgreSQL plans IN as a join that scans every user.
+    is_leading = User.id == any_(func.array(leading_ids.scalar_subquery()))
     conditions = [match_text(User.search_text, term) for term in terms]
-    users = (await session.scalars(statement.where(User.id.in_(leading_ids), *conditions))).all()
+    users = (await session.scalars(statement.where(is_leading, *conditions))).all()
     if len(users) > MAX_SEARCH_RESULTS:
         return users
     conditions = [match_indexed_text(User.search_text, term) for term in terms]
