@@ -3,6 +3,10 @@ import moment, { type MomentInput } from 'moment';
 
 import type { common } from './i18n/locales/common';
 
+/** A calendar date as the API and route parameters write it. */
+export const ISO_DATE_FORMAT = 'YYYY-MM-DD';
+export const DAYS_PER_WEEK = 7;
+
 type DateFormat = keyof typeof common.en.dateFormats;
 
 /** Formats in the app's language and the device's time zone. */

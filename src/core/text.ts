@@ -1,3 +1,6 @@
+const HIRAGANA = /[ぁ-ゖ]/g;
+const KATAKANA_OFFSET = 'ァ'.charCodeAt(0) - 'ぁ'.charCodeAt(0);
+
 /** Counts code points, as the server does: "𠮷" is one character but two UTF-16 units. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;
@@ -11,6 +14,12 @@ export function normalizeText(text: string): string {
 /** Converts to half-width upper case without whitespace, e.g. for a student number. */
 export function normalizeIdentifier(text: string): string {
   return text.normalize('NFKC').toUpperCase().replace(/\s/g, '');
+}
+
+export function convertToKatakana(text: string): string {
+  return text.replace(HIRAGANA, (kana) =>
+    String.fromCharCode(kana.charCodeAt(0) + KATAKANA_OFFSET),
+  );
 }
 
 /** Joins the parts that are present with a middle dot. */

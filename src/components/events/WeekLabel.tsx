@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { countCalendarDays, formatDate } from '@/core/dates';
-
-const DAYS_PER_WEEK = 7;
+import { countCalendarDays, DAYS_PER_WEEK, formatDate } from '@/core/dates';
 
 interface WeekLabelProps {
   weekStart: number;

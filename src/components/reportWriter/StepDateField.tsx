@@ -9,9 +9,9 @@ import { Field, useControlStyles } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { formatDate } from '@/core/dates';
+import { formatDate, ISO_DATE_FORMAT } from '@/core/dates';
 import type { ReportFormValues } from '@/domains/reports/form';
-import { findPreviousDate, STEP_DATE_FORMAT } from '@/domains/reports/steps';
+import { findPreviousDate } from '@/domains/reports/steps';
 
 interface StepDateFieldProps {
   index: number;
@@ -36,7 +36,7 @@ export function StepDateField({ index, onChanged }: StepDateFieldProps) {
   }
 
   function changeDate(date: Date) {
-    field.onChange(moment(date).format(STEP_DATE_FORMAT));
+    field.onChange(moment(date).format(ISO_DATE_FORMAT));
     onChanged();
   }
 

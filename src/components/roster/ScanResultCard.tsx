@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
@@ -8,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/core/text';
 import { useColors } from '@/core/theme';
+import { useAnnouncement } from '@/core/useAnnouncement';
 import { radius, size, spacing, type Tone } from '@/tokens';
 
 export interface ScanResultCardProps {
@@ -23,9 +23,7 @@ export interface ScanResultCardProps {
 export function ScanResultCard(props: ScanResultCardProps) {
   const { icon, tone, title, name, details, message, action } = props;
   const colors = useColors();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(joinDetails(title, name));
-  }, [title, name]);
+  useAnnouncement(joinDetails(title, name));
 
   return (
     <Box gap="md" style={[styles.card, { backgroundColor: colors.tones[tone].tint }]}>

@@ -11,16 +11,10 @@ import { DateTimePrompt } from '@/components/ui/DateTimePrompt';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { formatDate } from '@/core/dates';
+import { DAYS_PER_WEEK, formatDate } from '@/core/dates';
 import { useIsCompact } from '@/core/theme';
 import { type AgendaEntry, listEntriesBetween } from '@/domains/schedule/agenda';
-import {
-  addDays,
-  DAYS_PER_WEEK,
-  getDay,
-  getWeekStart,
-  listWeekDays,
-} from '@/domains/schedule/days';
+import { addDays, getDay, getWeekStart, listWeekDays } from '@/domains/schedule/days';
 import { size, spacing } from '@/tokens';
 
 import { DayCell } from './DayCell';

@@ -1,8 +1,15 @@
-import { type AxiosError, type AxiosResponse, CanceledError, create, isCancel } from 'axios';
+import {
+  type AxiosError,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  CanceledError,
+  create,
+  isCancel,
+} from 'axios';
 
 import { reportOutage } from '@/core/connectivity';
 
-import { ApiError } from './errors';
+import { ApiError, hasErrorCode } from './errors';
 import type { ItemList, Schemas } from './types';
 
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -25,8 +32,24 @@ export function getAuthorizationHeader(): string | undefined {
   return credentials ? `Bearer ${credentials.sessionToken}` : undefined;
 }
 
-export async function fetchItems<Item>(path: string, params?: object): Promise<Item[]> {
-  return (await httpClient.get<ItemList<Item>>(path, { params })).data.items;
+export async function fetchData<Data>(path: string, config?: AxiosRequestConfig): Promise<Data> {
+  return (await httpClient.get<Data>(path, config)).data;
+}
+
+export async function fetchItems<Item>(path: string): Promise<Item[]> {
+  return (await fetchData<ItemList<Item>>(path)).items;
+}
+
+/**
+ * Treats the refusal `notFoundCode` as a success: another user deleted the resource, or an earlier
+ * attempt did and its response was lost.
+ */
+export async function deleteIfExists(path: string, notFoundCode: string): Promise<void> {
+  try {
+    await httpClient.delete(path);
+  } catch (error) {
+    if (!hasErrorCode(error, notFoundCode)) throw error;
+  }
 }
 
 function usesCurrentSession(response: AxiosResponse): boolean {

@@ -1,6 +1,6 @@
 import { type InfiniteData, type QueryKey, useQuery } from '@tanstack/react-query';
 
-import { httpClient } from '@/core/api/httpClient';
+import { fetchData } from '@/core/api/httpClient';
 import type { ItemList } from '@/core/api/types';
 
 import { queryClient, updateQueryData } from './queryClient';
@@ -47,7 +47,7 @@ export function useItemDetail<Item extends { id: string }>(
   const { id, queryKey, path, listsQueryKey } = options;
   const { data, error, refetch, dataUpdatedAt } = useQuery({
     queryKey,
-    queryFn: async () => (await httpClient.get<Item>(path)).data,
+    queryFn: () => fetchData<Item>(path),
     staleTime: 0,
     meta: { persistence: 'evictable' },
   });

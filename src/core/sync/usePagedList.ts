@@ -1,7 +1,7 @@
 import { type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { httpClient } from '@/core/api/httpClient';
+import { fetchData } from '@/core/api/httpClient';
 
 import type { QueryState } from './queryState';
 
@@ -38,8 +38,8 @@ export function usePagedList<Item extends { id: string }>(
   const { data, error, refetch, dataUpdatedAt, isFetchingNextPage, hasNextPage, fetchNextPage } =
     useInfiniteQuery({
       queryKey,
-      queryFn: async ({ pageParam }) =>
-        (await httpClient.get<Page<Item>>(path, { params: { ...params, ...pageParam } })).data,
+      queryFn: ({ pageParam }) =>
+        fetchData<Page<Item>>(path, { params: { ...params, ...pageParam } }),
       initialPageParam: {} as object,
       getNextPageParam: getNextPageParams,
       meta: { persistence: isPersisted ? 'evictable' : undefined },

@@ -1,5 +1,4 @@
-import { hasErrorCode } from '@/core/api/errors';
-import { httpClient } from '@/core/api/httpClient';
+import { deleteIfExists, fetchData, httpClient } from '@/core/api/httpClient';
 import { queryClient } from '@/core/sync/queryClient';
 
 import type { MessageValues } from './form';
@@ -32,16 +31,12 @@ export async function updateMessage(
 }
 
 export async function reloadMessage(messageId: string): Promise<AdvisorMessage> {
-  const response = await httpClient.get<AdvisorMessage>(`/advisor-messages/${messageId}`);
-  return storeMessage(response.data);
+  return storeMessage(await fetchData<AdvisorMessage>(`/advisor-messages/${messageId}`));
 }
 
 export async function deleteDraft(messageId: string): Promise<void> {
   try {
-    await httpClient.delete(`/advisor-messages/${messageId}`);
-  } catch (error) {
-    // Another user or an attempt whose response was lost has already deleted it.
-    if (!hasErrorCode(error, 'advisor_message_not_found')) throw error;
+    await deleteIfExists(`/advisor-messages/${messageId}`, 'advisor_message_not_found');
   } finally {
     void queryClient.invalidateQueries({ queryKey: MESSAGE_LISTS_QUERY_KEY });
   }

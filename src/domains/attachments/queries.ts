@@ -1,8 +1,7 @@
 /** `parentPath` is the API path of an event or an advisor message, such as `/events/<id>`. */
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { hasErrorCode } from '@/core/api/errors';
-import { fetchItems, httpClient } from '@/core/api/httpClient';
+import { deleteIfExists, fetchItems, httpClient } from '@/core/api/httpClient';
 import type { FileAdapter } from '@/core/device/types';
 import { updateQueryData } from '@/core/sync/queryClient';
 import { TRANSFER_TIMEOUT_MS } from '@/domains/files/transfer';
@@ -43,12 +42,7 @@ export async function pickAndUploadAttachment(
 }
 
 export async function deleteAttachment(parentPath: string, attachment: Attachment): Promise<void> {
-  try {
-    await httpClient.delete(getAttachmentPath(parentPath, attachment));
-  } catch (error) {
-    // A colleague deleted it, or an earlier attempt succeeded although its response was lost.
-    if (!hasErrorCode(error, 'attachment_not_found')) throw error;
-  }
+  await deleteIfExists(getAttachmentPath(parentPath, attachment), 'attachment_not_found');
   await updateQueryData<Attachment[]>(getAttachmentsQueryKey(parentPath), (attachments) =>
     attachments.filter(({ id }) => id !== attachment.id),
   );

@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { httpClient } from '@/core/api/httpClient';
+import { fetchData, httpClient } from '@/core/api/httpClient';
 import type { Schemas } from '@/core/api/types';
 import { updateQueryData } from '@/core/sync/queryClient';
 
@@ -13,7 +13,7 @@ const QUERY_KEY = ['calendarSubscription'];
 export function useCalendarSubscription(): UseQueryResult<CalendarSubscription> {
   return useQuery({
     queryKey: QUERY_KEY,
-    queryFn: async () => (await httpClient.get<CalendarSubscription>(PATH)).data,
+    queryFn: () => fetchData<CalendarSubscription>(PATH),
   });
 }
 

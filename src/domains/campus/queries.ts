@@ -1,7 +1,7 @@
 /** Settings of the deployment: its configuration and its feature flags. */
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { httpClient } from '@/core/api/httpClient';
+import { fetchData, httpClient } from '@/core/api/httpClient';
 import type { Schemas } from '@/core/api/types';
 import { useDependencies } from '@/core/dependencies';
 import { updateQueryData } from '@/core/sync/queryClient';
@@ -25,7 +25,7 @@ export const FEATURES = Object.keys(DEFAULT_FLAGS) as Feature[];
 export function useFlagsQuery(): UseQueryResult<Flags> {
   return useQuery({
     queryKey: FLAGS_QUERY_KEY,
-    queryFn: async () => (await httpClient.get<Flags>('/flags')).data,
+    queryFn: () => fetchData<Flags>('/flags'),
     meta: { persistence: 'essential' },
     // Many screens read the flags; a foreground, a reconnection or a live update refreshes them.
     staleTime: Infinity,
@@ -44,7 +44,7 @@ export async function setFlag(feature: Feature, enabled: boolean): Promise<void>
 export function useCampusConfig(): CampusConfig | undefined {
   return useQuery({
     queryKey: ['config'],
-    queryFn: async () => (await httpClient.get<CampusConfig>('/config')).data,
+    queryFn: () => fetchData<CampusConfig>('/config'),
     meta: { persistence: 'essential' },
     staleTime: Infinity,
   }).data;

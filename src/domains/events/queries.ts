@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { httpClient } from '@/core/api/httpClient';
+import { fetchData } from '@/core/api/httpClient';
 import type { Schemas } from '@/core/api/types';
 import { queryClient } from '@/core/sync/queryClient';
 import { type QueryState, withoutRefusedData } from '@/core/sync/queryState';
@@ -16,10 +16,10 @@ export const CONSOLE_QUERY_KEY = [...EVENTS_QUERY_KEY, 'console'];
 
 async function syncEvents(): Promise<EventCache> {
   const cache = queryClient.getQueryData<EventCache>(EVENTS_QUERY_KEY);
-  const response = await httpClient.get<Schemas['EventSync']>('/events', {
+  const sync = await fetchData<Schemas['EventSync']>('/events', {
     params: { updatedSince: cache?.syncedAt },
   });
-  return mergeEventSync(cache?.events ?? [], response.data, Date.now());
+  return mergeEventSync(cache?.events ?? [], sync, Date.now());
 }
 
 function selectEvents(cache: EventCache): CampusEvent[] {
@@ -37,13 +37,17 @@ export function useEvents(): UseQueryResult<CampusEvent[]> {
   });
 }
 
+export function fetchEvent(eventId: string): Promise<CampusEvent> {
+  return fetchData(`/events/${eventId}`);
+}
+
 /** Reads the synced list, and asks the server only for an event that is not in it. */
 export function useEvent(eventId: string): QueryState<CampusEvent> {
   const eventsQuery = useEvents();
   const syncedEvent = eventsQuery.data?.find((event) => event.id === eventId);
   const detailQuery = useQuery({
     queryKey: [...EVENTS_QUERY_KEY, eventId],
-    queryFn: async () => (await httpClient.get<CampusEvent>(`/events/${eventId}`)).data,
+    queryFn: () => fetchEvent(eventId),
     enabled: !syncedEvent,
     meta: { persistence: 'evictable' },
   });

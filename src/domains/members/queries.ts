@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { fetchItems, httpClient } from '@/core/api/httpClient';
+import { fetchData, fetchItems, httpClient } from '@/core/api/httpClient';
 import type { Schemas } from '@/core/api/types';
 import { useDebouncedText } from '@/core/debounce';
 import { queryClient } from '@/core/sync/queryClient';
@@ -17,11 +17,8 @@ const MEMBERS_QUERY_KEY = ['members'];
 
 async function fetchMembers(query: string, signal: AbortSignal): Promise<MemberList> {
   if (query === '') return { query, items: await fetchItems<Member>('/members'), hasMore: false };
-  const response = await httpClient.get<SearchResult>('/members/search', {
-    params: { query },
-    signal,
-  });
-  return { query, ...response.data };
+  const result = await fetchData<SearchResult>('/members/search', { params: { query }, signal });
+  return { query, ...result };
 }
 
 /** The users who match `input` once typing pauses, or the staff and advisors while it is empty. */

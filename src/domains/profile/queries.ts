@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { httpClient } from '@/core/api/httpClient';
+import { fetchData, httpClient } from '@/core/api/httpClient';
 import type { Schemas } from '@/core/api/types';
 import { useIsOffline } from '@/core/connectivity';
 import { useDevice } from '@/core/dependencies';
@@ -36,7 +36,7 @@ export function useProfileSync(): void {
   const serverLocale = useSessionStore((state) => state.session?.user.locale);
   const { data: user } = useQuery({
     queryKey: PROFILE_QUERY_KEY,
-    queryFn: async () => (await httpClient.get<User>('/me')).data,
+    queryFn: () => fetchData<User>('/me'),
   });
 
   useEffect(() => {

@@ -1,8 +1,8 @@
 /** The signed-in user's reports, in every status. */
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { ApiError, hasErrorCode } from '@/core/api/errors';
-import { fetchItems, httpClient } from '@/core/api/httpClient';
+import { ApiError } from '@/core/api/errors';
+import { deleteIfExists, fetchItems, httpClient } from '@/core/api/httpClient';
 import { updateQueryData } from '@/core/sync/queryClient';
 import type { QueryState } from '@/core/sync/queryState';
 
@@ -57,12 +57,7 @@ export async function withdrawReport(reportId: string): Promise<void> {
 }
 
 export async function deleteReport(userId: string, reportId: string): Promise<void> {
-  try {
-    await httpClient.delete(`/reports/${reportId}`);
-  } catch (error) {
-    // An earlier attempt succeeded although its response was lost.
-    if (!hasErrorCode(error, 'report_not_found')) throw error;
-  }
+  await deleteIfExists(`/reports/${reportId}`, 'report_not_found');
   await deleteLocalEdit(userId, reportId);
   await storeOwnReport(reportId, null);
   invalidatePublishedReports();

@@ -1,7 +1,7 @@
 /** Published reports, as every reader sees them. */
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { httpClient } from '@/core/api/httpClient';
+import { fetchData } from '@/core/api/httpClient';
 import { queryClient } from '@/core/sync/queryClient';
 import { type ItemDetail, useItemDetail } from '@/core/sync/useItemDetail';
 import { type PagedList, usePagedList } from '@/core/sync/usePagedList';
@@ -59,8 +59,7 @@ export function useReportTimeline(filter: ReportFilter): UseQueryResult<ReportTi
   const readerGradYear = useUser().gradYear;
   return useQuery({
     queryKey: [...PUBLISHED_QUERY_KEY, 'timeline', filter, readerGradYear],
-    queryFn: async () =>
-      (await httpClient.get<ReportTimeline>('/reports/timeline', { params: filter })).data,
+    queryFn: () => fetchData<ReportTimeline>('/reports/timeline', { params: filter }),
     meta: { persistence: 'evictable' },
   });
 }

@@ -1,7 +1,5 @@
 import type { ReportStep } from './types';
 
-export const STEP_DATE_FORMAT = 'YYYY-MM-DD';
-
 export const EMPTY_STEP: ReportStep = { kind: 'other', date: null, place: '', action: '' };
 
 /** The date of the nearest dated step before `index`. */

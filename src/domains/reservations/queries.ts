@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { hasErrorCode } from '@/core/api/errors';
-import { fetchItems, httpClient } from '@/core/api/httpClient';
+import { deleteIfExists, fetchItems, httpClient } from '@/core/api/httpClient';
 import type { Schemas } from '@/core/api/types';
 import { queryClient, updateQueryData } from '@/core/sync/queryClient';
 import { useFlags } from '@/domains/campus/queries';
@@ -68,12 +68,7 @@ export async function reserveEvent(
 }
 
 export async function cancelReservation(eventId: string): Promise<void> {
-  try {
-    await httpClient.delete(`/events/${eventId}/reservation`);
-  } catch (error) {
-    // An earlier attempt succeeded although its response was lost.
-    if (!hasErrorCode(error, 'reservation_not_found')) throw error;
-  }
+  await deleteIfExists(`/events/${eventId}/reservation`, 'reservation_not_found');
   await storeReservation(eventId, null);
   void queryClient.invalidateQueries({ queryKey: EVENTS_QUERY_KEY });
 }

@@ -1,5 +1,5 @@
 import type { Schemas } from '@/core/api/types';
-import { normalizeIdentifier } from '@/core/text';
+import { convertToKatakana, normalizeIdentifier } from '@/core/text';
 import { hasStarted } from '@/domains/events/availability';
 import type { CampusEvent } from '@/domains/events/types';
 
@@ -15,8 +15,6 @@ export interface Roster {
 export const ROSTER_GROUPS = ['confirmed', 'waitlisted', 'cancelled'] as const;
 export type RosterGroup = (typeof ROSTER_GROUPS)[number];
 
-const KATAKANA = /[ァ-ヶ]/g;
-const KATAKANA_OFFSET = 'ァ'.charCodeAt(0) - 'ぁ'.charCodeAt(0);
 // Variants that are common in family names, and that NFKC leaves unchanged.
 const STANDARD_KANJI: Record<string, string> = {
   髙: '高',
@@ -64,10 +62,8 @@ export function canMarkRemainingNoShow({ event, entries }: Roster, now: number):
 }
 
 function normalizeForSearch(text: string): string {
-  const hiraganaText = normalizeIdentifier(text).replace(KATAKANA, (character) =>
-    String.fromCharCode(character.charCodeAt(0) - KATAKANA_OFFSET),
-  );
-  return Array.from(hiraganaText, (character) => STANDARD_KANJI[character] ?? character).join('');
+  const foldedText = convertToKatakana(normalizeIdentifier(text));
+  return Array.from(foldedText, (character) => STANDARD_KANJI[character] ?? character).join('');
 }
 
 /** The entries whose name or student number contains every word of `searchText`, by group. */

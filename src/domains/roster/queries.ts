@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { httpClient } from '@/core/api/httpClient';
+import { fetchData, httpClient } from '@/core/api/httpClient';
 import type { Schemas } from '@/core/api/types';
 import { queryClient, updateQueryData } from '@/core/sync/queryClient';
 import { CONSOLE_QUERY_KEY } from '@/domains/events/queries';
@@ -16,8 +16,7 @@ function convertToRoster({ event, items }: Schemas['Roster']): Roster {
 }
 
 async function fetchRoster(eventId: string): Promise<Roster> {
-  const response = await httpClient.get<Schemas['Roster']>(`/events/${eventId}/reservations`);
-  return convertToRoster(response.data);
+  return convertToRoster(await fetchData<Schemas['Roster']>(`/events/${eventId}/reservations`));
 }
 
 /** Holds other people's data, so it has no `meta.persistence`. */

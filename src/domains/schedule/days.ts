@@ -1,9 +1,7 @@
 /** A day is represented by its first instant in the device's time zone, in milliseconds. */
 import moment from 'moment';
 
-import { countCalendarDays } from '@/core/dates';
-
-export const DAYS_PER_WEEK = 7;
+import { countCalendarDays, DAYS_PER_WEEK } from '@/core/dates';
 
 export function getDay(instant: number): number {
   // Runs twice per agenda entry, and is much cheaper than moment's startOf.

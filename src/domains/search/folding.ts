@@ -1,10 +1,10 @@
 /** Mirrors the server's SQL function normalize_search_text and its splitting of a query. */
 
+import { convertToKatakana } from '@/core/text';
+
 // A character with the accents and voicing marks that follow it, such as the half-width "ｶﾞ".
 const CLUSTER = /[^][\u0300-\u036f\u3099\u309a\uff9e\uff9f]*/gu;
 const LATIN_ACCENT = /[\u0300-\u036f]/g;
-const HIRAGANA = /[ぁ-ゖ]/g;
-const KATAKANA_OFFSET = 'ァ'.charCodeAt(0) - 'ぁ'.charCodeAt(0);
 const WORD = /[^\s,，、､・･"“”「」]+/g;
 
 export interface TextRange {
@@ -22,16 +22,12 @@ interface FoldedText {
 const foldedByCluster = new Map<string, string>();
 
 function foldCluster(cluster: string): string {
-  const folded =
-    foldedByCluster.get(cluster) ??
-    cluster
-      .normalize('NFKD')
-      .replace(LATIN_ACCENT, '')
-      .normalize('NFC')
-      .toLowerCase()
-      .replace(HIRAGANA, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_OFFSET))
-      .replace(/[‘’]/g, "'")
-      .replace(/[“”]/g, '"');
+  const cached = foldedByCluster.get(cluster);
+  if (cached !== undefined) return cached;
+  const unaccented = cluster.normalize('NFKD').replace(LATIN_ACCENT, '').normalize('NFC');
+  const folded = convertToKatakana(unaccented.toLowerCase())
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"');
   foldedByCluster.set(cluster, folded);
   return folded;
 }

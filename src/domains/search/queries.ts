@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { PARAMETER_LIMITS } from '@/core/api/generated/fieldLimits';
-import { httpClient } from '@/core/api/httpClient';
+import { fetchData } from '@/core/api/httpClient';
 import type { Schemas } from '@/core/api/types';
 import { useIsOffline } from '@/core/connectivity';
 import { useDebouncedText } from '@/core/debounce';
@@ -34,11 +34,8 @@ export function useSearch(query: string): QueryState<SearchResponse> {
   return useQuery({
     queryKey: ['search', query],
     queryFn: async ({ signal }): Promise<SearchResponse> => {
-      const response = await httpClient.get<Schemas['SearchResults']>('/search', {
-        params: { query },
-        signal,
-      });
-      return { query, results: response.data };
+      const config = { params: { query }, signal };
+      return { query, results: await fetchData<Schemas['SearchResults']>('/search', config) };
     },
     enabled: useDebouncedText(query) === query && !isOffline,
     placeholderData: isOffline ? undefined : keepPreviousData,

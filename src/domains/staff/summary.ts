@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { hasErrorCode } from '@/core/api/errors';
-import { httpClient } from '@/core/api/httpClient';
+import { fetchData } from '@/core/api/httpClient';
 import type { Schemas } from '@/core/api/types';
 import { queryClient } from '@/core/sync/queryClient';
 import { useRefetchOnScreenFocus } from '@/core/sync/useRefetchOnScreenFocus';
@@ -15,7 +15,7 @@ const SUMMARY_QUERY_KEY = [...CONSOLE_QUERY_KEY, 'summary'];
 
 async function fetchSummary(): Promise<ConsoleSummary> {
   try {
-    return (await httpClient.get<ConsoleSummary>('/console/summary')).data;
+    return await fetchData<ConsoleSummary>('/console/summary');
   } catch (error) {
     // The role was revoked; the refreshed profile removes the console.
     if (hasErrorCode(error, 'forbidden')) {

@@ -1,7 +1,7 @@
 /** Calendar dates (YYYY-MM-DD) in the campus time zone, which may differ from the device's. */
 import moment from 'moment';
 
-export const DATE_FORMAT = 'YYYY-MM-DD';
+import { ISO_DATE_FORMAT } from '@/core/dates';
 
 /** An IANA name. While the configuration has not loaded it is undefined: the device's zone. */
 export type TimeZone = string | undefined;
@@ -24,11 +24,11 @@ function getWallClockTime(instant: number, timeZone: TimeZone): number {
 }
 
 export function getCampusDate(instant: number, timeZone: TimeZone): string {
-  return moment.utc(getWallClockTime(instant, timeZone)).format(DATE_FORMAT);
+  return moment.utc(getWallClockTime(instant, timeZone)).format(ISO_DATE_FORMAT);
 }
 
 export function getCampusMidnight(date: string, timeZone: TimeZone): string {
-  const utcMidnight = moment.utc(date, DATE_FORMAT).valueOf();
+  const utcMidnight = moment.utc(date, ISO_DATE_FORMAT).valueOf();
   const getUtcOffset = (instant: number) => getWallClockTime(instant, timeZone) - instant;
   // The offset is read twice because it can change between UTC midnight and campus midnight.
   const estimate = utcMidnight - getUtcOffset(utcMidnight);

@@ -1,9 +1,10 @@
 /** Conversions between an event, the values of its form and the fields of a request. */
 import moment from 'moment';
 
+import { ISO_DATE_FORMAT } from '@/core/dates';
 import type { CampusEvent, HostBody } from '@/domains/events/types';
 
-import { DATE_FORMAT, getCampusDate, getCampusMidnight, type TimeZone } from './campusDates';
+import { getCampusDate, getCampusMidnight, type TimeZone } from './campusDates';
 import type { EventFields } from './fields';
 import { getDefaultDeadline, isReservableHost } from './rules';
 
@@ -44,8 +45,8 @@ export function getRequestRange(values: TimeValues, timeZone: TimeZone): TimeRan
   const { allDay, startsAt, endsAt } = values;
   if (!allDay) return { startsAt, endsAt };
   return {
-    startsAt: getCampusMidnight(moment(startsAt).format(DATE_FORMAT), timeZone),
-    endsAt: getCampusMidnight(moment(endsAt).add(1, 'day').format(DATE_FORMAT), timeZone),
+    startsAt: getCampusMidnight(moment(startsAt).format(ISO_DATE_FORMAT), timeZone),
+    endsAt: getCampusMidnight(moment(endsAt).add(1, 'day').format(ISO_DATE_FORMAT), timeZone),
   };
 }
 

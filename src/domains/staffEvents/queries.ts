@@ -1,12 +1,16 @@
 import { type InfiniteData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { hasErrorCode } from '@/core/api/errors';
-import { httpClient } from '@/core/api/httpClient';
+import { deleteIfExists, httpClient } from '@/core/api/httpClient';
 import type { ItemList, Schemas } from '@/core/api/types';
 import { queryClient } from '@/core/sync/queryClient';
 import type { QueryState } from '@/core/sync/queryState';
 import { type PagedList, usePagedList } from '@/core/sync/usePagedList';
-import { CONSOLE_QUERY_KEY, EVENTS_QUERY_KEY, useEvents } from '@/domains/events/queries';
+import {
+  CONSOLE_QUERY_KEY,
+  EVENTS_QUERY_KEY,
+  fetchEvent,
+  useEvents,
+} from '@/domains/events/queries';
 import type { CampusEvent } from '@/domains/events/types';
 
 import type { EventFields } from './fields';
@@ -44,10 +48,6 @@ function listCachedConsoleEvents(): ConsoleEvent[] {
 export function useIsDraftDeletable(eventId: string): boolean {
   const drafts = useConsoleEvents('drafts').data;
   return drafts?.find(({ id }) => id === eventId)?.isDeletable ?? true;
-}
-
-export async function fetchEvent(eventId: string): Promise<CampusEvent> {
-  return (await httpClient.get<CampusEvent>(`/events/${eventId}`)).data;
 }
 
 /** The most recent copy of the event: from its own query, a console list or the synced list. */
@@ -100,12 +100,7 @@ export function updateEvent(eventId: string, changes: EventUpdate): Promise<void
 }
 
 export async function deleteDraft(eventId: string): Promise<void> {
-  try {
-    await httpClient.delete(`/events/${eventId}`);
-  } catch (error) {
-    // An earlier attempt succeeded although its response was lost.
-    if (!hasErrorCode(error, 'event_not_found')) throw error;
-  }
+  await deleteIfExists(`/events/${eventId}`, 'event_not_found');
   invalidateEvents();
 }
 

@@ -6,6 +6,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { hasErrorCode } from '@/core/api/errors';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { useCampusConfig } from '@/domains/campus/queries';
+import { fetchEvent } from '@/domains/events/queries';
 import type { CampusEvent } from '@/domains/events/types';
 
 import {
@@ -22,13 +23,7 @@ import {
   type EventValues,
   getEventFields,
 } from './formValues';
-import {
-  type ChangePreview,
-  createDraft,
-  fetchEvent,
-  previewChanges,
-  updateEvent,
-} from './queries';
+import { type ChangePreview, createDraft, previewChanges, updateEvent } from './queries';
 
 /** What an edit is compared with. `event` is null until the event exists on the server. */
 interface EditBase {

@@ -17,10 +17,10 @@ import { QueryFallback } from '@/components/ui/QueryFallback';
 import { screenStyles } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useNow } from '@/core/clock';
-import { formatDate } from '@/core/dates';
+import { DAYS_PER_WEEK, formatDate, ISO_DATE_FORMAT } from '@/core/dates';
 import { usePullToRefresh } from '@/core/sync/usePullToRefresh';
 import { listEntriesBetween } from '@/domains/schedule/agenda';
-import { addDays, DAYS_PER_WEEK, getDay } from '@/domains/schedule/days';
+import { addDays, getDay } from '@/domains/schedule/days';
 import { useSavedItemsQuery } from '@/domains/schedule/queries';
 import { useAgenda, useUnloadedAgendaQuery } from '@/domains/schedule/useAgenda';
 
@@ -57,7 +57,7 @@ export default function ScheduleScreen() {
   ).length;
 
   function openNewItem() {
-    const date = moment(view === 'agenda' ? selectedDay : today).format(moment.HTML5_FMT.DATE);
+    const date = moment(view === 'agenda' ? selectedDay : today).format(ISO_DATE_FORMAT);
     router.push(`/schedule-items/new?date=${date}`);
   }
 
