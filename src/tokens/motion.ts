@@ -1,3 +1,3 @@
 export const duration = { fast: 120, normal: 240, pulse: 900 };
 
-export const opacity = { pressed: 0.6, disabled: 0.6, pulse: 0.45 };
+export const opacity = { pressed: 0.6, disabled: 0.6, pulse: 0.6 };

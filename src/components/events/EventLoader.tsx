@@ -1,12 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DetailScreen } from '@/components/ui/DetailScreen';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { QueryFallback } from '@/components/ui/QueryFallback';
-import { goBack } from '@/core/navigation';
+import { FallbackScreen } from '@/components/shell/FallbackScreen';
+import { UnavailableScreen } from '@/components/shell/UnavailableScreen';
 import { useFlags } from '@/domains/campus/queries';
 import { useEvent } from '@/domains/events/queries';
 import type { CampusEvent } from '@/domains/events/types';
@@ -18,19 +15,6 @@ export function EventLoader({ children }: { children(event: CampusEvent): ReactN
   const query = useEvent(id);
   // The cached event stops syncing while the feature is disabled, so it may be out of date.
   const isEnabled = useFlags().events;
-  if (isEnabled && query.data) return children(query.data);
-  return (
-    <DetailScreen>
-      {isEnabled ? (
-        <QueryFallback query={query} shape="detail" />
-      ) : (
-        <EmptyState
-          icon={Pause}
-          tone="neutral"
-          title={t('common.errors.feature_disabled')}
-          action={{ label: t('common.back'), onPress: goBack }}
-        />
-      )}
-    </DetailScreen>
-  );
+  if (!isEnabled) return <UnavailableScreen reason={t('common.errors.feature_disabled')} />;
+  return query.data ? children(query.data) : <FallbackScreen query={query} shape="detail" />;
 }

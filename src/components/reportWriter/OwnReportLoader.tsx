@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { DetailScreen } from '@/components/ui/DetailScreen';
-import { QueryFallback } from '@/components/ui/QueryFallback';
+import { FallbackScreen } from '@/components/shell/FallbackScreen';
 import { useOwnReport } from '@/domains/reports/ownReports';
 import type { OwnReport } from '@/domains/reports/types';
 
@@ -11,9 +10,5 @@ export function OwnReportLoader({ children }: { children(report: OwnReport): Rea
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useOwnReport(id);
   if (query.data) return children(query.data);
-  return (
-    <DetailScreen>
-      <QueryFallback query={query} shape="detail" />
-    </DetailScreen>
-  );
+  return <FallbackScreen query={query} shape="detail" />;
 }

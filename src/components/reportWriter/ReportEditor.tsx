@@ -41,7 +41,7 @@ export function ReportEditor({ report }: { report: OwnReport | null }) {
   if (localEdit === undefined) {
     return (
       <DetailScreen leadingButton="close">
-        <Skeleton shape="detail" />
+        <Skeleton shape="form" />
       </DetailScreen>
     );
   }

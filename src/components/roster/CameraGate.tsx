@@ -16,7 +16,7 @@ export function CameraGate({ children }: { children(onCameraError: () => void): 
   const [hasFailed, setHasFailed] = useState(false);
   const permission = permissionQuery.data;
 
-  if (!permission) return <QueryFallback query={permissionQuery} shape="detail" />;
+  if (!permission) return <QueryFallback query={permissionQuery} shape="cards" />;
   const state = hasFailed ? 'failed' : permission;
   if (state === 'granted') return children(() => setHasFailed(true));
 

@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { DetailScreen } from '@/components/ui/DetailScreen';
-import { QueryFallback } from '@/components/ui/QueryFallback';
+import { FallbackScreen } from '@/components/shell/FallbackScreen';
 import { withoutRefusedData } from '@/core/sync/queryState';
 import type { Roster } from '@/domains/roster/entries';
 import { useRosterQuery } from '@/domains/roster/queries';
@@ -17,9 +16,5 @@ export function RosterLoader({ children }: RosterLoaderProps) {
   const query = useRosterQuery(id);
   const roster = withoutRefusedData(query).data;
   if (roster) return children(roster, query.dataUpdatedAt);
-  return (
-    <DetailScreen>
-      <QueryFallback query={query} shape="list" />
-    </DetailScreen>
-  );
+  return <FallbackScreen query={query} shape="counts" />;
 }

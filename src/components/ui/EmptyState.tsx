@@ -30,11 +30,12 @@ export function EmptyState({ icon, tone = 'blue', title, message, action }: Empt
           </Text>
         )}
       </Box>
-      {action && <Button variant="tinted" {...action} />}
+      {action && <Button variant="tinted" {...action} style={styles.action} />}
     </Box>
   );
 }
 
 const styles = StyleSheet.create({
   container: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xxl * 1.5 },
+  action: { minWidth: '60%' },
 });

@@ -1,11 +1,11 @@
 import type { QueryState } from '@/core/sync/queryState';
 
 import { ErrorState } from './ErrorState';
-import { Skeleton } from './Skeleton';
+import { Skeleton, type SkeletonShape } from './Skeleton';
 
-interface QueryFallbackProps {
+export interface QueryFallbackProps {
   query: QueryState<unknown>;
-  shape: 'list' | 'detail';
+  shape: SkeletonShape;
 }
 
 /** What a screen shows while its query has no data: a skeleton, or the error. */

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { LatestMessageCard } from '@/components/advice/LatestMessageCard';
 import { MessageList } from '@/components/advice/MessageList';
-import { NoMessages } from '@/components/advice/NoMessages';
 import { TopicFilter } from '@/components/advice/TopicFilter';
+import { EmptyList } from '@/components/shell/EmptyList';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { Box } from '@/components/ui/Box';
 import { usePublishedMessages } from '@/domains/advice/queries';
@@ -34,7 +34,13 @@ export default function AdviceScreen() {
             {latestMessage && <LatestMessageCard message={latestMessage} />}
           </Box>
         }
-        emptyState={<NoMessages isFiltered={topic !== null} onClearFilter={() => setTopic(null)} />}
+        emptyState={
+          <EmptyList
+            section="advice"
+            isFiltered={topic !== null}
+            onClearFilter={() => setTopic(null)}
+          />
+        }
         onOpen={(message) => router.push(`/advice/${message.id}`)}
       />
     </TabScreen>

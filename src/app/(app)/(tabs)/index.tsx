@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { NewsCard } from '@/components/articles/NewsCard';
 import { EventFilters } from '@/components/events/EventFilters';
 import { EventRow } from '@/components/events/EventRow';
-import { NoEvents } from '@/components/events/NoEvents';
 import { WeekLabel } from '@/components/events/WeekLabel';
 import { PermissionBanner } from '@/components/notifications/PermissionBanner';
 import { UpNextCard } from '@/components/reservations/UpNextCard';
+import { EmptyList } from '@/components/shell/EmptyList';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { Box } from '@/components/ui/Box';
 import { QueryFallback } from '@/components/ui/QueryFallback';
@@ -69,7 +69,8 @@ export default function EventsScreen() {
         }
         ListEmptyComponent={
           events ? (
-            <NoEvents
+            <EmptyList
+              section="events"
               isFiltered={isFilterActive(filter)}
               onClearFilter={() => setFilter(EMPTY_FILTER)}
             />

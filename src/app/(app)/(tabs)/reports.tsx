@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MyReportsLink } from '@/components/reportWriter/MyReportsLink';
-import { NoReports } from '@/components/reports/NoReports';
 import { ReportCard } from '@/components/reports/ReportCard';
 import { ReportFilters } from '@/components/reports/ReportFilters';
 import { TimelineCard } from '@/components/reports/TimelineCard';
+import { EmptyList } from '@/components/shell/EmptyList';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { Box } from '@/components/ui/Box';
 import { NextPageSpinner } from '@/components/ui/NextPageSpinner';
@@ -46,12 +46,13 @@ export default function ReportsScreen() {
         }
         ListEmptyComponent={
           list.data ? (
-            <NoReports
+            <EmptyList
+              section="reports"
               isFiltered={isFilterActive(filter)}
               onClearFilter={() => setFilter(EMPTY_FILTER)}
             />
           ) : (
-            <QueryFallback query={list} shape="list" />
+            <QueryFallback query={list} shape="cards" />
           )
         }
         ListFooterComponent={<NextPageSpinner isVisible={list.isFetchingNextPage} />}

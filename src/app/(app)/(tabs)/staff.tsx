@@ -35,7 +35,7 @@ export default function StaffScreen() {
         {summary ? (
           <SummaryTiles summary={summary} />
         ) : (
-          <QueryFallback query={query} shape="detail" />
+          <QueryFallback query={query} shape="counts" />
         )}
         {summary?.todayEvents && <TodayEvents events={summary.todayEvents} />}
         <ContentLinks />

@@ -52,7 +52,7 @@ export default function FeedsScreen() {
           overview ? (
             <FeedList feeds={overview.feeds} />
           ) : (
-            <QueryFallback query={query} shape="list" />
+            <QueryFallback query={query} shape="cards" />
           )
         }
       />

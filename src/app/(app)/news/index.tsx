@@ -42,7 +42,7 @@ export default function NewsScreen() {
               action={{ label: t('common.website.open'), onPress: () => router.push('/website') }}
             />
           ) : (
-            <QueryFallback query={query} shape="list" />
+            <QueryFallback query={query} shape="cards" />
           )
         }
         ListFooterComponent={<NextPageSpinner isVisible={query.isFetchingNextPage} />}

@@ -1,13 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ItemEditor } from '@/components/schedule/ItemEditor';
-import { DetailScreen } from '@/components/ui/DetailScreen';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { QueryFallback } from '@/components/ui/QueryFallback';
-import { goBack } from '@/core/navigation';
+import { FallbackScreen } from '@/components/shell/FallbackScreen';
+import { UnavailableScreen } from '@/components/shell/UnavailableScreen';
+import { useLastDefined } from '@/core/useLastDefined';
 import { useSavedItemsQuery, useScheduleItems } from '@/domains/schedule/queries';
 
 export default function ScheduleItemScreen() {
@@ -16,23 +13,10 @@ export default function ScheduleItemScreen() {
   const query = useSavedItemsQuery();
   const currentItem = useScheduleItems().find((item) => item.id === id);
   // The editor outlives a deletion on another device, so that typed text can still be saved.
-  const [lastItem, setLastItem] = useState(currentItem);
-  if (currentItem && currentItem !== lastItem) setLastItem(currentItem);
+  const lastItem = useLastDefined(currentItem);
 
   if (lastItem?.id === id) return <ItemEditor key={id} item={lastItem} />;
-  const isUnresolved = query.isEnabled && (!query.data || query.isFetching);
-  return (
-    <DetailScreen>
-      {isUnresolved ? (
-        <QueryFallback query={query} shape="detail" />
-      ) : (
-        <EmptyState
-          icon={CalendarX}
-          tone="neutral"
-          title={t(query.isEnabled ? 'schedule.editor.deleted' : 'common.errors.feature_disabled')}
-          action={{ label: t('common.back'), onPress: goBack }}
-        />
-      )}
-    </DetailScreen>
-  );
+  if (!query.isEnabled) return <UnavailableScreen reason={t('common.errors.feature_disabled')} />;
+  if (!query.data || query.isFetching) return <FallbackScreen query={query} shape="form" />;
+  return <UnavailableScreen reason={t('schedule.editor.deleted')} />;
 }

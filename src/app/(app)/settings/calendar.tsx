@@ -38,7 +38,7 @@ export default function CalendarSubscriptionScreen() {
       }
     >
       <OfflineBanner updatedAt={query.dataUpdatedAt} />
-      {!query.data && <QueryFallback query={query} shape="detail" />}
+      {!query.data && <QueryFallback query={query} shape="list" />}
       {url === null && (
         <EmptyState
           icon={CalendarSync}

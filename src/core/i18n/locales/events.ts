@@ -13,7 +13,6 @@ export const events = defineSection({
       allHosts: 'All hosts',
       reservable: 'Reservable only',
       favorites: 'Favourites only',
-      clear: 'Clear filters',
     },
     weeks: {
       current: 'This week',
@@ -42,6 +41,7 @@ export const events = defineSection({
     noMatch: {
       title: 'No events match',
       message: 'Try fewer filters, or tap a star to add a favourite.',
+      action: 'Clear filters',
     },
     detail: {
       share: 'Share',
@@ -78,7 +78,6 @@ export const events = defineSection({
       allHosts: 'すべての主催',
       reservable: '予約できる',
       favorites: 'お気に入り',
-      clear: '絞り込みを解除',
     },
     weeks: {
       current: '今週',
@@ -106,6 +105,7 @@ export const events = defineSection({
     noMatch: {
       title: '該当するイベントはありません',
       message: '条件を減らすか、星をタップしてお気に入りに追加してみましょう。',
+      action: '絞り込みを解除',
     },
     detail: {
       share: '共有',

@@ -16,12 +16,16 @@ export const reports = defineSection({
     stepCount_other: '{{count}} steps',
     stepsOverMonths_one: '{{stepCount}} in {{count}} month',
     stepsOverMonths_other: '{{stepCount}} in {{count}} months',
-    filters: { allIndustries: 'All industries', allYears: 'All years', clear: 'Show all reports' },
+    filters: { allIndustries: 'All industries', allYears: 'All years' },
     empty: {
       title: 'No reports yet',
       message: 'Reports from students with offers appear here once staff have reviewed them.',
     },
-    noMatch: { title: 'No reports match', message: 'Try another industry or year.' },
+    noMatch: {
+      title: 'No reports match',
+      message: 'Try another industry or year.',
+      action: 'Show all reports',
+    },
     chart: {
       title: 'When seniors did what',
       description: 'Chart of when seniors first took each step. Show as text gives the same data.',
@@ -81,13 +85,16 @@ export const reports = defineSection({
     filters: {
       allIndustries: 'すべての業界',
       allYears: 'すべての卒業年',
-      clear: 'すべての体験記を見る',
     },
     empty: {
       title: '体験記はまだありません',
       message: '内定した先輩の体験記は、スタッフの審査後にここに掲載されます。',
     },
-    noMatch: { title: '該当する体験記がありません', message: '業界や卒業年を変えてみてください。' },
+    noMatch: {
+      title: '該当する体験記がありません',
+      message: '業界や卒業年を変えてみてください。',
+      action: 'すべての体験記を見る',
+    },
     chart: {
       title: '先輩はいつ動いた？',
       description: '先輩が各ステップを始めた時期のグラフ。「テキストで見る」で同じ内容を読めます。',

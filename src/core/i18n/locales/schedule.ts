@@ -77,7 +77,7 @@ export const schedule = defineSection({
       done: 'Mark as done',
       delete: 'Delete',
       followsEvent: 'The time and place follow this event.',
-      deleted: 'This plan has been deleted',
+      deleted: 'This plan has been deleted.',
     },
     toasts: {
       added: 'Added to your schedule',
@@ -166,7 +166,7 @@ export const schedule = defineSection({
       done: '完了にする',
       delete: '削除',
       followsEvent: '日時と場所はイベントと連動します。',
-      deleted: 'この予定は削除されました',
+      deleted: 'この予定は削除されました。',
     },
     toasts: {
       added: 'マイ予定に追加しました',

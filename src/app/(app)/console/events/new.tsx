@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 
-import { ConsoleEventLoader } from '@/components/staffEvents/ConsoleEventLoader';
+import { FallbackScreen } from '@/components/shell/FallbackScreen';
 import { EventForm } from '@/components/staffEvents/EventForm';
 import { Banner } from '@/components/ui/Banner';
 import { useNow } from '@/core/clock';
@@ -21,24 +21,22 @@ function openDraft(eventId: string) {
 function DuplicateEventForm({ originalId, now }: { originalId: string; now: number }) {
   const { t } = useTranslation();
   const timeZone = useCampusConfig()?.timeZone;
+  const query = useConsoleEvent(originalId);
+  if (!query.data) return <FallbackScreen query={query} shape="form" />;
   return (
-    <ConsoleEventLoader query={useConsoleEvent(originalId)}>
-      {(original) => (
-        <EventForm
-          event={null}
-          initialFields={buildDuplicateFields(getEventFields(original, timeZone), now)}
-          notice={
-            <Banner
-              tone="blue"
-              icon={Copy}
-              title={t('staffEvents.form.duplicateTitle')}
-              message={t('staffEvents.form.duplicateMessage')}
-            />
-          }
-          onSaved={openDraft}
+    <EventForm
+      event={null}
+      initialFields={buildDuplicateFields(getEventFields(query.data, timeZone), now)}
+      notice={
+        <Banner
+          tone="blue"
+          icon={Copy}
+          title={t('staffEvents.form.duplicateTitle')}
+          message={t('staffEvents.form.duplicateMessage')}
         />
-      )}
-    </ConsoleEventLoader>
+      }
+      onSaved={openDraft}
+    />
   );
 }
 

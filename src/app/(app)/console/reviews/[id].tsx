@@ -1,13 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
-import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReportReview } from '@/components/reviews/ReportReview';
-import { DetailScreen } from '@/components/ui/DetailScreen';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { QueryFallback } from '@/components/ui/QueryFallback';
-import { goBack } from '@/core/navigation';
+import { FallbackScreen } from '@/components/shell/FallbackScreen';
+import { UnavailableScreen } from '@/components/shell/UnavailableScreen';
 import { useReviewQueue } from '@/domains/reports/review';
 
 export default function ReviewScreen() {
@@ -28,18 +25,6 @@ export default function ReviewScreen() {
       />
     );
   }
-  return (
-    <DetailScreen>
-      {query.isFetching || query.error ? (
-        <QueryFallback query={query} shape="detail" />
-      ) : (
-        <EmptyState
-          icon={CheckCheck}
-          tone="neutral"
-          title={t('reports.review.leftQueue')}
-          action={{ label: t('common.back'), onPress: goBack }}
-        />
-      )}
-    </DetailScreen>
-  );
+  if (query.isFetching || query.error) return <FallbackScreen query={query} shape="detail" />;
+  return <UnavailableScreen reason={t('reports.review.leftQueue')} />;
 }

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { ConsoleEventLoader } from '@/components/staffEvents/ConsoleEventLoader';
+import { FallbackScreen } from '@/components/shell/FallbackScreen';
 import { EventForm } from '@/components/staffEvents/EventForm';
 import { goBack } from '@/core/navigation';
 import { showToast } from '@/core/toast';
@@ -13,6 +13,8 @@ import { useConsoleEvent } from '@/domains/staffEvents/queries';
 export default function EditEventScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useConsoleEvent(id);
+  const event = query.data;
   const timeZone = useCampusConfig()?.timeZone;
 
   function closeForm() {
@@ -20,15 +22,8 @@ export default function EditEventScreen() {
     goBack();
   }
 
+  if (!event) return <FallbackScreen query={query} shape="form" />;
   return (
-    <ConsoleEventLoader query={useConsoleEvent(id)}>
-      {(event) => (
-        <EventForm
-          event={event}
-          initialFields={getEventFields(event, timeZone)}
-          onSaved={closeForm}
-        />
-      )}
-    </ConsoleEventLoader>
+    <EventForm event={event} initialFields={getEventFields(event, timeZone)} onSaved={closeForm} />
   );
 }

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { ConsoleEventLoader } from '@/components/staffEvents/ConsoleEventLoader';
+import { FallbackScreen } from '@/components/shell/FallbackScreen';
 import { EventManagement } from '@/components/staffEvents/EventManagement';
 import { withoutRefusedData } from '@/core/sync/queryState';
 import { useConsoleEvent } from '@/domains/staffEvents/queries';
@@ -8,9 +8,7 @@ import { useConsoleEvent } from '@/domains/staffEvents/queries';
 export default function ManageEventScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useConsoleEvent(id);
-  return (
-    <ConsoleEventLoader query={withoutRefusedData(query)}>
-      {(event) => <EventManagement event={event} updatedAt={query.dataUpdatedAt} />}
-    </ConsoleEventLoader>
-  );
+  const event = withoutRefusedData(query).data;
+  if (!event) return <FallbackScreen query={query} shape="detail" />;
+  return <EventManagement event={event} updatedAt={query.dataUpdatedAt} />;
 }
