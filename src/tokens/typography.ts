@@ -27,7 +27,8 @@ export const typography = {
   caption: { fontFamily: SANS, fontSize: 13, lineHeight: 18, fontWeight: '500' },
   captionStrong: { fontFamily: SANS, fontSize: 13, lineHeight: 18, fontWeight: '700' },
   badge: { fontFamily: SANS, fontSize: 11, lineHeight: 16, fontWeight: '700' },
-  tab: { fontFamily: SANS, fontSize: 11, lineHeight: 16, fontWeight: '500', letterSpacing: -0.3 },
+  tab: { fontFamily: SANS, fontSize: 11, lineHeight: 16, fontWeight: '500' },
+  compactTab: { fontFamily: SANS, fontSize: 10, lineHeight: 16, fontWeight: '500' },
   label: {
     fontFamily: SANS,
     fontSize: 11,

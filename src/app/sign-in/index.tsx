@@ -14,6 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useDependencies } from '@/core/dependencies';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
+import { useIsCompact } from '@/core/theme';
 import { emailFormSchema, requestSignInLink } from '@/domains/session/signIn';
 import { useSessionStore } from '@/domains/session/store';
 import { spacing } from '@/tokens';
@@ -49,7 +50,7 @@ export default function SignInScreen() {
         </>
       }
     >
-      <Box gap="xl" style={styles.introduction}>
+      <Box gap="xl" style={[styles.introduction, useIsCompact() && styles.compactIntroduction]}>
         <BrandMark />
         <Box gap="md">
           <Text role="heading" variant="display">
@@ -84,4 +85,5 @@ export default function SignInScreen() {
 
 const styles = StyleSheet.create({
   introduction: { paddingTop: spacing.xxl * 2, paddingBottom: spacing.sm },
+  compactIntroduction: { paddingTop: spacing.sm, paddingBottom: 0 },
 });

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Compass from 'lucide-react-native/icons/compass';
 import Handshake from 'lucide-react-native/icons/handshake';
 
-import { STEP_KIND_STYLES } from '@/components/ui/stepKindStyles';
+import { STEP_KIND_STYLES } from '@/components/stepKinds/styles';
 import type { Topic } from '@/domains/advice/types';
 import type { Tone } from '@/tokens';
 

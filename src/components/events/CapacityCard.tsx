@@ -6,7 +6,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/core/dates';
 import { joinDetails } from '@/core/text';
-import { acceptsReservations } from '@/domains/events/availability';
+import { hasDeadlinePassed } from '@/domains/events/availability';
 import type { CampusEvent } from '@/domains/events/types';
 
 export function CapacityCard({ event, now }: { event: CampusEvent; now: number }) {
@@ -19,7 +19,7 @@ export function CapacityCard({ event, now }: { event: CampusEvent; now: number }
     return t('events.detail.remainingCapacity', { count: remainingCapacity });
   }
 
-  const deadlineKey = acceptsReservations(event, now) ? 'reserveBy' : 'closedAt';
+  const deadlineKey = hasDeadlinePassed(event, now) ? 'closedAt' : 'reserveBy';
   return (
     <Card>
       <Box isRow isWrapping gap="sm" justify="space-between">

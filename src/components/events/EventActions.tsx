@@ -7,6 +7,7 @@ import { AddToScheduleButton } from '@/components/schedule/AddToScheduleButton';
 import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
 import { useIsOffline } from '@/core/connectivity';
+import { useIsCompact } from '@/core/theme';
 import { useFlags } from '@/domains/campus/queries';
 import { getAvailability } from '@/domains/events/availability';
 import type { CampusEvent } from '@/domains/events/types';
@@ -52,10 +53,14 @@ function ReservationButton({ event, reservation, now }: EventActionsProps) {
 /** The footer of an event that is neither cancelled nor over. */
 export function EventActions(props: EventActionsProps) {
   const flags = useFlags();
+  const isCompact = useIsCompact();
+  const isReservationShown = hasReservationButton(props);
   return (
     <Box isRow isWrapping gap="sm">
-      {flags.schedule && <AddToScheduleButton event={props.event} style={styles.button} />}
-      {hasReservationButton(props) && <ReservationButton {...props} />}
+      {flags.schedule && (
+        <AddToScheduleButton event={props.event} isIconOnly={isCompact && isReservationShown} />
+      )}
+      {isReservationShown && <ReservationButton {...props} />}
     </Box>
   );
 }

@@ -6,7 +6,6 @@ import { PermissionBanner } from '@/components/notifications/PermissionBanner';
 import { ReservationCard } from '@/components/reservations/ReservationCard';
 import { EventOverlapBanner } from '@/components/schedule/EventOverlapBanner';
 import { OfflineBanner } from '@/components/shell/OfflineBanner';
-import { Badge } from '@/components/ui/Badge';
 import { Box } from '@/components/ui/Box';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { IconButton } from '@/components/ui/IconButton';
@@ -25,9 +24,9 @@ import { useReservations } from '@/domains/reservations/queries';
 import { CapacityCard } from './CapacityCard';
 import { EventActions, hasReservationButton } from './EventActions';
 import { EventFacts } from './EventFacts';
+import { EventHeading } from './EventHeading';
 import { EventNotice } from './EventNotice';
 import { FavoriteButton } from './FavoriteButton';
-import { HOST_TONES } from './hostTones';
 
 export function EventDetail({ event }: { event: CampusEvent }) {
   const { t } = useTranslation();
@@ -59,13 +58,7 @@ export function EventDetail({ event }: { event: CampusEvent }) {
     >
       <OfflineBanner updatedAt={dataUpdatedAt} />
       {isUpcoming && (isFavorite || reservation) && <PermissionBanner />}
-      <Box isRow isWrapping gap="sm">
-        <Badge label={t(`events.hosts.${event.hostBody}`)} tone={HOST_TONES[event.hostBody]} />
-        {event.appOnly && <Badge label={t('events.appOnly')} tone="violet" />}
-      </Box>
-      <Text role="heading" variant="title">
-        {event.title}
-      </Text>
+      <EventHeading event={event} />
       <EventNotice event={event} now={now} />
       {isUpcoming && <EventOverlapBanner event={event} />}
       <EventFacts event={event} reminderAt={reminderAt} />

@@ -9,9 +9,9 @@ import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/core/dates';
 import { openExternalUrl } from '@/core/links';
-import { joinDetails } from '@/core/text';
 import { formatEventTime, getFirstDay } from '@/domains/events/format';
 import type { CampusEvent } from '@/domains/events/types';
 
@@ -23,9 +23,7 @@ interface EventFactsProps {
 
 export function EventFacts({ event, reminderAt }: EventFactsProps) {
   const { t } = useTranslation();
-  const reminderText =
-    reminderAt !== undefined &&
-    t('events.detail.reminder', { time: formatDate(reminderAt, 'dayAndTime') });
+
   const links = [
     { url: event.onlineUrl, icon: Video, title: t('events.detail.joinOnline') },
     { url: event.sourceUrl, icon: Globe, title: t('events.detail.source') },
@@ -35,8 +33,14 @@ export function EventFacts({ event, reminderAt }: EventFactsProps) {
       <ListRow
         leading={<IconTile icon={Calendar} />}
         title={formatDate(getFirstDay(event), 'longDay')}
-        subtitle={joinDetails(formatEventTime(event), reminderText)}
-      />
+        subtitle={formatEventTime(event)}
+      >
+        {reminderAt !== undefined && (
+          <Text variant="caption" color="blue">
+            {t('events.detail.reminder', { time: formatDate(reminderAt, 'dayAndTime') })}
+          </Text>
+        )}
+      </ListRow>
       {!!event.venue && <ListRow leading={<IconTile icon={MapPin} />} title={event.venue} />}
       {links.map(
         ({ url, icon, title }) =>

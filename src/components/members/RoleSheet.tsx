@@ -35,11 +35,7 @@ export function RoleSheet({ member, onClose }: { member: Member; onClose(): void
       onConfirm={saveRole}
       onClose={onClose}
     >
-      <Field
-        label={t('staff.members.role')}
-        hint={t(`staff.members.roleHints.${role}`)}
-        error={undefined}
-      >
+      <Field label={t('staff.members.role')} hint={t(`staff.members.roleHints.${role}`)}>
         <Box role="radiogroup" aria-label={t('staff.members.role')} isRow isWrapping gap="sm">
           {ROLES.map((option) => (
             <Chip

@@ -9,6 +9,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { useIsOffline } from '@/core/connectivity';
+import { useAnnouncement } from '@/core/useAnnouncement';
 import type { ReportContent } from '@/domains/reports/types';
 
 interface ReportPreviewProps {
@@ -26,6 +27,7 @@ export function ReportPreview(props: ReportPreviewProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   usePreventRemove(!isSaved, onBack);
+  useAnnouncement(errorMessage);
   return (
     <DetailScreen
       title={t('reports.writer.preview')}

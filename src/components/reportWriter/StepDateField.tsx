@@ -41,7 +41,7 @@ export function StepDateField({ index, onChanged }: StepDateFieldProps) {
   }
 
   return (
-    <Field label={label} error={fieldState.error?.message}>
+    <Field label={label} error={fieldState.error?.message} focusRef={field.ref}>
       <Touchable
         aria-label={`${label}: ${text}`}
         onPress={openPicker}

@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { listStepKindOptions } from '@/components/schedule/stepKindOptions';
+import { listStepKindOptions } from '@/components/stepKinds/options';
 import { Box } from '@/components/ui/Box';
 import { IconButton } from '@/components/ui/IconButton';
 import { SelectField } from '@/components/ui/SelectField';

@@ -2,11 +2,11 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { STEP_KIND_STYLES } from '@/components/stepKinds/styles';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { STEP_KIND_STYLES } from '@/components/ui/stepKindStyles';
 import { formatDate } from '@/core/dates';
 import { joinDetails } from '@/core/text';
 import type { ReportFormValues } from '@/domains/reports/form';

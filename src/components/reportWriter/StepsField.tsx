@@ -70,7 +70,7 @@ export function StepsField() {
     <Field
       label={t('reports.writer.steps')}
       hint={t('reports.writer.stepsHint')}
-      error={undefined}
+
       accessory={
         <Text variant="badge" color="mutedText">
           {fields.length} / {maxItems}

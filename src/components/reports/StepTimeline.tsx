@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { STEP_KIND_STYLES } from '@/components/stepKinds/styles';
 import { Box } from '@/components/ui/Box';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { STEP_KIND_STYLES } from '@/components/ui/stepKindStyles';
 import { formatDate } from '@/core/dates';
 import { createThemedStyles, useColors } from '@/core/theme';
 import type { ReportStep } from '@/domains/reports/types';

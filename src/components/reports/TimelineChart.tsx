@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { type DimensionValue, View } from 'react-native';
 
+import { STEP_KIND_STYLES } from '@/components/stepKinds/styles';
 import { Box } from '@/components/ui/Box';
 import { Text } from '@/components/ui/Text';
-import { STEP_KIND_STYLES } from '@/components/ui/stepKindStyles';
 import { createThemedStyles, useColors } from '@/core/theme';
 import { computeTimelineLayout, type TimelineLayout } from '@/domains/reports/timeline';
 import type { ReportTimeline } from '@/domains/reports/types';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { STEP_KIND_STYLES } from '@/components/stepKinds/styles';
 import { Box } from '@/components/ui/Box';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import { STEP_KIND_STYLES } from '@/components/ui/stepKindStyles';
 import { formatDayOffset, formatQuartileRange, listChartedSteps } from '@/domains/reports/timeline';
 import type { ReportTimeline } from '@/domains/reports/types';
 

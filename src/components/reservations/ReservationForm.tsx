@@ -3,13 +3,12 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DateTile } from '@/components/events/DateTile';
+import { EventSummaryRow } from '@/components/events/EventSummaryRow';
 import { IdentityFields } from '@/components/profile/IdentityFields';
 import { OfflineBanner } from '@/components/shell/OfflineBanner';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { TextField } from '@/components/ui/TextField';
 import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
@@ -18,7 +17,6 @@ import { useIsOffline } from '@/core/connectivity';
 import { useDevice } from '@/core/dependencies';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { getAvailability } from '@/domains/events/availability';
-import { formatEventSummary } from '@/domains/events/format';
 import type { CampusEvent } from '@/domains/events/types';
 import { requestPermissionOnce } from '@/domains/notifications/permission';
 import { getIdentityValues } from '@/domains/profile/form';
@@ -71,11 +69,7 @@ export function ReservationForm({ event }: { event: CampusEvent }) {
     >
       <OfflineBanner message={t('reservations.needsConnection')} />
       <RowGroup>
-        <ListRow
-          leading={<DateTile event={event} />}
-          title={event.title}
-          subtitle={formatEventSummary(event)}
-        />
+        <EventSummaryRow event={event} />
       </RowGroup>
       {availability === 'full' && (
         <Banner

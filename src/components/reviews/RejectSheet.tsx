@@ -2,11 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
-import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetActions } from '@/components/ui/SheetActions';
 import { TextField } from '@/components/ui/TextField';
 import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
 import { useIsOffline } from '@/core/connectivity';
@@ -45,8 +44,7 @@ export function RejectSheet({ isOpen, isReasonObsolete, onReject, onClose }: Rej
             characterLimit={FIELD_LIMITS.ReportRejection.reason.maxLength}
           />
         </FormProvider>
-        {!!errorMessage && <Banner tone="red" title={errorMessage} />}
-        <Box gap="sm">
+        <SheetActions errorMessage={errorMessage}>
           <Button
             variant="danger"
             label={t('reports.review.reject.confirm')}
@@ -55,7 +53,7 @@ export function RejectSheet({ isOpen, isReasonObsolete, onReject, onClose }: Rej
             onPress={() => submit(({ reason }) => onReject(reason))}
           />
           <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
-        </Box>
+        </SheetActions>
       </Sheet>
     </>
   );

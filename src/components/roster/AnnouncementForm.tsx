@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DateTile } from '@/components/events/DateTile';
+import { EventSummaryRow } from '@/components/events/EventSummaryRow';
 import { OfflineBanner } from '@/components/shell/OfflineBanner';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
@@ -19,7 +19,6 @@ import { useIsOffline } from '@/core/connectivity';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { goBack } from '@/core/navigation';
 import { showToast } from '@/core/toast';
-import { formatEventSummary } from '@/domains/events/format';
 import { countRecipients, type Roster } from '@/domains/roster/entries';
 import { announcementSchema } from '@/domains/roster/forms';
 import { sendAnnouncement } from '@/domains/roster/queries';
@@ -63,11 +62,7 @@ export function AnnouncementForm({ event, entries }: Roster) {
     >
       <OfflineBanner message={t('roster.announcement.needsConnection')} />
       <RowGroup>
-        <ListRow
-          leading={<DateTile event={event} />}
-          title={event.title}
-          subtitle={formatEventSummary(event)}
-        />
+        <EventSummaryRow event={event} />
         <ListRow
           leading={<IconTile icon={Users} tone="blue" />}
           title={

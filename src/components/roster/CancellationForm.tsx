@@ -1,9 +1,8 @@
 import { FormProvider, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
-import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
+import { SheetActions } from '@/components/ui/SheetActions';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
@@ -38,8 +37,7 @@ export function CancellationForm({ entry, form, onCancelled, onDismiss }: Cancel
         isOptional
         characterLimit={FIELD_LIMITS.ReservationUpdate.reason.maxLength}
       />
-      {!!errorMessage && <Banner tone="red" title={errorMessage} />}
-      <Box gap="sm">
+      <SheetActions errorMessage={errorMessage}>
         <Button
           variant="danger"
           label={t('reservations.cancel.action')}
@@ -47,7 +45,7 @@ export function CancellationForm({ entry, form, onCancelled, onDismiss }: Cancel
           onPress={() => submit(cancelEntry)}
         />
         <Button variant="secondary" label={t('reservations.cancel.keep')} onPress={onDismiss} />
-      </Box>
+      </SheetActions>
     </FormProvider>
   );
 }

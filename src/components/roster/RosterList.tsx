@@ -80,7 +80,7 @@ export function RosterList({ roster, updatedAt }: { roster: Roster; updatedAt: n
   return (
     <>
       <SectionList
-        ref={listRef}
+        listRef={listRef}
         data={groupIntoSections(rows, getGroup)}
         automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { useDevice } from '@/core/dependencies';
@@ -13,11 +13,11 @@ import { useScheduleItems } from '@/domains/schedule/queries';
 
 interface AddToScheduleButtonProps {
   event: CampusEvent;
-  style: StyleProp<ViewStyle>;
+  isIconOnly: boolean;
 }
 
 /** Links a new item to `event`, or opens the item that is already linked to it. */
-export function AddToScheduleButton({ event, style }: AddToScheduleButtonProps) {
+export function AddToScheduleButton({ event, isIconOnly }: AddToScheduleButtonProps) {
   const { t } = useTranslation();
   const device = useDevice();
   const linkedItem = useScheduleItems().find((item) => item.eventId === event.id);
@@ -34,7 +34,10 @@ export function AddToScheduleButton({ event, style }: AddToScheduleButtonProps) 
       icon={linkedItem ? CalendarCheck : CalendarPlus}
       label={t(linkedItem ? 'schedule.eventAdded' : 'schedule.addEvent')}
       onPress={linkedItem ? () => router.push(`/schedule-items/${linkedItem.id}`) : addEvent}
-      style={style}
+      isIconOnly={isIconOnly}
+      style={!isIconOnly && styles.labelled}
     />
   );
 }
+
+const styles = StyleSheet.create({ labelled: { flexGrow: 1 } });

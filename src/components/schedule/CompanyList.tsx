@@ -4,6 +4,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { STEP_KIND_STYLES } from '@/components/stepKinds/styles';
 import { Badge } from '@/components/ui/Badge';
 import { Box } from '@/components/ui/Box';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -11,7 +12,6 @@ import { IconTile } from '@/components/ui/IconTile';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SectionList } from '@/components/ui/SectionList';
 import { Text } from '@/components/ui/Text';
-import { STEP_KIND_STYLES } from '@/components/ui/stepKindStyles';
 import { formatDate, formatDaysAhead } from '@/core/dates';
 import { groupIntoSections } from '@/core/sections';
 import { joinDetails } from '@/core/text';

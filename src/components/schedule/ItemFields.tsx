@@ -1,10 +1,11 @@
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { listStepKindOptions } from '@/components/stepKinds/options';
 import { ChipField } from '@/components/ui/ChipField';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { SwitchRow } from '@/components/ui/SwitchRow';
+import { SwitchField } from '@/components/ui/SwitchField';
 import { TextField } from '@/components/ui/TextField';
 import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
 import type { CampusEvent } from '@/domains/events/types';
@@ -14,7 +15,6 @@ import { type ItemFormValues, switchDefaultTimes } from '@/domains/schedule/form
 import { CompanyField } from './CompanyField';
 import { LinkedEventCard } from './LinkedEventCard';
 import { TimeFields } from './TimeFields';
-import { listStepKindOptions } from './stepKindOptions';
 
 const limits = FIELD_LIMITS.ScheduleItemWrite;
 
@@ -29,7 +29,6 @@ export function ItemFields({ linkedEvent, otherEntries, isNew }: ItemFieldsProps
   const { t } = useTranslation();
   const { getValues, setValue } = useFormContext<ItemFormValues>();
   const { field: isDeadline } = useController<ItemFormValues, 'isDeadline'>({ name: 'isDeadline' });
-  const { field: isDone } = useController<ItemFormValues, 'isDone'>({ name: 'isDone' });
 
   function changeIsDeadline(value: boolean) {
     if (isNew) {
@@ -81,11 +80,7 @@ export function ItemFields({ linkedEvent, otherEntries, isNew }: ItemFieldsProps
         characterLimit={limits.memo.maxLength}
       />
       <RowGroup>
-        <SwitchRow
-          title={t('schedule.editor.done')}
-          value={isDone.value}
-          onChange={isDone.onChange}
-        />
+        <SwitchField name="isDone" title={t('schedule.editor.done')} />
       </RowGroup>
     </>
   );

@@ -2,13 +2,11 @@ import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
 
-import { DateTile } from '@/components/events/DateTile';
+import { EventSummaryRow } from '@/components/events/EventSummaryRow';
 import { Banner } from '@/components/ui/Banner';
 import { Box } from '@/components/ui/Box';
-import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
-import { formatEventSummary } from '@/domains/events/format';
 import type { CampusEvent } from '@/domains/events/types';
 
 import { EventOverlapBanner } from './EventOverlapBanner';
@@ -19,12 +17,7 @@ export function LinkedEventCard({ event }: { event: CampusEvent }) {
   return (
     <Box gap="sm">
       <RowGroup>
-        <ListRow
-          leading={<DateTile event={event} />}
-          title={event.title}
-          subtitle={formatEventSummary(event)}
-          onPress={() => router.push(`/events/${event.id}`)}
-        />
+        <EventSummaryRow event={event} onPress={() => router.push(`/events/${event.id}`)} />
       </RowGroup>
       <Text variant="caption" color="mutedText">
         {t('schedule.editor.followsEvent')}

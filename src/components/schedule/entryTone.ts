@@ -1,5 +1,5 @@
 import { HOST_TONES } from '@/components/events/hostTones';
-import { STEP_KIND_STYLES } from '@/components/ui/stepKindStyles';
+import { STEP_KIND_STYLES } from '@/components/stepKinds/styles';
 import type { AgendaEntry } from '@/domains/schedule/agenda';
 import type { Tone } from '@/tokens';
 

@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { createThemedStyles } from '@/core/theme';
+import { createThemedStyles, useIsCompact } from '@/core/theme';
 import { radius, size, spacing } from '@/tokens';
 
 import { CreateButton } from './CreateButton';
@@ -40,7 +40,7 @@ function TabButton(props: TabDefinition & { isSelected: boolean; onPress(): void
         <Icon icon={icon} color={color} />
       </View>
       <Text
-        variant="tab"
+        variant={useIsCompact() ? 'compactTab' : 'tab'}
         adjustsFontSizeToFit
         color={color}
         numberOfLines={1}

@@ -7,8 +7,7 @@ import { Box } from '@/components/ui/Box';
 import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { joinDetails } from '@/core/text';
-import { formatEventTime, formatEventVenue } from '@/domains/events/format';
+import { formatTimeAndVenue } from '@/domains/events/format';
 import type { ConsoleEvent } from '@/domains/staffEvents/queries';
 import { hasRoster } from '@/domains/staffEvents/rules';
 import { spacing } from '@/tokens';
@@ -20,7 +19,7 @@ export function TodayEventRow({ event }: { event: ConsoleEvent }) {
   const attendedCount = event.counts.attended;
   const rowProps = {
     title: event.title,
-    subtitle: joinDetails(formatEventTime(event), formatEventVenue(event)),
+    subtitle: formatTimeAndVenue(event),
   };
 
   if (!hasRoster(event)) {

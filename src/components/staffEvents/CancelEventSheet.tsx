@@ -2,10 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
-import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetActions } from '@/components/ui/SheetActions';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
@@ -52,8 +51,7 @@ export function CancelEventSheet({ event, isOpen, onConfirm, onClose }: CancelEv
           characterLimit={FIELD_LIMITS.EventUpdate.cancelReason.maxLength}
         />
       </FormProvider>
-      {!!errorMessage && <Banner tone="red" title={errorMessage} />}
-      <Box gap="sm">
+      <SheetActions errorMessage={errorMessage}>
         <Button
           variant="danger"
           label={t('staffEvents.cancel.confirm')}
@@ -62,7 +60,7 @@ export function CancelEventSheet({ event, isOpen, onConfirm, onClose }: CancelEv
           onPress={() => submit(cancelEvent)}
         />
         <Button variant="secondary" label={t('staffEvents.cancel.dismiss')} onPress={onClose} />
-      </Box>
+      </SheetActions>
     </Sheet>
   );
 }

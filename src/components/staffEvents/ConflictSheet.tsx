@@ -5,6 +5,7 @@ import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetActions } from '@/components/ui/SheetActions';
 import { Text, type TextColor } from '@/components/ui/Text';
 import { type ConflictRow, listConflictRows } from '@/domains/staffEvents/conflictRows';
 import type { EditConflict } from '@/domains/staffEvents/useEventEditor';
@@ -60,10 +61,10 @@ export function ConflictSheet({ conflict, onSave, onReview, onClose }: ConflictS
       {listConflictRows(conflict).map((row) => (
         <ConflictCard key={row.label} row={row} />
       ))}
-      <Box gap="sm">
+      <SheetActions>
         <Button label={t('staffEvents.conflict.save')} onPress={onSave} />
         <Button variant="secondary" label={t('staffEvents.conflict.review')} onPress={onReview} />
-      </Box>
+      </SheetActions>
     </Sheet>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { ChipField } from '@/components/ui/ChipField';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { SwitchField } from '@/components/ui/SwitchField';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
@@ -10,7 +11,6 @@ import { HOST_BODIES } from '@/domains/events/types';
 import { spacing } from '@/tokens';
 
 import { ReservationFields } from './ReservationFields';
-import { SwitchField } from './SwitchField';
 import { TimeFields } from './TimeFields';
 
 const limits = FIELD_LIMITS.EventUpdate;

@@ -7,20 +7,17 @@ import { useTranslation } from 'react-i18next';
 import { AttachmentEditor } from '@/components/attachments/AttachmentEditor';
 import { CapacityCard } from '@/components/events/CapacityCard';
 import { EventFacts } from '@/components/events/EventFacts';
+import { EventHeading } from '@/components/events/EventHeading';
 import { EventNotice } from '@/components/events/EventNotice';
-import { HOST_TONES } from '@/components/events/hostTones';
 import { OfflineBanner } from '@/components/shell/OfflineBanner';
-import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
-import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
 import { useNow } from '@/core/clock';
 import { hasEnded } from '@/domains/events/availability';
 import type { CampusEvent } from '@/domains/events/types';
-import { getPublishedVersion, hasRoster } from '@/domains/staffEvents/rules';
+import { hasRoster } from '@/domains/staffEvents/rules';
 
 import { ManagementActions } from './ManagementActions';
 import { PublishButton } from './PublishButton';
@@ -54,22 +51,13 @@ export function EventManagement({ event, updatedAt }: { event: CampusEvent; upda
       footer={isDraft ? <PublishButton event={event} now={now} /> : rosterButton}
     >
       <OfflineBanner updatedAt={updatedAt} />
-      <Box isRow isWrapping gap="sm">
-        <Badge {...getStatusBadge(event, now)} />
-        <Badge label={t(`events.hosts.${event.hostBody}`)} tone={HOST_TONES[event.hostBody]} />
-        {event.appOnly && <Badge label={t('events.appOnly')} tone="violet" />}
-      </Box>
-      <Text role="heading" variant="title">
-        {event.title}
-      </Text>
+      <EventHeading event={event} statusBadge={getStatusBadge(event, now)} />
       {isDraft && <Banner icon={EyeOff} title={t('staffEvents.manage.draftNotice')} />}
       {(isCancelled || isUpcoming) && <EventNotice event={event} now={now} />}
       {isCancelled && <ReinstateButton eventId={event.id} />}
       {hasRoster(event) && <ReservationCounts event={event} />}
       <EventFacts event={event} reminderAt={undefined} />
-      {isUpcoming && event.reservable && (
-        <CapacityCard event={getPublishedVersion(event)} now={now} />
-      )}
+      {isUpcoming && event.reservable && <CapacityCard event={event} now={now} />}
       <AttachmentEditor parentPath={`/events/${event.id}`} />
       {/* The key closes a sheet whose action has succeeded although its response was lost. */}
       <ManagementActions key={event.status} event={event} now={now} />

@@ -8,10 +8,9 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { hasErrorCode } from '@/core/api/errors';
 import { useIsOffline } from '@/core/connectivity';
 import { showToast } from '@/core/toast';
-import { getAvailability, hasEnded } from '@/domains/events/availability';
+import { hasDeadlinePassed, hasEnded } from '@/domains/events/availability';
 import type { CampusEvent } from '@/domains/events/types';
 import { updateEvent } from '@/domains/staffEvents/queries';
-import { getPublishedVersion } from '@/domains/staffEvents/rules';
 
 export function PublishButton({ event, now }: { event: CampusEvent; now: number }) {
   const { t } = useTranslation();
@@ -20,7 +19,7 @@ export function PublishButton({ event, now }: { event: CampusEvent; now: number 
 
   function findWarning(): string | null {
     if (hasEnded(event, now)) return t('staffEvents.publish.endedWarning');
-    const isClosed = getAvailability(getPublishedVersion(event), now) === 'closed';
+    const isClosed = event.reservable && hasDeadlinePassed(event, now);
     return isClosed ? t('staffEvents.deadlinePassed') : null;
   }
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { SwitchField } from '@/components/ui/SwitchField';
 import { TextField } from '@/components/ui/TextField';
 import { useNow } from '@/core/clock';
 import { formatDate } from '@/core/dates';
@@ -14,8 +15,6 @@ import {
   getRequestRange,
 } from '@/domains/staffEvents/formValues';
 import { getDefaultDeadline, isReservableHost } from '@/domains/staffEvents/rules';
-
-import { SwitchField } from './SwitchField';
 
 export function ReservationFields({ occupiedCount }: { occupiedCount: number }) {
   const { t } = useTranslation();

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { SwitchField } from '@/components/ui/SwitchField';
 import type { EventValues } from '@/domains/staffEvents/formValues';
 import { moveEndWithStart } from '@/domains/staffEvents/rules';
-
-import { SwitchField } from './SwitchField';
 
 export function TimeFields() {
   const { t } = useTranslation();

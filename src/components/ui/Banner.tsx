@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { createThemedStyles, useColors } from '@/core/theme';
+import { createThemedStyles, useColors, useIsCompact } from '@/core/theme';
 import { radius, spacing, type Tone } from '@/tokens';
 
 import { Box } from './Box';
@@ -10,8 +10,8 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-// Below this width, the action wraps under the text.
-const MIN_TEXT_WIDTH = 150;
+// Below this width, scaled with the text size, the action wraps under the text.
+const MIN_TEXT_WIDTH = 116;
 
 interface BannerProps {
   title: string;
@@ -29,10 +29,13 @@ export function Banner({
   action,
 }: BannerProps) {
   const styles = useStyles();
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
+  // On a narrow screen the action needs the icon's room to stay beside the text.
+  const hasIcon = !(useIsCompact() && action);
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: useColors().tones[tone].tint }]}>
-      <Box isRow gap="md" style={styles.content}>
-        <Icon icon={icon} color={tone} />
+      <Box isRow gap="md" style={[styles.content, { flexBasis }]}>
+        {hasIcon && <Icon icon={icon} color={tone} />}
         <Box isFlexible>
           <Text variant="captionStrong" color={tone}>
             {title}
@@ -62,7 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.sm,
     borderRadius: radius.button,
   },
-  content: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH, paddingVertical: spacing.xs },
+  content: { flexGrow: 1, paddingVertical: spacing.xs },
   action: {
     justifyContent: 'center',
     paddingHorizontal: spacing.md,

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/tokens';
@@ -11,6 +12,7 @@ interface BoxProps extends ViewProps {
   isFlexible?: boolean;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
+  ref?: Ref<View>;
 }
 
 /** A flex container spaced by tokens. */

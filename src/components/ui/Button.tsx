@@ -15,6 +15,8 @@ interface ButtonProps {
   onPress(): void;
   variant?: ButtonVariant;
   icon?: LucideIcon;
+  /** Leaves `label` to screen readers. */
+  isIconOnly?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -40,7 +42,16 @@ function getPalette(colors: Colors, variant: ButtonVariant, isDisabled?: boolean
 }
 
 export function Button(props: ButtonProps) {
-  const { label, onPress, variant = 'primary', icon, isDisabled, isLoading, style } = props;
+  const {
+    label,
+    onPress,
+    variant = 'primary',
+    icon,
+    isIconOnly,
+    isDisabled,
+    isLoading,
+    style,
+  } = props;
   const colors = useColors();
   const { backgroundColor, color } = getPalette(colors, variant, isDisabled);
   return (
@@ -53,9 +64,11 @@ export function Button(props: ButtonProps) {
     >
       {isLoading && <ActivityIndicator color={resolveTextColor(colors, color)} />}
       {icon && !isLoading && <Icon icon={icon} color={color} />}
-      <Text variant="bodyStrong" color={color} isCentered style={styles.label}>
-        {label}
-      </Text>
+      {!isIconOnly && (
+        <Text variant="bodyStrong" color={color} isCentered style={styles.label}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }

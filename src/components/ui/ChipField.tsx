@@ -14,7 +14,7 @@ interface ChipFieldProps<Value> extends FieldProps {
 export function ChipField<Value>({ name, options, ...fieldProps }: ChipFieldProps<Value>) {
   const { field, fieldState } = useController({ name });
   return (
-    <Field {...fieldProps} error={fieldState.error?.message}>
+    <Field {...fieldProps} error={fieldState.error?.message} focusRef={field.ref}>
       <Box role="radiogroup" aria-label={fieldProps.label} isRow isWrapping gap="sm">
         {options.map((option) => (
           <Chip

@@ -3,12 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/core/api/errors';
-import { useAnnouncement } from '@/core/useAnnouncement';
 
-import { Banner } from './Banner';
-import { Box } from './Box';
 import { Button } from './Button';
 import { Sheet, type SheetProps } from './Sheet';
+import { SheetActions } from './SheetActions';
 import { Text } from './Text';
 
 interface ConfirmSheetProps extends Omit<SheetProps, 'children'> {
@@ -29,7 +27,6 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
     onSuccess: () => props.onClose(),
   });
   const errorMessage = confirmation.error ? getErrorMessage(confirmation.error) : undefined;
-  useAnnouncement(errorMessage);
 
   function closeSheet() {
     confirmation.reset();
@@ -40,8 +37,7 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
     <Sheet title={title} isOpen={isOpen} onClose={closeSheet}>
       {!!message && <Text color="mutedText">{message}</Text>}
       {children}
-      {!!errorMessage && <Banner tone="red" title={errorMessage} />}
-      <Box gap="sm">
+      <SheetActions errorMessage={errorMessage}>
         <Button
           variant={variant}
           label={confirmLabel}
@@ -53,7 +49,7 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
           label={cancelLabel ?? t('common.cancel')}
           onPress={closeSheet}
         />
-      </Box>
+      </SheetActions>
     </Sheet>
   );
 }

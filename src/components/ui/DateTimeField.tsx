@@ -42,7 +42,7 @@ export function DateTimeField({ name, isDateOnly, onChanged, ...fieldProps }: Da
   }
 
   return (
-    <Field {...fieldProps} error={fieldState.error?.message}>
+    <Field {...fieldProps} error={fieldState.error?.message} focusRef={field.ref}>
       <Box isRow gap="sm" align="stretch">
         <Touchable
           aria-label={`${labels.date}, ${dateText}`}

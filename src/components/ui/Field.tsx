@@ -1,7 +1,14 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  type Ref,
+  useContext,
+  useImperativeHandle,
+  useRef,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { createThemedStyles } from '@/core/theme';
 import { useAnnouncement } from '@/core/useAnnouncement';
@@ -11,6 +18,9 @@ import { Box } from './Box';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+/** Scrolls the surrounding form to a field, which is null once it has unmounted. */
+export const FieldScrollContext = createContext<(field: View | null) => void>(() => undefined);
+
 export interface FieldProps {
   label: string;
   hint?: string;
@@ -18,18 +28,24 @@ export interface FieldProps {
 }
 
 interface FieldFrameProps extends FieldProps {
-  error: string | undefined;
+  error?: string;
   /** Rendered at the right of the label, such as a character counter. */
   accessory?: ReactNode;
+  /** The form's `field.ref`, for a control that takes no focus: an error scrolls to it instead. */
+  focusRef?: Ref<{ focus(): void }>;
   children: ReactNode;
 }
 
 /** The label above a form control, and its hint or error below. */
-export function Field({ label, hint, isOptional, error, accessory, children }: FieldFrameProps) {
+export function Field(props: FieldFrameProps) {
+  const { label, hint, isOptional, error, accessory, focusRef, children } = props;
   const { t } = useTranslation();
+  const frame = useRef<View>(null);
+  const scrollToField = useContext(FieldScrollContext);
+  useImperativeHandle(focusRef, () => ({ focus: () => scrollToField(frame.current) }));
   useAnnouncement(error);
   return (
-    <Box gap="sm">
+    <Box ref={frame} gap="sm">
       <Box isRow gap="sm" justify="space-between">
         <Text variant="label" color="mutedText" style={styles.text}>
           {isOptional ? `${label} · ${t('common.optional')}` : label}
@@ -38,7 +54,7 @@ export function Field({ label, hint, isOptional, error, accessory, children }: F
       </Box>
       {children}
       {error && (
-        <Box role="alert" isRow gap="xs">
+        <Box role="alert" isRow gap="xs" align="flex-start">
           <Icon icon={CircleAlert} color="red" size={size.smallIcon} />
           <Text variant="caption" color="red" style={styles.text}>
             {error}
@@ -54,7 +70,7 @@ export function Field({ label, hint, isOptional, error, accessory, children }: F
   );
 }
 
-const styles = StyleSheet.create({ text: { flexShrink: 1 } });
+const styles = StyleSheet.create({ text: { flex: 1 } });
 
 /** The outlined box shared by text inputs and pickers. */
 export const useControlStyles = createThemedStyles((colors) => ({

@@ -1,12 +1,17 @@
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { type ReactNode, useRef, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '@/core/useAnnouncement';
 import { size, spacing } from '@/tokens';
 
 import { Banner } from './Banner';
+import { FieldScrollContext } from './Field';
 import { Footer } from './Footer';
 import { Screen, screenStyles } from './Screen';
 
@@ -22,17 +27,31 @@ export interface FormLayoutProps {
 export function FormLayout({ header, errorMessage, footer, children }: FormLayoutProps) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+  const content = useRef<View>(null);
   useAnnouncement(errorMessage);
+
+  function scrollToField(field: View | null) {
+    if (!field || !content.current) return;
+    // An open keyboard would scroll its own field back into view.
+    Keyboard.dismiss();
+    field.measureLayout(content.current, (_x, y) =>
+      scrollView.current?.scrollTo({ y: y - spacing.sm }),
+    );
+  }
+
   return (
     <Screen hasBottomBar>
       {header}
       <KeyboardAwareScrollView
+        ref={scrollView}
         // Leaves room for the field's error or its row of suggestions.
         bottomOffset={footerHeight + size.control + spacing.sm}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={screenStyles.formContent}
       >
-        {children}
+        <View ref={content} collapsable={false} style={screenStyles.formContent}>
+          <FieldScrollContext value={scrollToField}>{children}</FieldScrollContext>
+        </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>

@@ -1,32 +1,24 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 
 import type { SectionHeader, SectionItem } from '@/core/sections';
-import { usePullToRefresh } from '@/core/sync/usePullToRefresh';
 
 import { CardSegment } from './CardSegment';
-import { screenStyles } from './Screen';
+import { ScreenList, type ScreenListProps } from './ScreenList';
 
 interface SectionListProps<Key, Row> extends Omit<
-  FlashListProps<SectionItem<Key, Row>>,
+  ScreenListProps<SectionItem<Key, Row>>,
   'renderItem' | 'keyExtractor'
 > {
   getRowKey(row: Row): string;
   renderHeader(header: SectionHeader<Key>): ReactElement;
   renderRow(row: Row): ReactElement;
-  ref?: Ref<FlashListRef<SectionItem<Key, Row>>>;
 }
 
-/** A virtualized list of labelled cards with pull to refresh; `data` is from `groupIntoSections`. */
+/** A `ScreenList` of labelled cards; `data` is from `groupIntoSections`. */
 export function SectionList<Key, Row>(props: SectionListProps<Key, Row>) {
   const { getRowKey, renderHeader, renderRow, ...listProps } = props;
   return (
-    <FlashList
-      {...usePullToRefresh()}
-      contentContainerStyle={screenStyles.listContent}
-      keyboardShouldPersistTaps="handled"
-      // Otherwise a filter change scrolls the list to follow its first visible row.
-      maintainVisibleContentPosition={{ disabled: true }}
+    <ScreenList
       getItemType={(item) => item.type}
       keyExtractor={(item) => (item.type === 'row' ? getRowKey(item.row) : `header:${item.key}`)}
       renderItem={({ item }) =>

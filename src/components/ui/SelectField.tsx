@@ -25,7 +25,7 @@ export function SelectField<Value>({
   const styles = useControlStyles();
   const selectedLabel = options.find((option) => option.value === field.value)?.label;
   return (
-    <Field {...fieldProps} error={fieldState.error?.message}>
+    <Field {...fieldProps} error={fieldState.error?.message} focusRef={field.ref}>
       <Touchable
         aria-label={`${fieldProps.label}: ${selectedLabel ?? placeholder}`}
         onPress={() => setIsOpen(true)}

@@ -1,16 +1,17 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal, Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, Pressable } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/core/theme';
 import { registerModal } from '@/core/toast';
-import { duration, radius, size, spacing } from '@/tokens';
+import { duration, size, spacing } from '@/tokens';
 
-import { Text } from './Text';
+import { SheetPanel } from './SheetPanel';
 import { Toast } from './Toast';
 
 export interface SheetProps {
@@ -39,31 +40,23 @@ function SheetModal({ title, onClose, children }: Omit<SheetProps, 'isOpen'>) {
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable
-          role="button"
-          aria-label={t('common.close')}
-          onPress={onClose}
-          style={[styles.dismissArea, { minHeight: insets.top + size.touchTarget }]}
-        />
-        <Toast style={styles.toast} />
-        <Animated.View
-          entering={FadeInDown.duration(duration.normal)}
-          onAccessibilityEscape={onClose}
-          style={styles.sheet}
-        >
-          <View style={styles.handle} />
-          <Text role="heading" variant="heading" style={styles.title}>
-            {title}
-          </Text>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-          >
-            {children}
-          </ScrollView>
-        </Animated.View>
-      </KeyboardAvoidingView>
+      {/* On Android, a modal is outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <Pressable
+            role="button"
+            aria-label={t('common.close')}
+            onPress={onClose}
+            style={[styles.dismissArea, { minHeight: insets.top + size.touchTarget }]}
+          />
+          <Toast style={styles.toast} />
+          <Animated.View entering={FadeInDown.duration(duration.normal)} style={styles.sheet}>
+            <SheetPanel title={title} onClose={onClose}>
+              {children}
+            </SheetPanel>
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
@@ -72,20 +65,5 @@ const useStyles = createThemedStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   dismissArea: { flexGrow: 1 },
   toast: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
-  sheet: {
-    flexShrink: 1,
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-    backgroundColor: colors.card,
-  },
-  handle: {
-    alignSelf: 'center',
-    width: spacing.xxl,
-    height: spacing.xs,
-    marginTop: spacing.sm,
-    borderRadius: radius.pill,
-    backgroundColor: colors.separator,
-  },
-  title: { paddingHorizontal: spacing.gutter, paddingTop: spacing.lg, paddingBottom: spacing.sm },
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  sheet: { flexShrink: 1 },
 }));

@@ -5,7 +5,7 @@ export type Availability = 'cancelled' | 'notReservable' | 'closed' | 'full' | '
 export function getAvailability(event: CampusEvent, now: number): Availability {
   if (event.status === 'cancelled') return 'cancelled';
   if (!event.reservable || event.status === 'draft') return 'notReservable';
-  if (now >= Date.parse(event.reserveDeadline)) return 'closed';
+  if (hasDeadlinePassed(event, now)) return 'closed';
   return event.remainingCapacity === 0 ? 'full' : 'open';
 }
 
@@ -13,6 +13,10 @@ export function getAvailability(event: CampusEvent, now: number): Availability {
 export function acceptsReservations(event: CampusEvent, now: number): boolean {
   const availability = getAvailability(event, now);
   return availability === 'open' || availability === 'full';
+}
+
+export function hasDeadlinePassed(event: CampusEvent, now: number): boolean {
+  return Date.parse(event.reserveDeadline) <= now;
 }
 
 export function hasStarted(event: CampusEvent, now: number): boolean {

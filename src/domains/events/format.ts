@@ -33,8 +33,12 @@ export function formatEventVenue(event: CampusEvent): string {
   return event.venue || (event.onlineUrl ? t('events.online') : '');
 }
 
+/** "12:20–13:00 · Main Hall 201" */
+export function formatTimeAndVenue(event: CampusEvent): string {
+  return joinDetails(formatEventTime(event), formatEventVenue(event));
+}
+
 /** "Wed 13 Jan · 12:20–13:00 · Main Hall 201" */
 export function formatEventSummary(event: CampusEvent): string {
-  const day = formatDate(getFirstDay(event), 'day');
-  return joinDetails(day, formatEventTime(event), formatEventVenue(event));
+  return joinDetails(formatDate(getFirstDay(event), 'day'), formatTimeAndVenue(event));
 }

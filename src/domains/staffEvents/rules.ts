@@ -12,11 +12,6 @@ export function getDefaultDeadline(startsAt: string): string {
   return moment(startsAt).subtract(DEFAULT_DEADLINE_OFFSET_HOURS, 'hours').toISOString();
 }
 
-/** The event as students will see it. */
-export function getPublishedVersion(event: CampusEvent): CampusEvent {
-  return { ...event, status: 'published' };
-}
-
 export function countReservations(event: CampusEvent): number {
   return event.occupiedCount + event.waitlistCount;
 }

@@ -74,9 +74,7 @@ export function useEventEditor(
     fieldByErrorCode: { capacity_below_occupied: 'capacity' },
   });
 
-  const { errors, isDirty, isSubmitted } = form.formState;
-  // A date field cannot take the focus, so its error may be off screen and is repeated.
-  const dateError = errors.startsAt ?? errors.endsAt ?? errors.reserveDeadline;
+  const { isDirty } = form.formState;
 
   async function sendFields(base: EditBase, fields: EventFields, isConfirmed: boolean) {
     if (!base.event) {
@@ -126,7 +124,7 @@ export function useEventEditor(
     form,
     isSubmitting,
     hasUnsavedChanges: isDirty && !isStored,
-    errorMessage: isSubmitted && dateError ? dateError.message : errorMessage,
+    errorMessage,
     preview,
     conflict,
     saveEvent: () => submitForm(currentBase),

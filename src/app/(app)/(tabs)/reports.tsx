@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,8 +10,7 @@ import { TabScreen } from '@/components/shell/TabScreen';
 import { Box } from '@/components/ui/Box';
 import { NextPageSpinner } from '@/components/ui/NextPageSpinner';
 import { QueryFallback } from '@/components/ui/QueryFallback';
-import { screenStyles } from '@/components/ui/Screen';
-import { usePullToRefresh } from '@/core/sync/usePullToRefresh';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { EMPTY_FILTER, isFilterActive } from '@/domains/reports/filter';
 import { useReports } from '@/domains/reports/queries';
 
@@ -28,14 +26,10 @@ export default function ReportsScreen() {
       contextLine={t('reports.contextLine')}
       updatedAt={list.dataUpdatedAt}
     >
-      <FlashList
-        {...usePullToRefresh()}
+      <ScreenList
         data={reports}
         keyExtractor={(report) => report.id}
         renderItem={({ item }) => <ReportCard report={item} />}
-        contentContainerStyle={screenStyles.listContent}
-        // Otherwise a filter change scrolls the list to follow its first visible row.
-        maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={list.loadNextPage}
         ListHeaderComponent={
           <Box gap="md">

@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import moment from 'moment';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView } from 'react-native';
 
 import { PermissionBanner } from '@/components/notifications/PermissionBanner';
 import { AgendaList } from '@/components/schedule/AgendaList';
@@ -14,11 +13,10 @@ import { TabScreen } from '@/components/shell/TabScreen';
 import { Box } from '@/components/ui/Box';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryFallback } from '@/components/ui/QueryFallback';
-import { screenStyles } from '@/components/ui/Screen';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useNow } from '@/core/clock';
 import { DAYS_PER_WEEK, formatDate, ISO_DATE_FORMAT } from '@/core/dates';
-import { usePullToRefresh } from '@/core/sync/usePullToRefresh';
 import { listEntriesBetween } from '@/domains/schedule/agenda';
 import { addDays, getDay } from '@/domains/schedule/days';
 import { useSavedItemsQuery } from '@/domains/schedule/queries';
@@ -28,15 +26,12 @@ const VIEWS = ['agenda', 'companies'] as const;
 
 function EmptyAgenda() {
   const unloadedQuery = useUnloadedAgendaQuery();
-  const refreshProps = usePullToRefresh();
+
   return (
-    <ScrollView
-      contentContainerStyle={screenStyles.listContent}
-      refreshControl={<RefreshControl {...refreshProps} />}
-    >
+    <ScreenScrollView>
       <SyncNotices />
       {unloadedQuery ? <QueryFallback query={unloadedQuery} shape="list" /> : <NoPlans />}
-    </ScrollView>
+    </ScreenScrollView>
   );
 }
 

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView } from 'react-native';
 
 import { TabScreen } from '@/components/shell/TabScreen';
 import { AdministrationLinks } from '@/components/staff/AdministrationLinks';
@@ -7,10 +6,9 @@ import { ContentLinks } from '@/components/staff/ContentLinks';
 import { SummaryTiles } from '@/components/staff/SummaryTiles';
 import { TodayEvents } from '@/components/staff/TodayEvents';
 import { QueryFallback } from '@/components/ui/QueryFallback';
-import { screenStyles } from '@/components/ui/Screen';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { useNow } from '@/core/clock';
 import { formatDate } from '@/core/dates';
-import { usePullToRefresh } from '@/core/sync/usePullToRefresh';
 import { useUser } from '@/domains/session/store';
 import { useConsoleSummary } from '@/domains/staff/summary';
 
@@ -20,7 +18,6 @@ export default function StaffScreen() {
   const { role } = useUser();
   const query = useConsoleSummary();
   const summary = query.data;
-  const pullToRefresh = usePullToRefresh();
 
   return (
     <TabScreen
@@ -28,10 +25,7 @@ export default function StaffScreen() {
       contextLine={formatDate(now, 'longDay')}
       updatedAt={query.dataUpdatedAt}
     >
-      <ScrollView
-        contentContainerStyle={screenStyles.listContent}
-        refreshControl={<RefreshControl {...pullToRefresh} />}
-      >
+      <ScreenScrollView>
         {summary ? (
           <SummaryTiles summary={summary} />
         ) : (
@@ -40,7 +34,7 @@ export default function StaffScreen() {
         {summary?.todayEvents && <TodayEvents events={summary.todayEvents} />}
         <ContentLinks />
         {role === 'staff' && <AdministrationLinks />}
-      </ScrollView>
+      </ScreenScrollView>
     </TabScreen>
   );
 }

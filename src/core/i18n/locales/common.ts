@@ -137,11 +137,10 @@ export const common = defineSection({
     timeOf: '{{label}}の時刻',
     loadFailed: '読み込めませんでした',
     unavailable: '表示できません',
-    outage: 'Shirube に接続できません。通信状況を確認して、もう一度お試しください。',
+    outage: 'Shirubeに接続できません。通信状況を確認して、もう一度お試しください。',
     unexpectedError: '問題が発生しました。もう一度お試しください。',
     linkFailed: 'リンクを開けませんでした。',
-    storageFull:
-      '端末の空き容量が足りません。同期が終わるまで Shirube を開いたままにしてください。',
+    storageFull: '端末の空き容量が足りません。同期が終わるまでShirubeを開いたままにしてください。',
     unsentChangesUnreadable:
       'オフライン中の変更を読み込めませんでした。マイ予定を確認してください。',
     dateFormats: {
@@ -209,7 +208,7 @@ export const common = defineSection({
       message: '予約や予定のデータは失われていません。',
     },
     paused: {
-      title: 'Shirube は休止中です',
+      title: 'Shirubeは休止中です',
       message: '現在、すべての機能を停止しています。',
     },
     validation: {

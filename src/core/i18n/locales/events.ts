@@ -118,7 +118,7 @@ export const events = defineSection({
       waitlist_other: 'キャンセル待ち {{count}}人',
       capacity: '定員 {{count}}人',
       reserveBy: '予約締切 {{time}}',
-      closedAt: '{{time}} に受付を終了しました',
+      closedAt: '{{time}}に受付を終了しました',
       hostHandlesReservation: '申し込みは主催者が受け付けています。',
       cancelled: 'このイベントは中止になりました',
       ended: 'このイベントは終了しました。',

@@ -83,7 +83,7 @@ export const reportWriter = defineSection({
     messagePlaceholder: '就活を始めるときに知っておきたかったことは？',
     messageHint: '{{minLength}}文字以上で書いてください。',
     checkFields: '赤字の項目を確認してください。',
-    saveDraft: '下書き保存',
+    saveDraft: '下書きを保存',
     preview: 'プレビュー',
     previewNotice: {
       title: '後輩にはこのように表示されます',
@@ -95,7 +95,7 @@ export const reportWriter = defineSection({
     rejectReason: 'スタッフからの修正依頼',
     restored: '前回の入力を復元しました。',
     startOver: '変更を破棄',
-    storageFailed: '入力内容を端末に保存できません。閉じる前に下書き保存してください。',
+    storageFailed: '入力内容を端末に保存できません。閉じる前に下書きを保存してください。',
     needsConnection: '入力は続けられます。保存には通信が必要です。',
     notOfferHolder: {
       title: '体験記を書けるのは内定者です',

@@ -37,7 +37,7 @@ export const reservations = defineSection({
       confirmedMessage: 'Your place goes to the next student. You may not get it back.',
       waitlistedMessage: 'If you join again, you start at the end of the waitlist.',
       keep: 'Keep it',
-      done: 'Reservation cancelled.',
+      done: 'Reservation cancelled',
     },
     errors: {
       reservation_closed: 'Reservations have closed.',
@@ -52,11 +52,11 @@ export const reservations = defineSection({
     formTitle: '予約の申し込み',
     confirm: '予約を確定する',
     contactPhone: '連絡先の電話番号',
-    contactPhoneFormat: '090-1234-5678 のように入力してください。',
+    contactPhoneFormat: '090-1234-5678のように入力してください。',
     note: '主催者へのメモ',
     fullWarning: 'このイベントは満席です',
     fullWarningMessage: 'キャンセル待ちに登録され、空きが出たらお知らせします。',
-    needsConnection: '予約にはインターネット接続が必要です。',
+    needsConnection: '予約には通信が必要です。',
     statuses: {
       confirmed: '予約済み',
       waitlisted: 'キャンセル待ち',
@@ -82,8 +82,8 @@ export const reservations = defineSection({
       title: '予約をキャンセルしますか？',
       confirmedMessage: '席は次の学生に回ります。再度予約できない場合があります。',
       waitlistedMessage: '再登録すると、キャンセル待ちの最後尾になります。',
-      keep: 'やめる',
-      done: '予約をキャンセルしました。',
+      keep: 'キャンセルしない',
+      done: '予約をキャンセルしました',
     },
     errors: {
       reservation_closed: '予約の受付は終了しました。',

@@ -24,9 +24,9 @@ export const roster = defineSection({
       cancelled: 'Cancelled',
     },
     marked: {
-      attended: '{{name}} marked as attended.',
-      no_show: '{{name}} marked as a no-show.',
-      confirmed: '{{name}} is expected again.',
+      attended: '{{name}} marked as attended',
+      no_show: '{{name}} marked as a no-show',
+      confirmed: '{{name}} is expected again',
     },
     empty: {
       draft: {
@@ -56,7 +56,7 @@ export const roster = defineSection({
       message:
         "We'll tell the student your reason, and the waitlist moves up. This can't be undone.",
       reason: 'Reason',
-      done: 'Cancelled for {{name}}.',
+      done: 'Cancelled for {{name}}',
     },
     remaining: {
       action: 'Mark the rest as no-show',
@@ -75,8 +75,8 @@ export const roster = defineSection({
       placeholder: 'e.g. Please bring your student ID and a pen.',
       hint: "It arrives as a notification, and can't be edited afterwards.",
       send: 'Send',
-      sent_one: 'Sent to {{count}} student.',
-      sent_other: 'Sent to {{count, number}} students.',
+      sent_one: 'Sent to {{count}} student',
+      sent_other: 'Sent to {{count, number}} students',
       needsConnection: 'Sending needs a connection.',
     },
     scan: {
@@ -111,7 +111,7 @@ export const roster = defineSection({
       denied: {
         title: 'Camera access is off',
         message: 'Turn it on in Settings, or check students in from the roster.',
-        action: 'Open Settings',
+        action: 'Open settings',
       },
       failed: {
         title: "The camera didn't start",
@@ -143,9 +143,9 @@ export const roster = defineSection({
       cancelled: '取消',
     },
     marked: {
-      attended: '{{name}}さんを出席にしました。',
-      no_show: '{{name}}さんを欠席にしました。',
-      confirmed: '{{name}}さんを未受付に戻しました。',
+      attended: '{{name}}さんを出席にしました',
+      no_show: '{{name}}さんを欠席にしました',
+      confirmed: '{{name}}さんを未受付に戻しました',
     },
     empty: {
       draft: { title: 'このイベントは下書きです', message: '公開すると学生が予約できます。' },
@@ -164,7 +164,7 @@ export const roster = defineSection({
       },
     },
     entry: {
-      reservedAt: '{{time}} に予約',
+      reservedAt: '{{time}}に予約',
       call: 'タップして電話をかける',
       callFailed: 'この端末からは電話をかけられません。',
       note: '学生からのメモ',
@@ -174,7 +174,7 @@ export const roster = defineSection({
       title: '{{name}}さんの予約をキャンセルしますか？',
       message: '本人に通知され、キャンセル待ちの順番が繰り上がります。この操作は取り消せません。',
       reason: '学生に伝える理由',
-      done: '{{name}}さんの予約をキャンセルしました。',
+      done: '{{name}}さんの予約をキャンセルしました',
     },
     remaining: {
       action: '未受付の学生を欠席にする',
@@ -191,7 +191,7 @@ export const roster = defineSection({
       placeholder: '例：学生証と筆記用具を持参してください。',
       hint: '通知として届きます。送信後は編集できません。',
       send: '送信する',
-      sent_other: '{{count, number}}人に送信しました。',
+      sent_other: '{{count, number}}人に送信しました',
       needsConnection: '送信には通信が必要です。',
     },
     scan: {

@@ -90,7 +90,7 @@ export const settings = defineSection({
           "Your profile, favourites, plans, drafts and upcoming reservations are deleted, and your places go to the waitlist. Published reports stay without an author. This can't be undone.",
         confirm: 'Delete permanently',
       },
-      done: 'Your account has been deleted.',
+      done: 'Your account has been deleted',
     },
   },
   ja: {
@@ -123,21 +123,21 @@ export const settings = defineSection({
       empty: {
         title: 'マイ予定をカレンダーに',
         message:
-          '予約、お気に入り、自分で登録した予定が Google や Apple のカレンダーに表示され、自動で更新されます。専用のURLは、いつでも無効にできます。',
+          '予約、お気に入り、自分で登録した予定がGoogleやAppleのカレンダーに表示され、自動で更新されます。専用のURLは、いつでも無効にできます。',
       },
       create: '連携用URLを発行する',
       secret: {
         title: 'URLはほかの人に教えないでください',
         message: 'URLがあれば誰でも予定を見られます。',
       },
-      addToApple: 'Apple カレンダーに追加',
-      addToGoogle: 'Google カレンダーに追加',
+      addToApple: 'Appleカレンダーに追加',
+      addToGoogle: 'Googleカレンダーに追加',
       copy: 'URLをコピー',
       copyHint: '「URLで追加」に貼り付けて使います',
       copied: 'URLをコピーしました',
       copyFailed: 'URLをコピーできませんでした。',
       delay:
-        'カレンダーへの反映には1日ほどかかることがあります。最新の予定は Shirube で確認してください。',
+        'カレンダーへの反映には1日ほどかかることがあります。最新の予定はShirubeで確認してください。',
       revoke: {
         action: 'URLを無効にする',
         title: 'このURLを無効にしますか？',
@@ -166,7 +166,7 @@ export const settings = defineSection({
         },
         pastReservations: {
           title: '過去の参加記録',
-          message: '氏名、学籍番号、電話番号、備考を消し、人数の記録だけが残ります。',
+          message: '氏名、学籍番号、電話番号、メモを消し、人数の記録だけが残ります。',
         },
         publishedReports: {
           title: '公開済みの体験記',
@@ -183,7 +183,7 @@ export const settings = defineSection({
           'プロフィール、お気に入り、予定、下書き、今後の予約が削除され、空いた席にはキャンセル待ちの方が繰り上がります。公開済みの体験記は投稿者の情報を消して残ります。元に戻すことはできません。',
         confirm: '完全に削除する',
       },
-      done: 'アカウントを削除しました。',
+      done: 'アカウントを削除しました',
     },
   },
 });

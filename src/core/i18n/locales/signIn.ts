@@ -20,7 +20,7 @@ export const signIn = defineSection({
     submitCode: 'Sign in',
     resend: 'Send a new mail',
     resendIn: 'Send a new mail in {{seconds}} s',
-    resent: 'We sent a new mail.',
+    resent: 'We sent a new mail',
     verifying: 'Signing you in…',
     backToSignIn: 'Back to sign-in',
     linkExpired: {
@@ -65,7 +65,7 @@ export const signIn = defineSection({
     submitCode: 'ログイン',
     resend: 'メールを再送する',
     resendIn: '{{seconds}}秒後に再送できます',
-    resent: 'メールを再送しました。',
+    resent: 'メールを再送しました',
     verifying: 'ログインしています…',
     backToSignIn: 'ログイン画面に戻る',
     linkExpired: {

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 
-import { SwitchRow } from '@/components/ui/SwitchRow';
+import { SwitchRow } from './SwitchRow';
 
 interface SwitchFieldProps {
   name: string;
