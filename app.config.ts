@@ -63,7 +63,11 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     '@react-native-community/datetimepicker',
-    ['expo-localization', { supportedLocales: ['en', 'ja'] }],
+    // A change of the phone's language restarts the activity, which reads the language again.
+    [
+      'expo-localization',
+      { supportedLocales: ['en', 'ja'], allowDynamicLocaleChangesAndroid: false },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-camera',

@@ -2,11 +2,11 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, ScrollView } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
-import { Screen } from '@/components/ui/Screen';
+import { Screen, screenStyles } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { useDevice } from '@/core/dependencies';
 import { openExternalUrl } from '@/core/links';
@@ -34,13 +34,15 @@ export default function WebsiteScreen() {
         }
       />
       {status === 'failed' ? (
-        <EmptyState
-          icon={CloudOff}
-          tone="amber"
-          title={t('common.loadFailed')}
-          message={t('common.website.failed')}
-          action={{ label: t('common.retry'), onPress: () => setStatus('loading') }}
-        />
+        <ScrollView contentContainerStyle={screenStyles.listContent}>
+          <EmptyState
+            icon={CloudOff}
+            tone="amber"
+            title={t('common.loadFailed')}
+            message={t('common.website.failed')}
+            action={{ label: t('common.retry'), onPress: () => setStatus('loading') }}
+          />
+        </ScrollView>
       ) : (
         <WebView url={url} onLoad={() => setStatus('loaded')} onError={() => setStatus('failed')} />
       )}

@@ -5,7 +5,7 @@ import { showToast } from './toast';
 
 const ALLOWED_SCHEME = /^(https?|mailto):/i;
 
-/** Opens an address of any scheme, so `url` must be built by the app, never taken from content. */
+/** Opens an address of any scheme, so the caller must have built `url` or checked its scheme. */
 export function openTrustedUrl(url: string): void {
   Linking.openURL(url).catch(() => showToast(t('common.linkFailed')));
 }

@@ -1,17 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
 import Bell from 'lucide-react-native/icons/bell';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useTranslation } from 'react-i18next';
 
 import { InboxRow } from '@/components/notifications/InboxRow';
 import { OfflineBanner } from '@/components/shell/OfflineBanner';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SectionList } from '@/components/ui/SectionList';
 import { TopBar } from '@/components/ui/TopBar';
 import { getErrorMessage } from '@/core/api/errors';
+import { useIsOffline } from '@/core/connectivity';
 import { formatDate } from '@/core/dates';
 import { groupIntoSections } from '@/core/sections';
 import { showToast } from '@/core/toast';
@@ -20,6 +22,7 @@ import { markAsRead, useInbox, useUnreadIds } from '@/domains/notifications/inbo
 export default function InboxScreen() {
   const { t } = useTranslation();
   const query = useInbox();
+  const isOffline = useIsOffline();
   const unreadIds = useUnreadIds();
   const markAll = useMutation({
     mutationFn: () => markAsRead(unreadIds),
@@ -32,8 +35,9 @@ export default function InboxScreen() {
         title={t('notifications.inbox')}
         actions={
           unreadIds.length > 0 && (
-            <Button
-              variant="link"
+            <IconButton
+              icon={CheckCheck}
+              isDisabled={isOffline}
               label={t('notifications.markAllRead')}
               onPress={markAll.mutate}
             />

@@ -34,6 +34,7 @@ export default function SignInCodeScreen() {
   return (
     <FormLayout
       header={<TopBar />}
+      isSubmitting={isSubmitting}
       errorMessage={errorMessage}
       footer={
         <>

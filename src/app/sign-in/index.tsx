@@ -38,6 +38,7 @@ export default function SignInScreen() {
 
   return (
     <FormLayout
+      isSubmitting={isSubmitting}
       errorMessage={errorMessage}
       footer={
         <>

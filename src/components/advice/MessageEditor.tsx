@@ -56,6 +56,7 @@ export function MessageEditor({ message }: { message?: AdvisorMessage }) {
         )
       }
       hasUnsavedChanges={hasUnsavedChanges && !isDeleted}
+      isSubmitting={submittingStatus !== null}
       errorMessage={hasConflict ? undefined : errorMessage}
       footer={
         <>

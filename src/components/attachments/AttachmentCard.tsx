@@ -38,6 +38,7 @@ export function AttachmentCard({ parentPath, attachment }: AttachmentCardProps) 
   return (
     <Touchable
       aria-label={t('attachments.open', { name: attachment.fileName })}
+      accessibilityHint={formatAttachmentDetails(attachment)}
       aria-busy={share.isPending}
       disabled={share.isPending}
       onPress={() => share.mutate()}

@@ -30,6 +30,7 @@ export function ProfileSetupForm({ user }: { user: User }) {
 
   return (
     <FormLayout
+      isSubmitting={isSubmitting}
       errorMessage={errorMessage}
       footer={
         <Button

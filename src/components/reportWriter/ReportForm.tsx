@@ -75,6 +75,7 @@ export function ReportForm({ report, localEdit, onDiscardLocalEdit }: ReportForm
       title={t(report ? 'reports.writer.editTitle' : 'common.create.report')}
       actions={report && <DeleteReportButton reportId={report.id} />}
       hasUnsavedChanges={hasStorageFailed && !isSaved}
+      isSubmitting={isSubmitting}
       errorMessage={hasFieldErrors ? t('reports.writer.checkFields') : errorMessage}
       footer={
         <Box isRow isWrapping gap="sm">
@@ -106,9 +107,7 @@ export function ReportForm({ report, localEdit, onDiscardLocalEdit }: ReportForm
       )}
       {localEdit && <RestoredEditBanner onDiscard={onDiscardLocalEdit} />}
       <FormProvider {...form}>
-        <Box gap="gutter" style={isSubmitting && styles.lockedFields}>
-          <ReportFields />
-        </Box>
+        <ReportFields />
       </FormProvider>
     </FormScreen>
   );
@@ -116,6 +115,4 @@ export function ReportForm({ report, localEdit, onDiscardLocalEdit }: ReportForm
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1 },
-  // Text typed during a save would be in neither the request nor the phone's storage.
-  lockedFields: { pointerEvents: 'none' },
 });

@@ -120,7 +120,7 @@ export function TimelineChartSkeleton() {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Box role="progressbar" aria-label={t('common.loading')} gap="lg">
+    <Box accessible role="progressbar" aria-label={t('common.loading')} gap="lg">
       {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
         <View key={index} style={styles.track} />
       ))}

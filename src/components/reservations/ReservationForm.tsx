@@ -57,6 +57,7 @@ export function ReservationForm({ event }: { event: CampusEvent }) {
     <FormScreen
       title={t('reservations.formTitle')}
       hasUnsavedChanges={hasUnsavedChanges}
+      isSubmitting={isSubmitting}
       errorMessage={refusalKey ? t(refusalKey) : errorMessage}
       footer={
         <Button

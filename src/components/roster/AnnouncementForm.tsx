@@ -49,6 +49,7 @@ export function AnnouncementForm({ event, entries }: Roster) {
     <FormScreen
       title={t('roster.announcement.title')}
       hasUnsavedChanges={hasUnsavedChanges}
+      isSubmitting={isSubmitting}
       errorMessage={errorMessage}
       footer={
         <Button

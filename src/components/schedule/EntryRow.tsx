@@ -48,7 +48,12 @@ function FavoriteMark() {
   const { t } = useTranslation();
   const color = useColors().favorite;
   return (
-    <View role="img" aria-label={t('schedule.favorite')} style={styles.favoriteMark}>
+    <View
+      collapsable={false}
+      role="img"
+      aria-label={t('schedule.favorite')}
+      style={styles.favoriteMark}
+    >
       <Star size={size.icon} color={color} fill={color} />
     </View>
   );

@@ -71,6 +71,7 @@ export function ItemEditor({ item, isNew }: { item: ScheduleItem; isNew?: boolea
         )
       }
       hasUnsavedChanges={hasUnsavedChanges && !isDeleted}
+      isSubmitting={isSubmitting}
       errorMessage={isAtItemLimit ? getRefusalMessage('schedule_item_limit_reached') : errorMessage}
       footer={
         <Button

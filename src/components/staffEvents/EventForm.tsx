@@ -35,6 +35,7 @@ export function EventForm({ event, initialFields, notice, onSaved }: EventFormPr
     <FormScreen
       title={event ? t('staffEvents.form.editTitle') : t('common.create.event')}
       hasUnsavedChanges={editor.hasUnsavedChanges}
+      isSubmitting={editor.isSubmitting}
       errorMessage={editor.errorMessage}
       footer={
         <Button

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/core/api/errors';
+import { useErrorMessage } from '@/core/api/useErrorMessage';
 
 import { Button } from './Button';
 import { Sheet, type SheetProps } from './Sheet';
@@ -26,7 +26,7 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
     mutationFn: async () => props.onConfirm(),
     onSuccess: () => props.onClose(),
   });
-  const errorMessage = confirmation.error ? getErrorMessage(confirmation.error) : undefined;
+  const errorMessage = useErrorMessage(confirmation.error);
 
   function closeSheet() {
     confirmation.reset();

@@ -1,5 +1,5 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -19,12 +19,20 @@ export interface FormLayoutProps {
   header?: ReactNode;
   /** A failure that belongs to no single field; shown above the footer's buttons. */
   errorMessage?: string;
+  /** Locks the fields, since text typed during a save would be in no request. */
+  isSubmitting: boolean;
   footer: ReactNode;
   children: ReactNode;
 }
 
 /** Scrolls the focused field into view and keeps the footer above the keyboard. */
-export function FormLayout({ header, errorMessage, footer, children }: FormLayoutProps) {
+export function FormLayout({
+  header,
+  errorMessage,
+  isSubmitting,
+  footer,
+  children,
+}: FormLayoutProps) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
@@ -49,7 +57,11 @@ export function FormLayout({ header, errorMessage, footer, children }: FormLayou
         bottomOffset={footerHeight + size.control + spacing.sm}
         keyboardShouldPersistTaps="handled"
       >
-        <View ref={content} collapsable={false} style={screenStyles.formContent}>
+        <View
+          ref={content}
+          collapsable={false}
+          style={[screenStyles.formContent, isSubmitting && styles.locked]}
+        >
           <FieldScrollContext value={scrollToField}>{children}</FieldScrollContext>
         </View>
       </KeyboardAwareScrollView>
@@ -64,3 +76,5 @@ export function FormLayout({ header, errorMessage, footer, children }: FormLayou
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ locked: { pointerEvents: 'none' } });

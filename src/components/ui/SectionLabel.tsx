@@ -16,7 +16,7 @@ interface SectionLabelProps {
 
 export function SectionLabel({ title, detail, children }: SectionLabelProps) {
   return (
-    <Box isRow gap="sm" justify="space-between" style={styles.row}>
+    <Box isRow isWrapping gap="sm" justify="space-between" style={styles.row}>
       <Text role="heading" variant="label" color="mutedText" style={styles.title}>
         {title}
       </Text>

@@ -7,6 +7,9 @@ import type { Option } from './OptionSheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+// The segments share one row, in which larger text breaks inside words.
+const MAX_FONT_SCALE = 1.4;
+
 interface SegmentedControlProps<Value> {
   options: Option<Value>[];
   value: Value;
@@ -31,7 +34,12 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <Text variant="captionStrong" color={isSelected ? 'text' : 'mutedText'} isCentered>
+            <Text
+              variant="captionStrong"
+              color={isSelected ? 'text' : 'mutedText'}
+              isCentered
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {option.label}
             </Text>
           </Touchable>

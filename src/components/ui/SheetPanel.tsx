@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -22,6 +23,9 @@ interface SheetPanelProps {
 export function SheetPanel({ title, onClose, children }: SheetPanelProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollView = useRef<ScrollView>(null);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const paddingBottom = spacing.lg + (isKeyboardVisible ? 0 : insets.bottom);
   const offset = useSharedValue(0);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const drag = Gesture.Pan()
@@ -43,8 +47,11 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps) {
         </View>
       </GestureDetector>
       <ScrollView
+        ref={scrollView}
+        // The keyboard shortens the sheet, and only buttons follow a sheet's field.
+        onLayout={() => isKeyboardVisible && scrollView.current?.scrollToEnd()}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
       >
         {children}
       </ScrollView>

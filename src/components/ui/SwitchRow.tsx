@@ -23,6 +23,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
     <Touchable
       role="switch"
       aria-label={rowProps.title}
+      accessibilityHint={rowProps.subtitle}
       aria-checked={value}
       disabled={isDisabled}
       onPress={() => onChange(!value)}
@@ -37,6 +38,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
             <Switch
               value={value}
               disabled={isDisabled}
+              ios_backgroundColor={colors.inputBorder}
               thumbColor={colors.onAccent}
               trackColor={{ true: colors.primary, false: colors.inputBorder }}
             />

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type FieldValues, get, type Path, type UseFormReturn } from 'react-hook-form';
 
 import { ApiError, findCodeMessage, getErrorMessage } from '@/core/api/errors';
+import { useErrorMessage } from '@/core/api/useErrorMessage';
 
 export interface FormSubmission<Output> {
   /** Validates the form, then calls `save`. A call during another submission is ignored. */
@@ -34,7 +35,8 @@ export function useFormSubmission<Input extends FieldValues, Output>(
   { onSaved, fieldByErrorCode }: SubmissionOptions<Input> = {},
 ): FormSubmission<Output> {
   const [isSaved, setIsSaved] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [formError, setFormError] = useState<unknown>();
+  const errorMessage = useErrorMessage(formError);
   // A ref, because a double tap arrives before the next render.
   const isRunning = useRef(false);
   const { isDirty, isSubmitting } = form.formState;
@@ -52,14 +54,14 @@ export function useFormSubmission<Input extends FieldValues, Output>(
     for (const { field, message } of visibleErrors) {
       form.setError(field as Path<Input>, { message }, { shouldFocus: true });
     }
-    if (visibleErrors.length === 0) setErrorMessage(getErrorMessage(error));
+    if (visibleErrors.length === 0) setFormError(error);
   }
 
   async function submit(save: (values: Output) => Promise<unknown>): Promise<void> {
     if (isRunning.current) return;
     isRunning.current = true;
     setIsSaved(false);
-    setErrorMessage(undefined);
+    setFormError(undefined);
     await form.handleSubmit((values) => save(values).then(() => setIsSaved(true), showError))();
     isRunning.current = false;
   }

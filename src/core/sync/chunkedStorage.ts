@@ -23,7 +23,7 @@ export async function writeChunkedItem(key: string, value: string): Promise<void
   await AsyncStorage.multiSet(chunks.map((chunk, index) => [`${key}#${index}`, chunk]));
 }
 
-async function listKeys(prefix: string): Promise<string[]> {
+export async function listKeys(prefix: string): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 

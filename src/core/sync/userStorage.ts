@@ -1,7 +1,7 @@
 /** Data that exists only on the phone. It survives an expired session but not a sign-out. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { removeItemsByPrefix } from './chunkedStorage';
+import { listKeys, removeItemsByPrefix } from './chunkedStorage';
 import { createSerializer } from './serialize';
 
 const runExclusively = createSerializer();
@@ -19,6 +19,14 @@ export async function readUserItem(userId: string, name: string): Promise<unknow
 export function writeUserItem(userId: string, name: string, value: unknown): Promise<void> {
   const json = JSON.stringify(value);
   return runExclusively(() => AsyncStorage.setItem(getKeyPrefix(userId) + name, json));
+}
+
+/** The stored values whose names start with `namePrefix`. */
+export async function readUserItems(userId: string, namePrefix: string): Promise<unknown[]> {
+  const entries = await runExclusively(async () =>
+    AsyncStorage.multiGet(await listKeys(getKeyPrefix(userId) + namePrefix)),
+  );
+  return entries.map(([, json]) => JSON.parse(json ?? 'null'));
 }
 
 export function deleteUserStorage(userId: string): Promise<void> {

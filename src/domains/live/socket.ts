@@ -46,6 +46,8 @@ export function connectLiveSocket(options: LiveOptions): () => void {
   return () => {
     clearTimeout(reconnectTimer);
     socket.onclose = null;
+    // Android ignores a close during the handshake.
+    socket.onopen = () => socket.close();
     socket.close();
   };
 }

@@ -1,13 +1,16 @@
 /** Typing that the server has not saved yet. A `reportId` of null names the new report. */
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { z } from 'zod';
 
-import { readUserItem, writeUserItem } from '@/core/sync/userStorage';
-import { useUser } from '@/domains/session/store';
+import { readUserItem, readUserItems, writeUserItem } from '@/core/sync/userStorage';
+import { useSessionStore, useUser } from '@/domains/session/store';
 
 import { contentShapeSchema, hasSameContent } from './form';
 import type { ReportContent } from './types';
+
+const STORAGE_NAME_PREFIX = 'reportEdit.';
 
 const localEditSchema = z.object({
   /** Stored with the text, so that a POST retried after a restart still makes one report. */
@@ -18,7 +21,7 @@ const localEditSchema = z.object({
 export type LocalEdit = z.infer<typeof localEditSchema>;
 
 function getStorageName(reportId: string | null): string {
-  return `reportEdit.${reportId ?? 'new'}.v1`;
+  return `${STORAGE_NAME_PREFIX}${reportId ?? 'new'}.v1`;
 }
 
 export function writeLocalEdit(
@@ -73,4 +76,16 @@ export function useLocalEdit(
     ),
   );
   return edit;
+}
+
+/** Whether any report has typing that only this phone holds; read whenever `isEnabled` turns true. */
+export function useHasLocalEdits(isEnabled: boolean): boolean {
+  const userId = useSessionStore((state) => state.session?.user.id);
+  const { data: edits = [] } = useQuery({
+    queryKey: ['reports', 'localEdits', userId],
+    queryFn: userId && isEnabled ? () => readUserItems(userId, STORAGE_NAME_PREFIX) : skipToken,
+    staleTime: 0,
+    gcTime: 0,
+  });
+  return edits.some((edit) => edit !== null);
 }

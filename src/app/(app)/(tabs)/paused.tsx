@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TabScreen } from '@/components/shell/TabScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { useNow } from '@/core/clock';
 import { formatDate } from '@/core/dates';
 
@@ -12,12 +13,14 @@ export default function PausedScreen() {
   const { t } = useTranslation();
   return (
     <TabScreen title="Shirube" contextLine={formatDate(useNow(), 'longDay')} updatedAt={0}>
-      <EmptyState
-        icon={Pause}
-        title={t('common.paused.title')}
-        message={t('common.paused.message')}
-        action={{ label: t('common.website.open'), onPress: () => router.push('/website') }}
-      />
+      <ScreenScrollView>
+        <EmptyState
+          icon={Pause}
+          title={t('common.paused.title')}
+          message={t('common.paused.message')}
+          action={{ label: t('common.website.open'), onPress: () => router.push('/website') }}
+        />
+      </ScreenScrollView>
     </TabScreen>
   );
 }

@@ -35,6 +35,7 @@ export default function ProfileScreen() {
     <FormScreen
       title={t('profile.editTitle')}
       hasUnsavedChanges={hasUnsavedChanges}
+      isSubmitting={isSubmitting}
       errorMessage={errorMessage}
       footer={
         <Button

@@ -1,25 +1,46 @@
+import { useEffect, useRef, useState } from 'react';
+import { BackHandler } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { ShouldStartLoadRequest } from 'react-native-webview/lib/WebViewTypes';
 
-import { openExternalUrl } from '@/core/links';
+import { openExternalUrl, openTrustedUrl } from '@/core/links';
 
 import type { WebViewProps } from '../types';
 
-/** Shows the host of `url` only; links to other hosts open in the system browser. */
+function getSiteHost(url: string): string {
+  return new URL(url).host.replace(/^www\./, '');
+}
+
+/** Shows the site of `url` only; links to other sites open in the system browser. */
 export function SiteWebView({ url, onLoad, onError }: WebViewProps) {
+  const webView = useRef<WebView>(null);
+  const [canGoBack, setCanGoBack] = useState(false);
+
+  // Android's back button steps through the site's history before it leaves the screen.
+  useEffect(() => {
+    if (!canGoBack) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      webView.current?.goBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [canGoBack]);
+
   function shouldLoad(request: ShouldStartLoadRequest): boolean {
     // originWhitelist matches by prefix, so the host is compared here.
-    const isSameHost = new URL(request.url).host === new URL(url).host;
-    if (isSameHost || request.isTopFrame === false) return true;
-    openExternalUrl(request.url);
+    if (getSiteHost(request.url) === getSiteHost(url) || request.isTopFrame === false) return true;
+    if (request.url.startsWith('tel:')) openTrustedUrl(request.url);
+    else openExternalUrl(request.url);
     return false;
   }
 
   return (
     <WebView
+      ref={webView}
       source={{ uri: url }}
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={shouldLoad}
+      onNavigationStateChange={(state) => setCanGoBack(state.canGoBack)}
       onLoad={onLoad}
       onError={onError}
       allowsBackForwardNavigationGestures

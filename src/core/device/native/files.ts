@@ -36,7 +36,9 @@ export const files: FileAdapter = {
   // The file outlives this call: on Android, the receiving app may read it after the sheet closes.
   async shareFile({ name, mediaType, content }) {
     deleteCacheDirectory(SHARE_DIRECTORY_NAME);
-    const file = new File(Paths.cache, SHARE_DIRECTORY_NAME, name);
+    // expo-file-system leaves square brackets unescaped, and Android refuses such a URI.
+    const fileName = name.replaceAll('[', '(').replaceAll(']', ')');
+    const file = new File(Paths.cache, SHARE_DIRECTORY_NAME, fileName);
     file.create({ intermediates: true, overwrite: true });
     file.write(new Uint8Array(content));
     await shareAsync(file.uri, { mimeType: mediaType, dialogTitle: name });

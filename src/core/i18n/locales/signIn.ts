@@ -31,6 +31,7 @@ export const signIn = defineSection({
       action: 'Sign out',
       title: 'Sign out?',
       message: 'Reminders on this phone stop until you sign in again.',
+      unsavedReport: 'A report has unsaved text that will be lost. Save it as a draft first.',
       unsent_one:
         "{{count}} change hasn't synced yet and will be lost. Go online first to keep it.",
       unsent_other:
@@ -42,7 +43,8 @@ export const signIn = defineSection({
       mail_unavailable: "We couldn't send the mail just now. Please try again in a few minutes.",
       sign_in_rate_limited:
         'Too many mails were requested. Use the latest one, or try again in an hour.',
-      invalid_credential: 'That code is wrong or has expired. Check it, or send a new mail.',
+      invalid_credential:
+        'That code is wrong, expired or already used. Check it, or send a new mail.',
     },
   },
   ja: {
@@ -76,6 +78,8 @@ export const signIn = defineSection({
       action: 'ログアウト',
       title: 'ログアウトしますか？',
       message: '再びログインするまで、この端末のリマインダーは届きません。',
+      unsavedReport:
+        '書きかけの体験記があり、ログアウトすると失われます。先に下書きを保存してください。',
       unsent_other:
         '未同期の変更が{{count}}件あり、ログアウトすると失われます。残すには、先にオンラインにしてください。',
     },
@@ -86,7 +90,7 @@ export const signIn = defineSection({
       sign_in_rate_limited:
         '送信回数の上限に達しました。最新のメールを使うか、1時間後にお試しください。',
       invalid_credential:
-        'コードが違うか、有効期限が切れています。確認するか、メールを再送してください。',
+        'コードが違うか、期限切れまたは使用済みです。確認するか、メールを再送してください。',
     },
   },
 });
