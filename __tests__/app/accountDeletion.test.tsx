@@ -42,7 +42,7 @@ test('a 401 that overtakes the response is not reported as an expired session', 
   await receiveChangeSignal('events');
   await advanceTime(1000);
 
-  expect(screen.getByText('Your account has been deleted.')).toBeOnTheScreen();
+  expect(screen.getByText('Your account has been deleted')).toBeOnTheScreen();
   expect(screen.queryByText('Please sign in again')).not.toBeOnTheScreen();
 });
 

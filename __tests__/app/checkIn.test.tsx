@@ -67,7 +67,7 @@ test('granting the permission starts the camera', async () => {
 test('a denied permission leads to the system settings', async () => {
   const { device } = await openScanner('checked_in', 'denied');
 
-  await pressButton('Open Settings');
+  await pressButton('Open settings');
 
   expect(device.camera.openSystemSettings).toHaveBeenCalled();
 });

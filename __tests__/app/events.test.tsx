@@ -40,6 +40,15 @@ describe('favourites', () => {
     expect(app.device.notifications.openSystemSettings).toHaveBeenCalled();
   });
 
+  test('with permission denied, a star says that no reminder is set', async () => {
+    const { device } = await launchWithEvent();
+    device.notifications.permission = 'denied';
+
+    await pressButton(/^Add Mock interview/);
+
+    expect(screen.getByText("Notifications are off, so you won't be reminded")).toBeOnTheScreen();
+  });
+
   test('a star set offline survives a restart and syncs on reconnection', async () => {
     const { api, event, restart } = await launchWithEvent();
     api.outage = 'network';
@@ -165,4 +174,14 @@ test('a confirmed reservation shows in the Up next card', async () => {
   await app.launch();
 
   expect(screen.getByText('Up next · Confirmed')).toBeOnTheScreen();
+});
+
+test("a draft's future deadline is not shown as closed", async () => {
+  const { api, launch } = createTestApp({ role: 'staff' });
+  const event = buildEvent({ status: 'draft' });
+  api.mock.onGet(`/events/${event.id}`).reply(200, event);
+
+  await launch(`/events/${event.id}`);
+
+  expect(screen.getByText(/^Reserve by/)).toBeOnTheScreen();
 });

@@ -95,3 +95,27 @@ test('a save that fails in an outage keeps the text and disables the buttons', a
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('My text');
   expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
 });
+
+test('a retry of a save whose response was lost is no conflict', async () => {
+  const { server } = await launchEditor();
+  typeText('Message', 'My text');
+  server.message = { ...server.message, body: 'My text', version: 2 };
+
+  await pressButton('Save draft');
+
+  expect(screen.getByText('Draft saved')).toBeOnTheScreen();
+});
+
+test.each([
+  ['##　見出し', '## 見出し'],
+  ['＃＃　見出し', '## 見出し'],
+  ['本文\n－　項目\n１．　手順', '本文\n- 項目\n1. 手順'],
+  ['面接は　１．５倍', '面接は　１．５倍'],
+])('the Markdown %j is saved as %j', async (typedText, expectedBody) => {
+  const { server } = await launchEditor();
+  typeText('Message', typedText);
+
+  await pressButton('Save draft');
+
+  expect(server.message.body).toBe(expectedBody);
+});

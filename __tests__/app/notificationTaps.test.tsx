@@ -5,6 +5,7 @@ import { FakeWebSocket } from '@testing/FakeWebSocket';
 import { buildEvent } from '@testing/factories';
 import { pressButton } from '@testing/interactions';
 import { advanceTime, createTestApp } from '@testing/renderApp';
+import { buildOwnReport } from '@testing/reportFactories';
 
 function createAppWithEvent() {
   const app = createTestApp();
@@ -65,4 +66,16 @@ test('a tap while the website is open starts no second live connection', async (
   await tapNotification();
 
   expect(FakeWebSocket.instances).toHaveLength(1);
+});
+
+test('a tap for a returned report opens it with the reason', async () => {
+  const { api, device, launch } = createTestApp({ role: 'offer_holder' });
+  const report = buildOwnReport({ status: 'rejected', rejectReason: 'Please add detail.' });
+  api.mock.onGet('/me/reports').reply(200, { items: [report] });
+  device.notifications.initialTap = { reportId: report.id };
+
+  await launch();
+
+  expect(screen.getByText('Please add detail.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Edit report' })).toBeOnTheScreen();
 });

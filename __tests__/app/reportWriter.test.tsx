@@ -5,6 +5,7 @@ import type { OwnReport } from '@/domains/reports/types';
 import { pressButton, receiveChangeSignal, typeText } from '@testing/interactions';
 import { advanceTime, createTestApp } from '@testing/renderApp';
 import { buildOwnReport, buildStep } from '@testing/reportFactories';
+import { refetchQueries } from '@testing/scheduleApp';
 
 const NEW_REPORT_PATH = '/my-reports/new';
 
@@ -196,4 +197,55 @@ test('My reports shows a rejection when its notification arrives', async () => {
   await receiveChangeSignal('notifications');
 
   expect(screen.getByText('Please add detail.')).toBeOnTheScreen();
+});
+
+test('the sign-out sheet warns about typing that only the phone holds', async () => {
+  const { restart } = await openEditor();
+  await typeCompanyCategory('Regional bank');
+  await restart('/settings');
+
+  await pressButton('Sign out');
+
+  expect(screen.getByText(/^A report has unsaved text/)).toBeOnTheScreen();
+});
+
+describe('a draft that another device has changed', () => {
+  async function editStaleDraft(listLatestReports: (report: OwnReport) => OwnReport[]) {
+    const report = buildOwnReport();
+    const { api } = await openEditor(report);
+    api.mock.onPut(`/reports/${report.id}`).reply(200, report);
+    api.mock.onPost('/reports').reply(201, buildOwnReport());
+    await typeCompanyCategory('Regional bank');
+    api.mock.onGet('/me/reports').reply(200, { items: listLatestReports(report) });
+    return api;
+  }
+
+  test('follows the change in an untouched field', async () => {
+    await editStaleDraft((report) => [{ ...report, message: 'Newer text' }]);
+
+    await refetchQueries();
+
+    expect(screen.getByLabelText('Message to younger students')).toHaveDisplayValue('Newer text');
+    expect(getCompanyCategory()).toBe('Regional bank');
+  });
+
+  test('is saved with both changes', async () => {
+    const api = await editStaleDraft((report) => [{ ...report, message: 'Newer text' }]);
+
+    await pressButton('Save draft');
+
+    expect(JSON.parse(api.mock.history.put.at(-1).data)).toMatchObject({
+      companyCategory: 'Regional bank',
+      message: 'Newer text',
+    });
+  });
+
+  test('is saved as a new report after a deletion', async () => {
+    const api = await editStaleDraft(() => []);
+    await refetchQueries();
+
+    await pressButton('Save draft');
+
+    expect(JSON.parse(api.mock.history.post[0].data).companyCategory).toBe('Regional bank');
+  });
 });

@@ -3,6 +3,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { buildEvent, buildReservation } from '@testing/factories';
 import { pressButton, receiveChangeSignal, typeText } from '@testing/interactions';
 import { advanceTime, createTestApp } from '@testing/renderApp';
+import { waitForReconnection } from '@testing/scheduleApp';
 
 async function openForm() {
   const { api, launch } = createTestApp();
@@ -108,4 +109,25 @@ test('a phone number typed in full-width characters is sent normalized', async (
   await pressButton('Confirm');
 
   expect(JSON.parse(api.mock.history.post[0].data).contactPhone).toBe('090-1234-5678');
+});
+
+test('the note stays while events are disabled', async () => {
+  const { api } = await openForm();
+  typeText('Note to the host', 'I use a wheelchair.');
+  api.flags = { ...api.flags, events: false };
+
+  await receiveChangeSignal('flags');
+
+  expect(screen.getByLabelText('Note to the host')).toHaveDisplayValue('I use a wheelchair.');
+});
+
+test('an outage error asks for a retry once the connection is back', async () => {
+  const { api } = await openForm();
+  api.outage = 'timeout';
+  await pressButton('Confirm');
+  api.outage = null;
+
+  await waitForReconnection();
+
+  expect(screen.getByText(/^The connection dropped, but it is back/)).toBeOnTheScreen();
 });

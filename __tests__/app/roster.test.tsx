@@ -7,6 +7,7 @@ import { getFutureInstant } from '@testing/factories';
 import { pressButton, receiveChangeSignal, typeText } from '@testing/interactions';
 import { advanceTime } from '@testing/renderApp';
 import { buildRosterEntry, createRosterApp } from '@testing/rosterApp';
+import { waitForReconnection } from '@testing/scheduleApp';
 
 const XLSX_MEDIA_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
@@ -86,6 +87,44 @@ test('a tap that fails to save is reverted and reported by name', async () => {
 
   expect(getToggle()).not.toBeChecked();
   expect(screen.getByText(/^Yui Abe wasn't updated/)).toBeOnTheScreen();
+});
+
+describe('a tap that was lost in an outage', () => {
+  async function loseTap() {
+    const entries = [buildRosterEntry(), buildRosterEntry({ displayName: 'Ren Fujita' })];
+    const { api } = await openRoster(entries);
+    api.outage = 'network';
+    await pressToggle();
+    api.outage = null;
+    return entries;
+  }
+
+  test('is still reported after a later tap has been saved', async () => {
+    await loseTap();
+
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Attended: Ren Fujita' }));
+    await advanceTime();
+
+    expect(screen.getByText("1 mark wasn't saved")).toBeOnTheScreen();
+  });
+
+  test('is saved by Try again', async () => {
+    const entries = await loseTap();
+
+    await pressButton('Try again');
+
+    expect(entries[0].status).toBe('attended');
+    expect(screen.queryByText("1 mark wasn't saved")).toBeNull();
+  });
+
+  test('is no longer reported if it did reach the server', async () => {
+    const entries = await loseTap();
+    entries[0] = { ...entries[0], status: 'attended' };
+
+    await waitForReconnection();
+
+    expect(screen.queryByText("1 mark wasn't saved")).toBeNull();
+  });
 });
 
 test('a search finds a waitlisted student, who has no attendance control', async () => {

@@ -99,3 +99,16 @@ test.each([
 
   expect(screen.getAllByRole('tab')).toHaveLength(expectedTabCount);
 });
+
+test('a request that the role no longer allows removes the Staff tab', async () => {
+  const { api, session, launch } = createTestApp({ role: 'staff' });
+  await launch();
+  session.user = { ...session.user, role: 'student' };
+  api.mock.onGet('/console/events').reply(403, { code: 'forbidden' });
+
+  act(() => router.push('/console/events'));
+  await advanceTime();
+
+  expect(screen).toHavePathname('/');
+  expect(screen.queryByText('Staff')).toBeNull();
+});

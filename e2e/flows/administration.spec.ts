@@ -1,5 +1,7 @@
+import { expect } from '@playwright/test';
+
 import { DEMO_EMAILS, getFutureInstant } from '../support/api';
-import { expect, getButton, getVisibleText, test } from '../support/fixtures';
+import { getButton, getVisibleText, test } from '../support/fixtures';
 
 // The server allows 20 s for fetching a feed and 40 s for parsing it.
 const IMPORT_TIMEOUT_MS = 60_000;
@@ -18,7 +20,7 @@ test('a student who is granted the advisor role gets the Staff tab', async ({
   await getButton(page, new RegExp(email)).click();
   await page.getByRole('radio', { name: 'Advisor' }).click();
   await getButton(page, 'Save role').click();
-  await page.getByText("Aoi Kimura's role is now Advisor.").waitFor();
+  await page.getByText("Aoi Kimura's role is now Advisor").waitFor();
   await openApp(student);
 
   await expect(page.getByRole('tab', { name: 'Staff' })).toBeVisible();

@@ -1,7 +1,9 @@
 import { readFile } from 'node:fs/promises';
 
+import { expect } from '@playwright/test';
+
 import { DEMO_EMAILS } from '../support/api';
-import { expect, getButton, getVisibleText, test } from '../support/fixtures';
+import { getButton, getVisibleText, test } from '../support/fixtures';
 import { createTicketHolder, scanTicket } from '../support/roster';
 
 test('a scanned ticket shows as attended on the roster', async ({ page, api, openApp }) => {
@@ -40,7 +42,7 @@ test("an announcement reaches a student's inbox", async ({ page, api, openApp })
 
   await getButton(page, 'Send').click();
 
-  await expect(getVisibleText(page, 'Sent to 1 student.')).toBeVisible();
+  await expect(getVisibleText(page, 'Sent to 1 student')).toBeVisible();
   expect(JSON.stringify(await student.request('GET', '/notifications'))).toContain('Bring a pen.');
 });
 

@@ -1,10 +1,6 @@
-import {
-  expect,
-  getButton,
-  getVisibleText,
-  readScheduledReminders,
-  test,
-} from '../support/fixtures';
+import { expect } from '@playwright/test';
+
+import { getButton, getVisibleText, readScheduledReminders, test } from '../support/fixtures';
 
 test('an edited name shows in Settings', async ({ page, api, openApp }) => {
   await openApp(await api.createStudent(), '/settings');
@@ -82,7 +78,7 @@ test('deleting an account gives its place to the waitlist', async ({ page, api, 
   await getButton(page, 'Delete account').click();
   await getButton(page, 'Delete permanently').click();
 
-  await expect(getVisibleText(page, 'Your account has been deleted.')).toBeVisible();
+  await expect(getVisibleText(page, 'Your account has been deleted')).toBeVisible();
   expect(await waitlistedStudent.request('GET', '/reservations')).toMatchObject({
     items: [{ status: 'confirmed' }],
   });

@@ -1,4 +1,4 @@
-import { type Account, DEMO_EMAILS } from '../support/api';
+import { type Account, DEMO_EMAILS, getFutureInstant } from '../support/api';
 import { getButton } from '../support/fixtures';
 import { test } from '../support/screenshots';
 
@@ -25,6 +25,8 @@ test('event list', async ({ page, api, openApp, setApiReachable, capture, t }) =
   await setApiReachable(false);
   await page.goto('/');
   await capture('events-offline');
+  await page.getByText('Business manners').first().click();
+  await capture('event-offline');
 });
 
 test('event list without data', async ({ page, api, openApp, setApiReachable, capture }) => {
@@ -37,6 +39,11 @@ test('event list without data', async ({ page, api, openApp, setApiReachable, ca
   await setApiReachable(false);
   await page.reload();
   await capture('events-error');
+  await setApiReachable(true);
+  const json = { items: [], removedIds: [], syncedAt: new Date().toISOString() };
+  await page.route(`${api.url}/events*`, (route) => route.fulfill({ json }));
+  await page.reload();
+  await capture('events-empty');
 });
 
 test('event detail', async ({ page, api, openApp, capture }) => {
@@ -45,7 +52,7 @@ test('event detail', async ({ page, api, openApp, capture }) => {
     open: 'Entry sheet clinic',
     reserved: 'Mock group discussion',
     waitlisted: 'One-to-one',
-    closed: 'Business manners',
+
     cancelled: 'Civil service',
     online: 'Engineering alumni',
     'long-title': 'Manufacturers',
@@ -55,6 +62,21 @@ test('event detail', async ({ page, api, openApp, capture }) => {
     await page.goto(await getEventPath(student, title));
     await capture(`event-${state}`);
   }
+  const closedEvent = await api.createEvent({
+    title: 'Business manners',
+    reserveDeadline: getFutureInstant(-1),
+  });
+  await page.goto(`/events/${closedEvent.id}`);
+  await capture('event-closed');
+  await page.goto(`/events/${closedEvent.id}/ticket`);
+  await capture('ticket-missing');
+  const endedEvent = await api.createEvent({
+    title: 'Business manners',
+    startsAt: getFutureInstant(-3),
+    endsAt: getFutureInstant(-2),
+  });
+  await page.goto(`/events/${endedEvent.id}`);
+  await capture('event-ended');
   await page.goto('/events/00000000-0000-4000-8000-000000000000');
   await capture('event-removed');
   await page.evaluate(() => localStorage.setItem('dev.notificationPermission', 'denied'));
@@ -67,6 +89,10 @@ test('reservation', async ({ page, api, openApp, capture, t }) => {
   await openApp(student, await getEventPath(student, 'Finance industry'));
   await getButton(page, t('reservations.reserve')).click();
   await capture('reservation-form');
+  await page.getByLabel(t('reservations.note')).fill('I use a wheelchair.');
+  await getButton(page, t('common.close')).click();
+  await capture('discard-sheet');
+  await getButton(page, t('common.discard.cancel')).click();
   await getButton(page, t('reservations.confirm')).click();
   await capture('reservation-confirmed');
   await getButton(page, t('reservations.backToEvent')).click();

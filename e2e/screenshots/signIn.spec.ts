@@ -23,7 +23,15 @@ test('profile setup', async ({ page, api, openApp, capture, t }) => {
   await capture('profile-setup-errors');
 });
 
-test('unknown route', async ({ openApp, capture }) => {
-  await openApp(null, '/unknown');
-  await capture('not-found');
+test('sign-in link in an outage', async ({ openApp, setApiReachable, capture }) => {
+  await setApiReachable(false);
+  await openApp(null, '/sign-in/verify?token=unchecked');
+  await capture('sign-in-link-offline');
+});
+
+test('expired session', async ({ api, openApp, capture }) => {
+  const student = await api.createStudent();
+  await student.request('DELETE', '/auth/session');
+  await openApp(student);
+  await capture('sign-in-session-expired');
 });

@@ -18,7 +18,10 @@ export function formatDate(instant: MomentInput, format: DateFormat): string {
 export function formatTimeRange(start: MomentInput, end: MomentInput): string {
   if (moment(start).isSame(end)) return formatDate(start, 'time');
   const endFormat = moment(start).isSame(end, 'day') ? 'time' : 'dayAndTime';
-  return `${formatDate(start, 'time')}–${formatDate(end, endFormat)}`;
+  return t('common.timeRange', {
+    start: formatDate(start, 'time'),
+    end: formatDate(end, endFormat),
+  });
 }
 
 /** The time alone for today, otherwise the date and time. */

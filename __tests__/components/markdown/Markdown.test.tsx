@@ -66,3 +66,20 @@ test('the plain text has no markup and no link targets', () => {
 
   expect(getPlainText(markdown)).toBe('Tips\nSmile and book');
 });
+
+test.each([
+  ['See https://example.ac.jp/a?b=1.', 'https://example.ac.jp/a?b=1'],
+  ['詳細：https://example.ac.jp/aをご覧ください', 'https://example.ac.jp/a'],
+])('the bare address in %j is a link', (source, expectedUrl) => {
+  render(<Markdown source={source} />);
+
+  fireEvent.press(screen.getByRole('link'));
+
+  expect(Linking.openURL).toHaveBeenCalledWith(expectedUrl);
+});
+
+test('a file name is not a link', () => {
+  render(<Markdown source="Attach resume.zip" />);
+
+  expect(screen.queryByRole('link')).toBeNull();
+});

@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { useNow } from '@/core/clock';
 import { formatDate } from '@/core/dates';
 import { normalizeText } from '@/core/text';
-import type { MessageValues } from '@/domains/advice/form';
+import { type MessageValues, normalizeBlockMarkers } from '@/domains/advice/form';
 import type { AdvisorMessage } from '@/domains/advice/types';
 import { useUser } from '@/domains/session/store';
 
@@ -19,7 +19,7 @@ export function MessagePreview({ message }: { message: AdvisorMessage | undefine
   const now = useNow();
   const values = useWatch<MessageValues>();
   const title = normalizeText(values.title ?? '');
-  const body = normalizeText(values.body ?? '');
+  const body = normalizeBlockMarkers(normalizeText(values.body ?? ''));
 
   if (!title && !body) {
     return (

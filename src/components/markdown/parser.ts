@@ -3,7 +3,13 @@ import { MarkdownIt } from 'react-native-markdown-display';
 
 // The display library's own markdown-it, so that the bundle holds one parser. Without the plugin,
 // CommonMark does not close emphasis between Japanese punctuation and a letter: **「自己PR」**です.
-export const markdownParser = new MarkdownIt().use(cjkFriendly);
+export const markdownParser = new MarkdownIt({ linkify: true }).use(cjkFriendly);
+
+// A bare address needs its scheme, and ends before Japanese text, which follows it without a space.
+const ADDRESS_AFTER_SCHEME = /^\/\/[!-~]*[\w/]/;
+markdownParser.linkify.set({ fuzzyLink: false }).add('http:', {
+  validate: (text, offset) => ADDRESS_AFTER_SCHEME.exec(text.slice(offset))?.[0].length ?? 0,
+});
 
 // The display library lays out images and hard breaks as blocks, which splits the surrounding
 // emphasis or link. A remote image would also disclose the reader's address to its host.

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { FallbackScreen } from '@/components/shell/FallbackScreen';
+import { useLastDefined } from '@/core/useLastDefined';
 import { useOwnReport } from '@/domains/reports/ownReports';
 import type { OwnReport } from '@/domains/reports/types';
 
@@ -9,6 +10,8 @@ import type { OwnReport } from '@/domains/reports/types';
 export function OwnReportLoader({ children }: { children(report: OwnReport): ReactNode }) {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useOwnReport(id);
-  if (query.data) return children(query.data);
+  // An open editor keeps its text if the report is deleted on another device.
+  const report = useLastDefined(query.data);
+  if (report) return children(report);
   return <FallbackScreen query={query} shape="detail" />;
 }

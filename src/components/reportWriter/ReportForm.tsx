@@ -12,8 +12,9 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { useIsOffline } from '@/core/connectivity';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { hideToast, showToast } from '@/core/toast';
+import type { ReportBody } from '@/domains/reports/form';
 import type { LocalEdit } from '@/domains/reports/localEdits';
-import type { OwnReport, ReportContent } from '@/domains/reports/types';
+import type { OwnReport } from '@/domains/reports/types';
 import { useReportForm } from '@/domains/reports/useReportForm';
 
 import { DeleteReportButton } from './DeleteReportButton';
@@ -33,7 +34,7 @@ export function ReportForm({ report, localEdit, onDiscardLocalEdit }: ReportForm
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { form, isSaved, hasStorageFailed, saveReport } = useReportForm(report, localEdit);
-  const [previewContent, setPreviewContent] = useState<ReportContent | null>(null);
+  const [previewContent, setPreviewContent] = useState<ReportBody | null>(null);
   const { submit, isSubmitting, errorMessage } = useFormSubmission(form, { onSaved: leaveForm });
   const hasFieldErrors = Object.keys(form.formState.errors).length > 0;
 
@@ -65,7 +66,7 @@ export function ReportForm({ report, localEdit, onDiscardLocalEdit }: ReportForm
         isSubmitting={isSubmitting}
         isSaved={isSaved}
         errorMessage={errorMessage}
-        onSubmit={() => submit(saveReport)}
+        onSubmit={() => submit(() => saveReport(previewContent))}
         onBack={() => setPreviewContent(null)}
       />
     );

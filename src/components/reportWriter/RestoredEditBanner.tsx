@@ -13,7 +13,7 @@ export function RestoredEditBanner({ onDiscard }: { onDiscard(): unknown }) {
       <Banner
         tone="violet"
         icon={RotateCcw}
-        title={t('reports.writer.restored')}
+        title={t('common.restored')}
         action={{ label: t('reports.writer.startOver'), onPress: () => setIsConfirming(true) }}
       />
       <ConfirmSheet

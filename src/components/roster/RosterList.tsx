@@ -4,15 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { OfflineBanner } from '@/components/shell/OfflineBanner';
+import { Banner } from '@/components/ui/Banner';
 import { Box } from '@/components/ui/Box';
+import { screenStyles } from '@/components/ui/Screen';
 import { SearchInput } from '@/components/ui/SearchInput';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SectionList } from '@/components/ui/SectionList';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useNow } from '@/core/clock';
 import { groupIntoSections, type SectionHeader, type SectionItem } from '@/core/sections';
+import { joinDetails } from '@/core/text';
 import { useIsCompact } from '@/core/theme';
-import { useMarkAttendance, usePendingAttendance } from '@/domains/roster/attendance';
+import { useAttendance, usePendingAttendance } from '@/domains/roster/attendance';
 import {
   canMarkRemainingNoShow,
   filterByGroup,
@@ -23,6 +26,7 @@ import {
   type RosterGroup,
   searchEntries,
 } from '@/domains/roster/entries';
+import { formatEntryName } from '@/domains/roster/format';
 import { spacing } from '@/tokens';
 
 import { EntrySheet } from './EntrySheet';
@@ -32,13 +36,13 @@ import { RosterRow } from './RosterRow';
 import { RosterSummary } from './RosterSummary';
 
 /** Shows one group, or the matches of a search in every group, directly under the search field. */
-export function RosterList({ roster, updatedAt }: { roster: Roster; updatedAt: number }) {
+export function RosterList({ roster }: { roster: Roster }) {
   const { t } = useTranslation();
   const now = useNow();
   const isCompact = useIsCompact();
   const { event } = roster;
   const entries = usePendingAttendance(roster.entries);
-  const markAttendance = useMarkAttendance();
+  const { markAttendance, unsavedEntries, retryUnsaved } = useAttendance(roster.entries);
   const listRef = useRef<FlashListRef<SectionItem<RosterGroup, RosterEntry>>>(null);
   const [searchText, setSearchText] = useState('');
   const [group, setGroup] = useState<RosterGroup>('confirmed');
@@ -79,6 +83,16 @@ export function RosterList({ roster, updatedAt }: { roster: Roster; updatedAt: n
 
   return (
     <>
+      {unsavedEntries.length > 0 && (
+        <View style={[screenStyles.gutter, styles.unsavedBanner]}>
+          <Banner
+            tone="red"
+            title={t('roster.unsaved', { count: unsavedEntries.length })}
+            message={joinDetails(...unsavedEntries.map(formatEntryName))}
+            action={{ label: t('common.retry'), onPress: retryUnsaved }}
+          />
+        </View>
+      )}
       <SectionList
         listRef={listRef}
         data={groupIntoSections(rows, getGroup)}
@@ -97,7 +111,7 @@ export function RosterList({ roster, updatedAt }: { roster: Roster; updatedAt: n
         )}
         ListHeaderComponent={
           <Box gap="md" style={styles.header}>
-            <OfflineBanner updatedAt={updatedAt} />
+            <OfflineBanner message={t('roster.scan.needsConnection')} />
             {!isSearching && <RosterSummary event={event} entries={entries} />}
             {entries.length > 0 && (
               <SearchInput
@@ -129,5 +143,6 @@ export function RosterList({ roster, updatedAt }: { roster: Roster; updatedAt: n
 
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.xs },
+  unsavedBanner: { paddingBottom: spacing.sm },
   spacer: { height: spacing.md },
 });

@@ -7,7 +7,7 @@ import type { Roster } from '@/domains/roster/entries';
 import { useRosterQuery } from '@/domains/roster/queries';
 
 interface RosterLoaderProps {
-  children(roster: Roster, updatedAt: number): ReactNode;
+  children(roster: Roster): ReactNode;
 }
 
 /** Loads the roster named by the route's `id`, showing the loading and error screens meanwhile. */
@@ -15,6 +15,6 @@ export function RosterLoader({ children }: RosterLoaderProps) {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useRosterQuery(id);
   const roster = withoutRefusedData(query).data;
-  if (roster) return children(roster, query.dataUpdatedAt);
+  if (roster) return children(roster);
   return <FallbackScreen query={query} shape="counts" />;
 }

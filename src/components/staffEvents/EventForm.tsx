@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import Copy from 'lucide-react-native/icons/copy';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '@/components/shell/OfflineBanner';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FormScreen } from '@/components/ui/FormScreen';
@@ -20,15 +21,16 @@ interface EventFormProps {
   event: CampusEvent | null;
   /** Read once: a later version of the event never replaces what was typed. */
   initialFields: EventFields;
-  /** Shown above the fields. */
-  notice?: ReactNode;
+  /** The event that a new one duplicates. */
+  originalId?: string;
   onSaved(eventId: string): void;
 }
 
-export function EventForm({ event, initialFields, notice, onSaved }: EventFormProps) {
+export function EventForm({ event, initialFields, originalId, onSaved }: EventFormProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const editor = useEventEditor({ event, fields: initialFields }, onSaved);
+  const formName = originalId ? `eventCopy.${originalId}` : `event.${event?.id ?? 'new'}`;
+  const editor = useEventEditor({ event, fields: initialFields }, formName, onSaved);
   const { form, preview, conflict } = editor;
 
   return (
@@ -47,7 +49,14 @@ export function EventForm({ event, initialFields, notice, onSaved }: EventFormPr
       }
     >
       <OfflineBanner message={t('staffEvents.form.needsConnection')} />
-      {notice}
+      {!!originalId && (
+        <Banner
+          tone="blue"
+          icon={Copy}
+          title={t('staffEvents.form.duplicateTitle')}
+          message={t('staffEvents.form.duplicateMessage')}
+        />
+      )}
       <FormProvider {...form}>
         <EventFormFields occupiedCount={event?.occupiedCount ?? 0} />
       </FormProvider>

@@ -48,7 +48,7 @@ export function Field(props: FieldFrameProps) {
     <Box ref={frame} gap="sm">
       <Box isRow gap="sm" justify="space-between">
         <Text variant="label" color="mutedText" style={styles.text}>
-          {isOptional ? `${label} · ${t('common.optional')}` : label}
+          {isOptional ? t('common.optionalLabel', { label }) : label}
         </Text>
         <Box>{accessory}</Box>
       </Box>

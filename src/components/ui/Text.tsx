@@ -22,6 +22,8 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...p
   const textAlign = isCentered ? 'center' : undefined;
   return (
     <NativeText
+      // Keeps one word or character from ending a paragraph on a line of its own.
+      lineBreakStrategyIOS="push-out"
       maxFontSizeMultiplier={variant === 'display' ? 1.3 : 2}
       style={[typography[variant], { color: resolveTextColor(colors, color), textAlign }, style]}
       {...props}

@@ -17,6 +17,8 @@ const REQUEST_TIMEOUT_MS = 10_000;
 interface Credentials {
   sessionToken: string;
   onExpired(): void;
+  /** The user's role does not allow a request, so it may have changed. */
+  onForbidden(): void;
 }
 
 let credentials: Credentials | null = null;
@@ -70,6 +72,7 @@ function throwApiError(error: AxiosError<Schemas['ErrorResponse']>): never {
   const apiError = new ApiError(response?.status ?? null, response?.data ?? undefined);
   if (apiError.isOutage) reportOutage();
   if (response?.status === 401 && usesCurrentSession(response)) credentials?.onExpired();
+  if (apiError.code === 'forbidden') credentials?.onForbidden();
   throw apiError;
 }
 

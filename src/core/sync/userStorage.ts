@@ -21,6 +21,10 @@ export function writeUserItem(userId: string, name: string, value: unknown): Pro
   return runExclusively(() => AsyncStorage.setItem(getKeyPrefix(userId) + name, json));
 }
 
+export function deleteUserItem(userId: string, name: string): Promise<void> {
+  return runExclusively(() => AsyncStorage.removeItem(getKeyPrefix(userId) + name));
+}
+
 /** The stored values whose names start with `namePrefix`. */
 export async function readUserItems(userId: string, namePrefix: string): Promise<unknown[]> {
   const entries = await runExclusively(async () =>

@@ -4,9 +4,11 @@ import { useEffect, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { hasErrorCode } from '@/core/api/errors';
+import { hasChangedFields, rebaseEdits } from '@/core/edits';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
+import { useFormRecovery } from '@/domains/session/useFormRecovery';
 
-import { getMessageValues, messageFormSchema, type MessageValues, rebaseEdits } from './form';
+import { getMessageValues, messageFormSchema, type MessageValues } from './form';
 import { createMessage, reloadMessage, updateMessage } from './mutations';
 import type { AdvisorMessage, MessageStatus } from './types';
 
@@ -30,6 +32,7 @@ export function useMessageForm(
     resolver: zodResolver(messageFormSchema),
     defaultValues: message ? getMessageValues(message) : { title: '', body: '' },
   });
+  useFormRecovery(form, `message.${message?.id ?? 'new'}`);
   const [newMessageId] = useState(randomUUID);
   const savedMessage = useRef<AdvisorMessage>(null);
   const [requestedStatus, setRequestedStatus] = useState<MessageStatus | null>(null);
@@ -46,28 +49,41 @@ export function useMessageForm(
     }
   }, [form, isDirty, message]);
 
-  async function rebaseOnLatestVersion(messageId: string): Promise<void> {
-    const latest = getMessageValues(await reloadMessage(messageId));
-    const rebased = rebaseEdits(form.getValues(), form.formState.defaultValues ?? {}, latest);
+  /** Resolves if an earlier attempt saved the same edits, although its response was lost. */
+  async function resolveConflict(
+    messageId: string,
+    values: MessageValues,
+    status: MessageStatus,
+    conflictError: unknown,
+  ): Promise<AdvisorMessage> {
+    const latestMessage = await reloadMessage(messageId);
+    const latest = getMessageValues(latestMessage);
+    const rebased = rebaseEdits(values, form.formState.defaultValues ?? {}, latest);
+    if (latestMessage.status === status && !hasChangedFields(latest, rebased)) return latestMessage;
     form.reset(latest);
     form.reset(rebased, { keepDefaultValues: true });
     setHasConflict(true);
+    throw conflictError;
+  }
+
+  async function saveMessage(
+    values: MessageValues,
+    status: MessageStatus,
+  ): Promise<AdvisorMessage> {
+    if (!message) return createMessage(newMessageId, values, status);
+    try {
+      return await updateMessage(message.id, values, status);
+    } catch (error) {
+      if (!hasErrorCode(error, 'version_conflict')) throw error;
+      return resolveConflict(message.id, values, status, error);
+    }
   }
 
   function submitAs(status: MessageStatus): Promise<void> {
     return submit(async (values) => {
       setRequestedStatus(status);
       setHasConflict(false);
-      try {
-        savedMessage.current = message
-          ? await updateMessage(message.id, values, status)
-          : await createMessage(newMessageId, values, status);
-      } catch (error) {
-        if (message && hasErrorCode(error, 'version_conflict')) {
-          await rebaseOnLatestVersion(message.id);
-        }
-        throw error;
-      }
+      savedMessage.current = await saveMessage(values, status);
     });
   }
 

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { t } from 'i18next';
 import { useCallback, useMemo } from 'react';
 
 import { getErrorMessage } from '@/core/api/errors';
@@ -6,6 +7,7 @@ import { fetchItems } from '@/core/api/httpClient';
 import type { Schemas } from '@/core/api/types';
 import { useIsOffline } from '@/core/connectivity';
 import { useDevice } from '@/core/dependencies';
+import type { NotificationAdapter } from '@/core/device/types';
 import {
   enqueueChange,
   type QueuedChange,
@@ -66,6 +68,16 @@ export function useIsFavoriteWaitingToSync(eventId: string): boolean {
   return useIsOffline() && isQueued;
 }
 
+/** The permission banner may have scrolled out of view. */
+async function warnIfRemindersAreOff(adapter: NotificationAdapter): Promise<void> {
+  await requestPermissionOnce(adapter);
+  if ((await adapter.getPermission()) !== 'denied') return;
+  showToast(t('notifications.permission.noReminder'), {
+    label: t('common.settings'),
+    onPress: adapter.openSystemSettings,
+  });
+}
+
 export function useSetFavorite(): (eventId: string, isFavorite: boolean) => void {
   const device = useDevice();
   return useCallback(
@@ -73,7 +85,7 @@ export function useSetFavorite(): (eventId: string, isFavorite: boolean) => void
       device.haptics.playSelection();
       const method = isFavorite ? 'PUT' : 'DELETE';
       void enqueueChange({ collection: 'favorites', resourceId: eventId, method });
-      if (isFavorite) void requestPermissionOnce(device.notifications);
+      if (isFavorite) void warnIfRemindersAreOff(device.notifications);
     },
     [device],
   );

@@ -4,8 +4,7 @@ import { useIsForeground } from '@/core/appState';
 import { useIsOffline } from '@/core/connectivity';
 import { useDependencies } from '@/core/dependencies';
 import { queryClient } from '@/core/sync/queryClient';
-import { PROFILE_QUERY_KEY } from '@/domains/profile/queries';
-import { useSessionStore } from '@/domains/session/store';
+import { PROFILE_QUERY_KEY, useSessionStore } from '@/domains/session/store';
 
 import { connectLiveSocket } from './socket';
 

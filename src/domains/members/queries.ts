@@ -4,8 +4,7 @@ import { fetchData, fetchItems, httpClient } from '@/core/api/httpClient';
 import type { Schemas } from '@/core/api/types';
 import { useDebouncedText } from '@/core/debounce';
 import { queryClient } from '@/core/sync/queryClient';
-import { PROFILE_QUERY_KEY } from '@/domains/profile/queries';
-import { type Role, useSessionStore } from '@/domains/session/store';
+import { PROFILE_QUERY_KEY, type Role, useSessionStore } from '@/domains/session/store';
 
 export type Member = Schemas['MemberRead'];
 

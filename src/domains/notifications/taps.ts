@@ -9,7 +9,7 @@ export function openNotificationTarget(target: NotificationTarget): void {
   // A notification announces a change that the cache may not have yet.
   void queryClient.invalidateQueries();
   if (target.eventId) router.push(`/events/${target.eventId}`);
-  else if (target.reportId) router.push('/my-reports');
+  else if (target.reportId) router.push(`/my-reports/${target.reportId}`);
   else if (target.scheduleItemId) router.push(`/schedule-items/${target.scheduleItemId}`);
 }
 

@@ -9,9 +9,7 @@ import type { DeviceAdapters } from '@/core/device/types';
 import { useLanguage } from '@/core/i18n/language';
 import { queryClient, updateQueryData } from '@/core/sync/queryClient';
 import { storeUser } from '@/domains/session/lifecycle';
-import { type User, useSessionStore } from '@/domains/session/store';
-
-export const PROFILE_QUERY_KEY = ['profile'];
+import { PROFILE_QUERY_KEY, type User, useSessionStore } from '@/domains/session/store';
 
 /** Sends the fields that differ from the stored profile, if any. */
 export async function updateProfile(

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { z } from 'zod';
 
 import { FIELD_LIMITS } from '@/core/api/generated/fieldLimits';
+import { rebaseEdits } from '@/core/edits';
 import { createTextSchema } from '@/core/forms/fieldSchemas';
 import { normalizeText } from '@/core/text';
 import { listGradYears } from '@/domains/profile/gradYear';
@@ -98,4 +99,13 @@ function serializeContent(content: ReportContent): string {
 /** Compares the text as the server stores it. */
 export function hasSameContent(left: ReportContent, right: ReportContent): boolean {
   return serializeContent(left) === serializeContent(right);
+}
+
+/** `rebaseEdits` for the content of `values`; their status stays. */
+export function rebaseContent<Values extends ReportContent>(
+  values: Values,
+  base: ReportContent,
+  latest: ReportContent,
+): Values {
+  return { ...values, ...rebaseEdits(contentShapeSchema.parse(values), base, latest) };
 }

@@ -4,7 +4,12 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { z } from 'zod';
 
-import { readUserItem, readUserItems, writeUserItem } from '@/core/sync/userStorage';
+import {
+  deleteUserItem,
+  readUserItem,
+  readUserItems,
+  writeUserItem,
+} from '@/core/sync/userStorage';
 import { useSessionStore, useUser } from '@/domains/session/store';
 
 import { contentShapeSchema, hasSameContent } from './form';
@@ -34,7 +39,7 @@ export function writeLocalEdit(
 
 /** Never rejects, since a storage fault must not report an accepted request as failed. */
 export async function deleteLocalEdit(userId: string, reportId: string | null): Promise<void> {
-  await writeLocalEdit(userId, reportId, null).catch(logStorageError);
+  await deleteUserItem(userId, getStorageName(reportId)).catch(logStorageError);
 }
 
 function logStorageError(error: unknown): void {

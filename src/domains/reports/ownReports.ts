@@ -39,6 +39,12 @@ function storeOwnReport(reportId: string, report: OwnReport | null): Promise<voi
   ]);
 }
 
+/** Resolves to null if the report has been deleted. */
+export async function fetchOwnReport(reportId: string): Promise<OwnReport | null> {
+  const reports = await fetchItems<OwnReport>('/me/reports');
+  return reports.find(({ id }) => id === reportId) ?? null;
+}
+
 /** Repeating `clientId` saves the same report, so a retry after a lost response is safe. */
 export async function createReport(clientId: string, body: ReportBody): Promise<void> {
   const { data } = await httpClient.post<OwnReport>('/reports', { ...body, clientId });

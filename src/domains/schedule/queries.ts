@@ -11,8 +11,11 @@ import type { CampusEvent } from '@/domains/events/types';
 import { applyQueuedChanges } from './items';
 import type { ScheduleItem } from './types';
 
+/** The prefix of the schedule's queries. */
+export const SCHEDULE_QUERY_KEY = ['schedule'];
+
 export const savedItemsQueryOptions = queryOptions({
-  queryKey: ['schedule', 'items'],
+  queryKey: [...SCHEDULE_QUERY_KEY, 'items'],
   queryFn: () => fetchItems<ScheduleItem>('/schedule-items'),
   meta: { persistence: 'essential' },
 });
@@ -44,7 +47,7 @@ export function useScheduleItems(): ScheduleItem[] {
 export function usePastEvents(): CampusEvent[] | undefined {
   const flags = useFlags();
   return useQuery({
-    queryKey: ['schedule', 'pastEvents'],
+    queryKey: [...SCHEDULE_QUERY_KEY, 'pastEvents'],
     queryFn: () => fetchItems<CampusEvent>('/schedule/past-events'),
     enabled: flags.schedule && flags.events,
     meta: { persistence: 'evictable' },

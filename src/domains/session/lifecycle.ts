@@ -5,17 +5,22 @@ import { httpClient, setCredentials } from '@/core/api/httpClient';
 import type { DeviceAdapters } from '@/core/device/types';
 import { deleteCache, openCache } from '@/core/sync/cachePersistence';
 import { closeChangeQueue, openChangeQueue } from '@/core/sync/changeQueue';
+import { queryClient } from '@/core/sync/queryClient';
 import { deleteUserStorage } from '@/core/sync/userStorage';
 import { hideToast } from '@/core/toast';
 import { clearReminders } from '@/domains/reminders/reconciliation';
 
 import { sendPendingRevocation, storePendingRevocation } from './revocation';
-import { type Session, type User, useSessionStore } from './store';
+import { PROFILE_QUERY_KEY, type Session, type User, useSessionStore } from './store';
 
 const STORAGE_KEY = 'session.v1';
 
 function attachCredentials({ sessionToken }: Session, onExpired: () => unknown): void {
-  setCredentials({ sessionToken, onExpired });
+  setCredentials({
+    sessionToken,
+    onExpired,
+    onForbidden: () => void queryClient.invalidateQueries({ queryKey: PROFILE_QUERY_KEY }),
+  });
 }
 
 async function activateSession(device: DeviceAdapters, session: Session): Promise<void> {

@@ -6,6 +6,9 @@ export type Session = Schemas['SignInResult'];
 export type User = Schemas['UserRead'];
 export type Role = Schemas['Role'];
 
+/** The query that keeps the session's user current. */
+export const PROFILE_QUERY_KEY = ['profile'];
+
 interface SessionState {
   session: Session | null;
   /** Why the sign-in screen is showing, if the user did not choose it. */

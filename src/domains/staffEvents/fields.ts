@@ -25,14 +25,6 @@ function pickFields(fields: EventFields, names: FieldName[]): Partial<EventField
   return Object.fromEntries(names.map((name) => [name, fields[name]]));
 }
 
-export function getChangedFields(base: EventFields, edited: EventFields): Partial<EventFields> {
-  const names = Object.values(FIELDS_BY_GROUP).flat();
-  return pickFields(
-    edited,
-    names.filter((name) => edited[name] !== base[name]),
-  );
-}
-
 export function listChangedGroups(base: EventFields, edited: EventFields): FieldGroup[] {
   return (Object.keys(FIELDS_BY_GROUP) as FieldGroup[]).filter((group) =>
     FIELDS_BY_GROUP[group].some((name) => edited[name] !== base[name]),

@@ -4,18 +4,14 @@ import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { hasErrorCode } from '@/core/api/errors';
+import { getChangedFields } from '@/core/edits';
 import { useFormSubmission } from '@/core/forms/useFormSubmission';
 import { useCampusConfig } from '@/domains/campus/queries';
 import { fetchEvent } from '@/domains/events/queries';
 import type { CampusEvent } from '@/domains/events/types';
+import { useFormRecovery } from '@/domains/session/useFormRecovery';
 
-import {
-  type ConcurrentEdits,
-  type EventFields,
-  getChangedFields,
-  listChangedGroups,
-  mergeEdits,
-} from './fields';
+import { type ConcurrentEdits, type EventFields, listChangedGroups, mergeEdits } from './fields';
 import { createEventFormSchema } from './form';
 import {
   convertFieldsToValues,
@@ -56,6 +52,7 @@ interface EventEditor {
 
 export function useEventEditor(
   initialBase: EditBase,
+  formName: string,
   onSaved: (eventId: string) => void,
 ): EventEditor {
   const timeZone = useCampusConfig()?.timeZone;
@@ -69,6 +66,7 @@ export function useEventEditor(
     resolver: zodResolver(createEventFormSchema(timeZone)),
     defaultValues: convertFieldsToValues(initialBase.fields, timeZone),
   });
+  useFormRecovery(form, formName);
   const { submit, isSubmitting, errorMessage } = useFormSubmission(form, {
     onSaved: () => isStored && onSaved(eventId),
     fieldByErrorCode: { capacity_below_occupied: 'capacity' },

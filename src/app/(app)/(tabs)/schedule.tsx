@@ -17,9 +17,10 @@ import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useNow } from '@/core/clock';
 import { DAYS_PER_WEEK, formatDate, ISO_DATE_FORMAT } from '@/core/dates';
+import { useRefetchOnScreenFocus } from '@/core/sync/useRefetchOnScreenFocus';
 import { listEntriesBetween } from '@/domains/schedule/agenda';
 import { addDays, getDay } from '@/domains/schedule/days';
-import { useSavedItemsQuery } from '@/domains/schedule/queries';
+import { SCHEDULE_QUERY_KEY, useSavedItemsQuery } from '@/domains/schedule/queries';
 import { useAgenda, useUnloadedAgendaQuery } from '@/domains/schedule/useAgenda';
 
 const VIEWS = ['agenda', 'companies'] as const;
@@ -40,6 +41,8 @@ export default function ScheduleScreen() {
   const now = useNow();
   const today = getDay(now);
   const entries = useAgenda();
+  // No live update announces a change made on another device.
+  useRefetchOnScreenFocus(SCHEDULE_QUERY_KEY);
   const { dataUpdatedAt } = useSavedItemsQuery();
   const [view, setView] = useState<(typeof VIEWS)[number]>('agenda');
   // Null follows today past midnight.

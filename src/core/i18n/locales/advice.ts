@@ -119,7 +119,7 @@ export const advice = defineSection({
       drafts: {
         label: '下書き',
         emptyTitle: '下書きはありません',
-        emptyMessage: '下書きはスタッフとアドバイザーだけが見られます。',
+        emptyMessage: '下書きは学生には表示されません。',
       },
     },
     editor: {

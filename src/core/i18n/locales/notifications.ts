@@ -16,6 +16,7 @@ export const notifications = defineSection({
       message: 'Allow notifications to be reminded the day before.',
       openSettings: 'Open settings',
       allow: 'Allow',
+      noReminder: "Notifications are off, so you won't be reminded",
     },
     reminders: {
       dayBefore: 'Tomorrow: {{title}}',
@@ -37,6 +38,7 @@ export const notifications = defineSection({
       message: '前日のリマインダーを受け取るには、通知を許可してください。',
       openSettings: '設定を開く',
       allow: '許可する',
+      noReminder: '通知がオフのため、リマインダーは届きません',
     },
     reminders: {
       dayBefore: '明日：{{title}}',

@@ -73,7 +73,7 @@ export const reservations = defineSection({
     ticket: 'チケット',
     showTicket: 'チケットを表示',
     qrCode: 'チケットのQRコード',
-    ticketHint: '受付でこの画面を見せてください。オフラインでも表示できます。',
+    ticketHint: '受付でこの画面を見せてください。\nオフラインでも表示できます。',
     backToEvent: 'イベントに戻る',
     noTicket: 'このイベントのチケットはありません',
     noTicketMessage: '有効な予約がありません。',

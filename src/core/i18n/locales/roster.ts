@@ -11,6 +11,8 @@ export const roster = defineSection({
     attendedToggle: 'Attended: {{name}}',
     markNoShow: 'Mark {{name}} as a no-show',
     markFailed: "{{name}} wasn't updated. {{reason}}",
+    unsaved_one: "{{count}} mark wasn't saved",
+    unsaved_other: "{{count}} marks weren't saved",
     tiles: {
       attended: 'Attended',
       confirmed: 'Expected',
@@ -85,7 +87,7 @@ export const roster = defineSection({
       instruction: "Hold a ticket's QR code inside the frame.",
       pending: 'Checking…',
       failed: 'Not checked in',
-      needsConnection: 'Checking tickets needs a connection.',
+      needsConnection: 'Check-in needs a connection.',
       outcomes: {
         checked_in: 'Checked in',
         already_checked_in: 'Already in',
@@ -135,6 +137,7 @@ export const roster = defineSection({
     attendedToggle: '出席：{{name}}',
     markNoShow: '{{name}}さんを欠席にする',
     markFailed: '{{name}}さんの出欠を保存できませんでした。{{reason}}',
+    unsaved_other: '{{count}}人の出欠が未保存です',
     tiles: { attended: '出席', confirmed: '未受付', no_show: '欠席', waitlisted: 'キャンセル待ち' },
     groups: { confirmed: '予約確定', waitlisted: 'キャンセル待ち', cancelled: 'キャンセル済み' },
     groupTabs: {

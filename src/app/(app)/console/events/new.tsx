@@ -1,10 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import Copy from 'lucide-react-native/icons/copy';
-import { useTranslation } from 'react-i18next';
 
 import { FallbackScreen } from '@/components/shell/FallbackScreen';
 import { EventForm } from '@/components/staffEvents/EventForm';
-import { Banner } from '@/components/ui/Banner';
 import { useNow } from '@/core/clock';
 import { useCampusConfig } from '@/domains/campus/queries';
 import {
@@ -19,7 +16,6 @@ function openDraft(eventId: string) {
 }
 
 function DuplicateEventForm({ originalId, now }: { originalId: string; now: number }) {
-  const { t } = useTranslation();
   const timeZone = useCampusConfig()?.timeZone;
   const query = useConsoleEvent(originalId);
   if (!query.data) return <FallbackScreen query={query} shape="form" />;
@@ -27,14 +23,7 @@ function DuplicateEventForm({ originalId, now }: { originalId: string; now: numb
     <EventForm
       event={null}
       initialFields={buildDuplicateFields(getEventFields(query.data, timeZone), now)}
-      notice={
-        <Banner
-          tone="blue"
-          icon={Copy}
-          title={t('staffEvents.form.duplicateTitle')}
-          message={t('staffEvents.form.duplicateMessage')}
-        />
-      }
+      originalId={originalId}
       onSaved={openDraft}
     />
   );

@@ -15,12 +15,12 @@ export default function RosterScreen() {
   const { t } = useTranslation();
   return (
     <RosterLoader>
-      {(roster, updatedAt) => {
+      {(roster) => {
         const hasFooter = acceptsAttendance(roster.event) && roster.entries.length > 0;
         return (
           <Screen hasBottomBar={hasFooter}>
             <TopBar actions={<RosterActions eventId={roster.event.id} />} />
-            <RosterList roster={roster} updatedAt={updatedAt} />
+            <RosterList roster={roster} />
             {hasFooter && (
               <Footer>
                 <Button
