@@ -185,3 +185,14 @@ test("a draft's future deadline is not shown as closed", async () => {
 
   expect(screen.getByText(/^Reserve by/)).toBeOnTheScreen();
 });
+
+test('a waitlisted student is promised no place after the start', async () => {
+  const { api, launch } = createTestApp();
+  const event = buildEvent({ startsAt: getFutureInstant(-1), endsAt: getFutureInstant(1) });
+  api.events = [event];
+  api.reservations = [buildReservation(event, { status: 'waitlisted', position: 1 })];
+
+  await launch(`/events/${event.id}`);
+
+  expect(screen.getByText(/the waitlist no longer moves/)).toBeOnTheScreen();
+});

@@ -252,3 +252,9 @@ describe('event detail', () => {
     expect(screen.queryByText('Add to my schedule')).toBeNull();
   });
 });
+
+test('an item whose event has been unpublished says so', async () => {
+  await launchSchedule([buildItem({ eventId: 'unpublished' })]);
+
+  expect(screen.getByText('Event removed')).toBeOnTheScreen();
+});

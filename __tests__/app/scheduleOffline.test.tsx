@@ -1,9 +1,9 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { startSession } from '@/domains/session/lifecycle';
 import { buildSession } from '@testing/factories';
 import { pressButton, receiveChangeSignal } from '@testing/interactions';
-import { advanceTime } from '@testing/renderApp';
+import { advanceTime, createTestApp } from '@testing/renderApp';
 import {
   countVisibleTexts,
   createItem,
@@ -206,4 +206,42 @@ test('signing out with an unsent change warns that it will be lost', async () =>
   await pressButton(/^Sign out/);
 
   expect(screen.getByText(/1 change hasn't synced yet/)).toBeOnTheScreen();
+});
+
+describe('the fields that a change writes', () => {
+  function readChangedFields(api: ReturnType<typeof createTestApp>['api']) {
+    return JSON.parse(api.mock.history.put.at(-1).data).changedFields;
+  }
+
+  test('are the edited ones', async () => {
+    const { api } = await launchSchedule([buildItem({ title: 'Interview' })]);
+
+    await renameItem('Interview', 'Final interview');
+
+    expect(readChangedFields(api)).toEqual(['title']);
+  });
+
+  test('include those of an earlier change that is still queued', async () => {
+    const { api } = await launchSchedule([buildItem({ title: 'Interview' })]);
+    api.outage = 'network';
+    await renameItem('Interview', 'Final interview');
+    fireEvent.press(screen.getByRole('checkbox', { name: /^Done: Final interview/ }));
+    api.outage = null;
+
+    await waitForReconnection();
+
+    expect(readChangedFields(api)).toEqual(['title', 'isDone']);
+  });
+
+  test('are all of them while the creation is still queued', async () => {
+    const { api } = await launchSchedule();
+    api.outage = 'network';
+    await createItem('Interview');
+    await renameItem('Interview', 'Final interview');
+    api.outage = null;
+
+    await waitForReconnection();
+
+    expect(readChangedFields(api)).toBeUndefined();
+  });
 });

@@ -112,3 +112,14 @@ test('a request that the role no longer allows removes the Staff tab', async () 
   expect(screen).toHavePathname('/');
   expect(screen.queryByText('Staff')).toBeNull();
 });
+
+test('the code of an earlier mail can be entered without a new mail', async () => {
+  const { api, launch } = createTestApp(null);
+  await launch();
+  typeText('University e-mail', 'hana@example.ac.jp');
+
+  await pressButton('I already have a code');
+
+  expect(screen.getByLabelText('8-digit code')).toBeOnTheScreen();
+  expect(api.mock.history.post).toEqual([]);
+});

@@ -1,35 +1,57 @@
-import { DEMO_EMAILS } from '../support/api';
-import {
-  expect,
-  getButton,
-  getVisibleText,
-  readScheduledReminders,
-  test,
-} from '../support/fixtures';
+import { expect } from '@playwright/test';
+
+import { colorSchemes } from '@/tokens';
+
+import { DEMO_EMAILS, getCampusInstant } from '../support/api';
+import { getButton, getVisibleText, readScheduledReminders, test } from '../support/fixtures';
 
 test('acceptance 3: a star schedules the day-before reminder and a second tap removes it', async ({
   page,
   api,
   openApp,
 }) => {
-  const year = new Date().getFullYear() + 1;
   const event = await api.createEvent({
-    reservable: false,
-    startsAt: `${year}-01-13T12:20:00+09:00`,
-    endsAt: `${year}-01-13T13:00:00+09:00`,
+    startsAt: getCampusInstant(3, '12:20'),
+    endsAt: getCampusInstant(3, '13:00'),
   });
   await openApp(await api.createStudent(), `/events/${event.id}`);
+  const filledStar = getButton(page, `Remove ${event.title} from favourites`);
 
   await getButton(page, `Add ${event.title} to favourites`).click();
+  await expect(filledStar.locator('svg')).toHaveAttribute('fill', colorSchemes.light.favorite);
   await expect
     .poll(() => readScheduledReminders(page))
-    .toMatchObject([{ fireAt: Date.parse(`${year}-01-12T18:00:00+09:00`) }]);
+    .toContainEqual(
+      expect.objectContaining({
+        title: `Tomorrow: ${event.title}`,
+        fireAt: Date.parse(getCampusInstant(2, '18:00')),
+      }),
+    );
 
-  await getButton(page, `Remove ${event.title} from favourites`).click();
+  await filledStar.click();
   await expect.poll(() => readScheduledReminders(page)).toEqual([]);
 });
 
 test('acceptance 11: offline, cached events show with the banner and Reserve is disabled', async ({
+  page,
+  context,
+  api,
+  openApp,
+}) => {
+  await openApp(await api.createStudent());
+  await page.getByText('Mock group discussion').click();
+  await expect(getButton(page, 'Reserve')).toBeEnabled();
+  await getButton(page, 'Back').click();
+
+  await context.setOffline(true);
+
+  await expect(getVisibleText(page, /^Last updated/)).toBeVisible();
+  await expect(getButton(page, 'Co-op website')).toBeVisible();
+  await getVisibleText(page, 'Mock group discussion').click();
+  await expect(getButton(page, 'Reserve')).toBeDisabled();
+});
+
+test('cached events show after a restart without the server', async ({
   page,
   api,
   openApp,
@@ -42,9 +64,7 @@ test('acceptance 11: offline, cached events show with the banner and Reserve is 
   await page.reload();
 
   await expect(page.getByText(/^Last updated/)).toBeVisible();
-  await expect(getButton(page, 'Co-op website')).toBeVisible();
-  await page.getByText('Mock group discussion').click();
-  await expect(getButton(page, 'Reserve')).toBeDisabled();
+  await expect(page.getByText('Mock group discussion')).toBeVisible();
 });
 
 test('the ticket opens offline after a restart', async ({

@@ -1,7 +1,7 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { getFutureInstant } from '../support/api';
-import { expect, getButton, getVisibleText, test } from '../support/fixtures';
+import { getButton, getVisibleText, test } from '../support/fixtures';
 
 async function submitReservation(page: Page) {
   await getButton(page, 'Reserve').click();
@@ -51,6 +51,9 @@ test('acceptance 6: a faculty office event has no Reserve button', async ({
   openApp,
 }) => {
   const event = await api.createEvent({ hostBody: 'faculty_office', reservable: false });
+  await expect(api.createEvent({ hostBody: 'faculty_office', reservable: true })).rejects.toThrow(
+    'host_not_reservable',
+  );
 
   await openApp(await api.createStudent(), `/events/${event.id}`);
 

@@ -1,5 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
+import moment from 'moment';
+
 export const DEMO_EMAILS = {
   student: 'hana.sato@example.ac.jp',
   offerHolder: 'kenta.mori@example.ac.jp',
@@ -15,6 +17,12 @@ export function createEmail() {
 
 export function getFutureInstant(hours: number) {
   return new Date(Date.now() + hours * HOUR_MS).toISOString();
+}
+
+/** `time` ("HH:mm") on the campus, `dayCount` days from today. */
+export function getCampusInstant(dayCount: number, time: string) {
+  const date = moment().utcOffset('+09:00').add(dayCount, 'days').format('YYYY-MM-DD');
+  return `${date}T${time}:00+09:00`;
 }
 
 /** Sets up and inspects server state over HTTP. */

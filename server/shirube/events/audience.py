@@ -13,6 +13,7 @@ from shirube.favorites.models import Favorite
 from shirube.notifications.models import NotificationKind
 from shirube.notifications.service import notify_about_event
 from shirube.reservations.models import IS_RESERVATION_HELD, Reservation
+from shirube.schedule.models import ScheduleItem
 from shirube.users.models import User
 
 
@@ -36,9 +37,10 @@ def is_reservation_holder(event_id: UUID) -> ColumnElement[bool]:
 
 
 def is_audience_member(event_id: UUID) -> ColumnElement[bool]:
-    """Match the users who favourited the event or hold a reservation for it."""
+    """Match the users who favourited the event, reserved it or linked a schedule item to it."""
     favoriting_user_ids = select(Favorite.user_id).where(Favorite.event_id == event_id)
-    return User.id.in_(union(favoriting_user_ids, select_holder_ids(event_id)))
+    linking_user_ids = select(ScheduleItem.user_id).where(ScheduleItem.event_id == event_id)
+    return User.id.in_(union(favoriting_user_ids, linking_user_ids, select_holder_ids(event_id)))
 
 
 def select_holder_ids(event_id: UUID) -> Select[UUID | None]:

@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Literal, get_args
 from uuid import UUID
 
 from pydantic import Field, field_validator
@@ -12,6 +12,18 @@ MAX_ITEMS_PER_USER = 2000
 Company = Annotated[str, Field(max_length=100), SINGLE_LINE]
 Place = Annotated[str, Field(max_length=200), SINGLE_LINE]
 Memo = Annotated[str, Field(max_length=2000), MULTILINE]
+ItemFieldName = Literal[
+    "title",
+    "kind",
+    "company",
+    "startsAt",
+    "endsAt",
+    "isDeadline",
+    "isDone",
+    "place",
+    "memo",
+    "eventId",
+]
 
 
 class ScheduleItemWrite(ApiModel):
@@ -28,6 +40,12 @@ class ScheduleItemWrite(ApiModel):
     memo: Memo | None = None
     event_id: UUID | None = Field(
         None, description="Stored as null if the event does not exist or was never published."
+    )
+    changed_fields: list[ItemFieldName] | None = Field(
+        None,
+        max_length=len(get_args(ItemFieldName)),
+        description="If the item exists, only these fields are written. startsAt, endsAt and "
+        "isDeadline are written together. Null writes every field.",
     )
 
     @field_validator("company", "place", "memo")

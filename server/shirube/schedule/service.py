@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
+from pydantic.alias_generators import to_snake
 from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -13,6 +14,9 @@ from shirube.periods import validate_period
 from shirube.schedule.models import ScheduleItem
 from shirube.schedule.schemas import MAX_ITEMS_PER_USER, ScheduleItemWrite
 from shirube.users.service import lock_caller
+
+# Valid only together, so they are never taken from two versions of an item.
+TIME_FIELDS = frozenset({"starts_at", "ends_at", "is_deadline"})
 
 
 class ScheduleItemLimitError(ConflictError):
@@ -61,10 +65,18 @@ async def enforce_item_limit(session: AsyncSession, user_id: UUID) -> None:
         )
 
 
+def list_written_fields(fields: ScheduleItemWrite) -> set[str]:
+    """The fields that replace those of an existing item; the rest keep another device's edits."""
+    if fields.changed_fields is None:
+        return set(ScheduleItemWrite.model_fields)
+    names = {to_snake(name) for name in fields.changed_fields}
+    return names | TIME_FIELDS if names & TIME_FIELDS else names
+
+
 async def save_item(
     session: AsyncSession, user_id: UUID, item_id: UUID, fields: ScheduleItemWrite
 ) -> ScheduleItem:
-    values = fields.model_dump() | {"ends_at": resolve_end(fields)}
+    values = fields.model_dump(exclude={"changed_fields"}) | {"ends_at": resolve_end(fields)}
     await lock_caller(session, user_id)  # Serializes the limit check and concurrent replays.
     values["event_id"] = await resolve_event_id(session, fields.event_id)
     item = await session.get(ScheduleItem, (user_id, item_id), with_for_update=True)
@@ -73,8 +85,8 @@ async def save_item(
         item = ScheduleItem(user_id=user_id, id=item_id, **values)
         session.add(item)
     else:
-        for field_name, value in values.items():
-            setattr(item, field_name, value)
+        for field_name in list_written_fields(fields) & values.keys():
+            setattr(item, field_name, values[field_name])
         if session.is_modified(item):
             item.version += 1
     await session.commit()

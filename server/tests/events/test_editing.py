@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.factories import build_event_body, create_event, get_future_instant
 from tests.support.requests import get_error, get_invalid_fields, reserve_event, update_event
+from tests.support.schedule import create_item
 
 
 def build_time_change(days):
@@ -118,6 +119,17 @@ async def test_change_pushes_once_to_each_user_who_favorited_or_reserved(
     assert sorted((push.user_id, push.title) for push in push_gateway.sent) == sorted(
         [(student.user.id, expected_title), (other_student.user.id, expected_title)]
     )
+
+
+async def test_change_pushes_to_a_user_who_linked_a_schedule_item(
+    staff, student, session, push_gateway
+):
+    event = await create_event(session)
+    await create_item(student, eventId=str(event.id))
+
+    await update_event(staff, event, venue="Library 3F")
+
+    assert [push.user_id for push in push_gateway.sent] == [student.user.id]
 
 
 async def test_reinstatement_has_its_own_notification(staff, student, session, push_gateway):

@@ -50,6 +50,32 @@ async def test_put_replaces_the_whole_item(student):
     assert (saved_item["title"], saved_item["memo"]) == ("Second interview", None)
 
 
+async def test_changed_fields_leave_the_other_fields_of_an_existing_item(student):
+    item = await create_item(student, memo="Added on another device")
+
+    await save_item(student, item["id"], isDone=True, changedFields=["isDone"])
+
+    [saved_item] = await fetch_items(student, "/schedule-items")
+    assert (saved_item["isDone"], saved_item["memo"]) == (True, "Added on another device")
+
+
+async def test_changed_start_is_written_with_its_end(student):
+    item = await create_item(student)
+    times = {"startsAt": "2040-01-12T09:00:00Z", "endsAt": "2040-01-12T10:00:00Z"}
+
+    await save_item(student, item["id"], changedFields=["startsAt"], **times)
+
+    [saved_item] = await fetch_items(student, "/schedule-items")
+    assert {name: saved_item[name] for name in times} == times
+
+
+async def test_changed_fields_of_a_deleted_item_create_it_whole(student):
+    await save_item(student, memo="Bring a pen", isDone=True, changedFields=["isDone"])
+
+    [saved_item] = await fetch_items(student, "/schedule-items")
+    assert saved_item["memo"] == "Bring a pen"
+
+
 async def test_concurrent_replays_apply_once(student):
     item_id = uuid4()
 

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -19,6 +19,10 @@ import { emailFormSchema, requestSignInLink } from '@/domains/session/signIn';
 import { useSessionStore } from '@/domains/session/store';
 import { spacing } from '@/tokens';
 
+function openCodeScreen(params: { email: string }) {
+  router.push({ pathname: '/sign-in/code', params });
+}
+
 export default function SignInScreen() {
   const { t } = useTranslation();
   const { SignInAccessory } = useDependencies();
@@ -28,11 +32,13 @@ export default function SignInScreen() {
     fieldByErrorCode: { domain_not_allowed: 'email' },
   });
 
+  const hasEmail = useWatch({ control: form.control, name: 'email' }) !== '';
+
   function sendLink() {
     void submit(async ({ email }) => {
       await requestSignInLink(email);
       useSessionStore.setState({ notice: null });
-      router.push({ pathname: '/sign-in/code', params: { email } });
+      openCodeScreen({ email });
     });
   }
 
@@ -79,6 +85,13 @@ export default function SignInScreen() {
           onSubmitEditing={sendLink}
         />
       </FormProvider>
+      {hasEmail && (
+        <Button
+          variant="link"
+          label={t('signIn.haveCode')}
+          onPress={form.handleSubmit(openCodeScreen)}
+        />
+      )}
       {SignInAccessory && <SignInAccessory />}
     </FormLayout>
   );

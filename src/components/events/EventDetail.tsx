@@ -59,7 +59,7 @@ export function EventDetail({ event }: { event: CampusEvent }) {
       <OfflineBanner updatedAt={dataUpdatedAt} />
       {isUpcoming && (isFavorite || reservation) && <PermissionBanner />}
       <EventHeading event={event} />
-      <EventNotice event={event} now={now} />
+      <EventNotice event={event} isReserved={!!reservation} now={now} />
       {isUpcoming && <EventOverlapBanner event={event} />}
       <EventFacts event={event} reminderAt={reminderAt} />
       {isUpcoming && reservation && (

@@ -6,8 +6,15 @@ import { Banner } from '@/components/ui/Banner';
 import { hasEnded } from '@/domains/events/availability';
 import type { CampusEvent } from '@/domains/events/types';
 
+interface EventNoticeProps {
+  event: CampusEvent;
+  /** A reservation outlives the switch that allowed it. */
+  isReserved?: boolean;
+  now: number;
+}
+
 /** Says why an event cannot be reserved in the app, unless its deadline is the reason. */
-export function EventNotice({ event, now }: { event: CampusEvent; now: number }) {
+export function EventNotice({ event, isReserved, now }: EventNoticeProps) {
   const { t } = useTranslation();
   if (event.status === 'cancelled') {
     return (
@@ -21,7 +28,7 @@ export function EventNotice({ event, now }: { event: CampusEvent; now: number })
   }
   if (hasEnded(event, now))
     return <Banner tone="blue" icon={Info} title={t('events.detail.ended')} />;
-  if (event.reservable) return null;
+  if (event.reservable || isReserved) return null;
   return (
     <Banner
       tone="blue"

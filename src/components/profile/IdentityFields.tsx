@@ -4,11 +4,16 @@ import { TextField } from '@/components/ui/TextField';
 import { hasConsoleAccess, type Role } from '@/domains/session/store';
 
 /** The fields of `identitySchema`. */
-export function IdentityFields({ role }: { role: Role }) {
+export function IdentityFields({ role, nameHint }: { role: Role; nameHint?: string }) {
   const { t } = useTranslation();
   return (
     <>
-      <TextField name="displayName" label={t('profile.displayName')} autoComplete="name" />
+      <TextField
+        name="displayName"
+        label={t('profile.displayName')}
+        hint={nameHint}
+        autoComplete="name"
+      />
       {!hasConsoleAccess(role) && (
         <>
           <TextField

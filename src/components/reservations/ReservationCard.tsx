@@ -12,6 +12,7 @@ import { cancelReservation } from '@/domains/reservations/queries';
 import { canCancel, type ReservedEvent } from '@/domains/reservations/rules';
 
 import { STATUS_STYLES } from './statusStyles';
+import { getWaitlistMessage } from './waitlistMessage';
 
 /** The user's reservation on Event detail, with its cancellation. */
 export function ReservationCard({ event, reservation, now }: ReservedEvent & { now: number }) {
@@ -33,7 +34,7 @@ export function ReservationCard({ event, reservation, now }: ReservedEvent & { n
           <ListRow
             leading={<IconTile {...STATUS_STYLES.waitlisted} />}
             title={t('reservations.position', { position })}
-            subtitle={t('reservations.waitlistMessage')}
+            subtitle={getWaitlistMessage(event, now)}
           />
         ) : (
           <ListRow

@@ -80,7 +80,7 @@ export function ReservationForm({ event }: { event: CampusEvent }) {
         />
       )}
       <FormProvider {...form}>
-        <IdentityFields role={user.role} />
+        <IdentityFields role={user.role} nameHint={t('reservations.profileHint')} />
         <TextField
           name="contactPhone"
           label={t('reservations.contactPhone')}

@@ -6,14 +6,17 @@ import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { StatusMark } from '@/components/ui/StatusMark';
 import { Text } from '@/components/ui/Text';
+import { useNow } from '@/core/clock';
 import type { ReservedEvent } from '@/domains/reservations/rules';
 
 import { TicketCard } from './TicketCard';
 import { STATUS_STYLES } from './statusStyles';
+import { getWaitlistMessage } from './waitlistMessage';
 
 /** The screen after a reservation, which is also the ticket. */
 export function ReservationResult({ event, reservation }: ReservedEvent) {
   const { t } = useTranslation();
+  const now = useNow();
   const { status, position } = reservation;
   const isWaitlisted = position !== null;
   const title =
@@ -42,7 +45,7 @@ export function ReservationResult({ event, reservation }: ReservedEvent) {
       </Box>
       <TicketCard event={event} reservation={reservation} />
       <Text variant="caption" color="mutedText" isCentered>
-        {isWaitlisted ? t('reservations.waitlistMessage') : t('reservations.ticketHint')}
+        {isWaitlisted ? getWaitlistMessage(event, now) : t('reservations.ticketHint')}
       </Text>
     </DetailScreen>
   );

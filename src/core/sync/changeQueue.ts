@@ -43,10 +43,22 @@ async function updateChanges(update: (changes: QueuedChange[]) => QueuedChange[]
   }
 }
 
+export function findQueuedChange(
+  collection: QueuedChange['collection'],
+  resourceId: string,
+): QueuedChange | undefined {
+  const { changes } = useChangeQueue.getState();
+  return changes.find(
+    (change) => change.collection === collection && change.resourceId === resourceId,
+  );
+}
+
 export function enqueueChange(change: QueuedChange): Promise<void> {
-  const isSameResource = (other: QueuedChange) =>
-    other.collection === change.collection && other.resourceId === change.resourceId;
-  return updateChanges((changes) => [...changes.filter((other) => !isSameResource(other)), change]);
+  const replacedChange = findQueuedChange(change.collection, change.resourceId);
+  return updateChanges((changes) => [
+    ...changes.filter((other) => other !== replacedChange),
+    change,
+  ]);
 }
 
 /** Compares by identity, so a newer change to the same resource stays queued. */

@@ -1,8 +1,9 @@
-import { type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
+import { infiniteQueryOptions, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { fetchData } from '@/core/api/httpClient';
 
+import { queryClient } from './queryClient';
 import type { QueryState } from './queryState';
 
 /** The server pages by number or by cursor; either is null on the last page. */
@@ -12,11 +13,10 @@ interface Page<Item> {
   nextCursor?: string | null;
 }
 
-interface PagedListOptions {
+export interface PagedListOptions {
   queryKey: QueryKey;
   path: string;
   params?: object;
-  isPersisted?: boolean;
 }
 
 export interface PagedList<Item> extends QueryState<Item[]> {
@@ -31,19 +31,28 @@ function getNextPageParams({ nextPage, nextCursor }: Page<unknown>): object | nu
   return nextCursor ? { cursor: nextCursor } : null;
 }
 
+function buildQueryOptions<Item>({ queryKey, path, params }: PagedListOptions) {
+  return infiniteQueryOptions({
+    queryKey,
+    queryFn: ({ pageParam }) =>
+      fetchData<Page<Item>>(path, { params: { ...params, ...pageParam } }),
+    initialPageParam: {} as object,
+    getNextPageParam: getNextPageParams,
+    meta: { persistence: 'evictable' },
+  });
+}
+
+/** Caches the first page for reading offline, unless the list is cached already. */
+export async function prefetchPagedList(options: PagedListOptions): Promise<void> {
+  if (queryClient.getQueryData(options.queryKey)) return;
+  await queryClient.prefetchInfiniteQuery(buildQueryOptions(options));
+}
+
 export function usePagedList<Item extends { id: string }>(
   options: PagedListOptions,
 ): PagedList<Item> {
-  const { queryKey, path, params, isPersisted } = options;
   const { data, error, refetch, dataUpdatedAt, isFetchingNextPage, hasNextPage, fetchNextPage } =
-    useInfiniteQuery({
-      queryKey,
-      queryFn: ({ pageParam }) =>
-        fetchData<Page<Item>>(path, { params: { ...params, ...pageParam } }),
-      initialPageParam: {} as object,
-      getNextPageParam: getNextPageParams,
-      meta: { persistence: isPersisted ? 'evictable' : undefined },
-    });
+    useInfiniteQuery(buildQueryOptions<Item>(options));
 
   const items = useMemo(() => {
     if (!data) return undefined;

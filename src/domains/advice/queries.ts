@@ -1,7 +1,13 @@
 import { httpClient } from '@/core/api/httpClient';
 import { queryClient, updateQueryData } from '@/core/sync/queryClient';
 import { type ItemDetail, updateListedItem, useItemDetail } from '@/core/sync/useItemDetail';
-import { type PagedList, usePagedList } from '@/core/sync/usePagedList';
+import {
+  type PagedList,
+  type PagedListOptions,
+  prefetchPagedList,
+  usePagedList,
+} from '@/core/sync/usePagedList';
+import { useRefetchOnScreenFocus } from '@/core/sync/useRefetchOnScreenFocus';
 
 import type { AdvisorMessage, MessageStatus, Topic } from './types';
 
@@ -11,20 +17,28 @@ function getDetailQueryKey(messageId: string): string[] {
   return ['advisor-messages', 'detail', messageId];
 }
 
+function getListOptions(status: MessageStatus, topic: Topic | null): PagedListOptions {
+  return {
+    queryKey: [...MESSAGE_LISTS_QUERY_KEY, status, topic],
+    path: status === 'draft' ? '/advisor-messages/drafts' : '/advisor-messages',
+    params: { topic },
+  };
+}
+
+export function prefetchMessages(): Promise<void> {
+  return prefetchPagedList(getListOptions('published', null));
+}
+
 export function useMessageList(
   status: MessageStatus,
   topic: Topic | null = null,
 ): PagedList<AdvisorMessage> {
-  return usePagedList({
-    queryKey: [...MESSAGE_LISTS_QUERY_KEY, status, topic],
-    path: status === 'draft' ? '/advisor-messages/drafts' : '/advisor-messages',
-    params: { topic },
-    isPersisted: true,
-  });
+  return usePagedList(getListOptions(status, topic));
 }
 
 /** Until a topic's own list has loaded, returns the matching messages of the unfiltered list. */
 export function usePublishedMessages(topic: Topic | null): PagedList<AdvisorMessage> {
+  useRefetchOnScreenFocus(MESSAGE_LISTS_QUERY_KEY);
   const unfilteredList = useMessageList('published');
   const topicList = useMessageList('published', topic);
   const matches = unfilteredList.data?.filter((message) => message.topic === topic);

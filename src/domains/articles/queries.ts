@@ -13,7 +13,7 @@ function getDetailQueryKey(articleId: string): string[] {
 
 /** Newest first. */
 export function useArticles(): PagedList<Article> {
-  return usePagedList({ queryKey: LIST_QUERY_KEY, path: '/articles', isPersisted: true });
+  return usePagedList({ queryKey: LIST_QUERY_KEY, path: '/articles' });
 }
 
 export function useArticle(articleId: string): ItemDetail<Article> {

@@ -43,7 +43,6 @@ export function formatAttachmentDetails({ mediaType, byteCount }: Attachment): s
 }
 
 export function getUploadErrorMessage(error: Error): string {
-  // The server may have stored the file although its response was lost.
   if (isOutage(error)) return t('attachments.interrupted');
   // Status 413 covers attachment_too_large, body_too_large and a proxy's own refusal.
   const isTooLarge =

@@ -4,7 +4,13 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { fetchData } from '@/core/api/httpClient';
 import { queryClient } from '@/core/sync/queryClient';
 import { type ItemDetail, useItemDetail } from '@/core/sync/useItemDetail';
-import { type PagedList, usePagedList } from '@/core/sync/usePagedList';
+import {
+  type PagedList,
+  type PagedListOptions,
+  prefetchPagedList,
+  usePagedList,
+} from '@/core/sync/usePagedList';
+import { useRefetchOnScreenFocus } from '@/core/sync/useRefetchOnScreenFocus';
 import { useUser } from '@/domains/session/store';
 
 import { EMPTY_FILTER, matchesFilter, type ReportFilter } from './filter';
@@ -21,19 +27,19 @@ export function invalidatePublishedReports(): void {
   void queryClient.invalidateQueries({ queryKey: PUBLISHED_QUERY_KEY });
 }
 
-function useReportPages(filter: ReportFilter): PagedList<Report> {
-  return usePagedList({
-    queryKey: [...LISTS_QUERY_KEY, filter],
-    path: '/reports',
-    params: filter,
-    isPersisted: true,
-  });
+function getListOptions(filter: ReportFilter): PagedListOptions {
+  return { queryKey: [...LISTS_QUERY_KEY, filter], path: '/reports', params: filter };
+}
+
+export function prefetchReports(): Promise<void> {
+  return prefetchPagedList(getListOptions(EMPTY_FILTER));
 }
 
 /** Until the list for `filter` has loaded, the matches in the unfiltered list are its first rows. */
 export function useReports(filter: ReportFilter): PagedList<Report> {
-  const unfilteredList = useReportPages(EMPTY_FILTER);
-  const list = useReportPages(filter);
+  useRefetchOnScreenFocus(LISTS_QUERY_KEY);
+  const unfilteredList = usePagedList<Report>(getListOptions(EMPTY_FILTER));
+  const list = usePagedList<Report>(getListOptions(filter));
   if (list.data) return list;
   const matches = unfilteredList.data?.filter((report) => matchesFilter(report, filter));
   if (!matches?.length) return list;

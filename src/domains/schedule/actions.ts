@@ -25,14 +25,15 @@ export function addLinkedItem(event: CampusEvent): Promise<void> {
 }
 
 export function updateItem(item: ScheduleItem, previousItem: ScheduleItem): Promise<void> {
-  offerUndo(t('schedule.toasts.saved'), () => saveScheduleItem(previousItem));
-  return saveScheduleItem(item);
+  offerUndo(t('schedule.toasts.saved'), () => saveScheduleItem(previousItem, item));
+  return saveScheduleItem(item, previousItem);
 }
 
 export function toggleItemDone(item: ScheduleItem): Promise<void> {
   const message = t(item.isDone ? 'schedule.toasts.notDone' : 'schedule.toasts.done');
-  offerUndo(message, () => saveScheduleItem(item));
-  return saveScheduleItem({ ...item, isDone: !item.isDone });
+  const toggledItem = { ...item, isDone: !item.isDone };
+  offerUndo(message, () => saveScheduleItem(item, toggledItem));
+  return saveScheduleItem(toggledItem, item);
 }
 
 export function removeItem(item: ScheduleItem): Promise<void> {

@@ -20,6 +20,11 @@ export const DEFAULT_FIELDS = {
   eventId: null,
 } satisfies Partial<ItemFields>;
 
+export function getItemFields(item: ItemFields): ItemFields {
+  const { title, kind, company, startsAt, endsAt, isDeadline, isDone, place, memo, eventId } = item;
+  return { title, kind, company, startsAt, endsAt, isDeadline, isDone, place, memo, eventId };
+}
+
 /** The fields that an item copies from its event, and shows if the event is withdrawn. */
 export function getLinkedFields(
   event: CampusEvent,
@@ -38,7 +43,12 @@ export function applyQueuedChanges(
     if (collection !== 'schedule-items') continue;
     const savedItem = itemById.get(id);
     if (method === 'PUT') {
-      itemById.set(id, { ...(body as ItemFields), id, isQueued: !refusalCode, refusalCode });
+      itemById.set(id, {
+        ...getItemFields(body as ItemFields),
+        id,
+        isQueued: !refusalCode,
+        refusalCode,
+      });
     } else if (refusalCode && savedItem) {
       itemById.set(id, { ...savedItem, refusalCode });
     } else {

@@ -2,14 +2,21 @@ import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-que
 import { useEffect, useMemo } from 'react';
 
 import { fetchItems } from '@/core/api/httpClient';
-import { enqueueChange, retryRefusedChanges, useChangeQueue } from '@/core/sync/changeQueue';
+import type { Schemas } from '@/core/api/types';
+import { getChangedFields } from '@/core/edits';
+import {
+  enqueueChange,
+  findQueuedChange,
+  retryRefusedChanges,
+  useChangeQueue,
+} from '@/core/sync/changeQueue';
 import type { ChangeHandler } from '@/core/sync/changeReplay';
 import { updateQueryData } from '@/core/sync/queryClient';
 import { useFlags } from '@/domains/campus/queries';
 import type { CampusEvent } from '@/domains/events/types';
 
-import { applyQueuedChanges } from './items';
-import type { ScheduleItem } from './types';
+import { applyQueuedChanges, getItemFields } from './items';
+import type { ItemFields, ScheduleItem } from './types';
 
 /** The prefix of the schedule's queries. */
 export const SCHEDULE_QUERY_KEY = ['schedule'];
@@ -54,14 +61,34 @@ export function usePastEvents(): CampusEvent[] | undefined {
   }).data;
 }
 
-/** Creates or replaces `item`. Resolves once the change is stored on the phone. */
-export function saveScheduleItem(item: ScheduleItem): Promise<void> {
-  const { title, kind, company, startsAt, endsAt, isDeadline, isDone, place, memo, eventId } = item;
+/** The fields that the item's queued change writes; null if it writes them all or deletes the item. */
+function listQueuedFields(itemId: string): string[] | null {
+  const change = findQueuedChange('schedule-items', itemId);
+  if (!change) return [];
+  return (change.body as Schemas['ScheduleItemWrite'] | undefined)?.changedFields ?? null;
+}
+
+/**
+ * Creates `item`, or writes its differences from `previousItem`, so that another device's changes to
+ * other fields stay. Resolves once the change is stored on the phone.
+ */
+export function saveScheduleItem(item: ScheduleItem, previousItem?: ScheduleItem): Promise<void> {
+  const fields = getItemFields(item);
+  const queuedFields = listQueuedFields(item.id);
+  const changedFields =
+    previousItem && queuedFields
+      ? [
+          ...new Set([
+            ...queuedFields,
+            ...Object.keys(getChangedFields<ItemFields>(previousItem, fields)),
+          ]),
+        ]
+      : undefined;
   return enqueueChange({
     collection: 'schedule-items',
     resourceId: item.id,
     method: 'PUT',
-    body: { title, kind, company, startsAt, endsAt, isDeadline, isDone, place, memo, eventId },
+    body: { ...fields, changedFields },
   });
 }
 

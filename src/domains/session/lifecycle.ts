@@ -1,5 +1,7 @@
 /** Starting, restoring and ending the session, with everything that the phone holds for it. */
 
+import { t } from 'i18next';
+
 import { ApiError, isOutage } from '@/core/api/errors';
 import { httpClient, setCredentials } from '@/core/api/httpClient';
 import type { DeviceAdapters } from '@/core/device/types';
@@ -7,7 +9,7 @@ import { deleteCache, openCache } from '@/core/sync/cachePersistence';
 import { closeChangeQueue, openChangeQueue } from '@/core/sync/changeQueue';
 import { queryClient } from '@/core/sync/queryClient';
 import { deleteUserStorage } from '@/core/sync/userStorage';
-import { hideToast } from '@/core/toast';
+import { hideToast, showToast } from '@/core/toast';
 import { clearReminders } from '@/domains/reminders/reconciliation';
 
 import { sendPendingRevocation, storePendingRevocation } from './revocation';
@@ -87,6 +89,11 @@ export async function signOut(device: DeviceAdapters): Promise<void> {
   void sendPendingRevocation(device.secureStorage);
 }
 
+async function completeDeletion(device: DeviceAdapters, session: Session): Promise<void> {
+  await eraseSession(device, session);
+  showToast(t('settings.deletion.done'));
+}
+
 export async function deleteAccount(device: DeviceAdapters): Promise<void> {
   const { session } = useSessionStore.getState();
   if (!session) return;
@@ -97,10 +104,10 @@ export async function deleteAccount(device: DeviceAdapters): Promise<void> {
   } catch (error) {
     // Without a response the deletion may have succeeded, which the next 401 then confirms.
     attachCredentials(session, () =>
-      isOutage(error) ? eraseSession(device, session) : expireSession(device),
+      isOutage(error) ? completeDeletion(device, session) : expireSession(device),
     );
     if (error instanceof ApiError && error.status === 401) await expireSession(device);
     throw error;
   }
-  await eraseSession(device, session);
+  await completeDeletion(device, session);
 }

@@ -33,7 +33,6 @@ export function useConsoleEvents(group: EventGroup): PagedList<ConsoleEvent> {
     queryKey: [...LISTS_QUERY_KEY, group],
     path: '/console/events',
     params: { group },
-    isPersisted: true,
   });
 }
 

@@ -9,7 +9,6 @@ import { DetailScreen } from '@/components/ui/DetailScreen';
 import { Text } from '@/components/ui/Text';
 import { useIsOffline } from '@/core/connectivity';
 import { useDevice } from '@/core/dependencies';
-import { showToast } from '@/core/toast';
 import { deleteAccount } from '@/domains/session/lifecycle';
 import { useUser } from '@/domains/session/store';
 
@@ -19,11 +18,6 @@ export default function DeleteAccountScreen() {
   const { email, role } = useUser();
   const isOffline = useIsOffline();
   const [isConfirming, setIsConfirming] = useState(false);
-
-  async function confirmDeletion() {
-    await deleteAccount(device);
-    showToast(t('settings.deletion.done'));
-  }
 
   return (
     <DetailScreen
@@ -45,7 +39,7 @@ export default function DeleteAccountScreen() {
         message={t('settings.deletion.confirmation.message')}
         confirmLabel={t('settings.deletion.confirmation.confirm')}
         isOpen={isConfirming}
-        onConfirm={confirmDeletion}
+        onConfirm={() => deleteAccount(device)}
         onClose={() => setIsConfirming(false)}
       />
     </DetailScreen>

@@ -56,7 +56,7 @@ export const roster = defineSection({
       action: 'Cancel for this student',
       title: 'Cancel for {{name}}?',
       message:
-        "We'll tell the student your reason, and the waitlist moves up. This can't be undone.",
+        "We'll tell the student your reason. Until the event starts, the waitlist moves up. This can't be undone.",
       reason: 'Reason',
       done: 'Cancelled for {{name}}',
     },
@@ -175,7 +175,8 @@ export const roster = defineSection({
     cancel: {
       action: '代理でキャンセル',
       title: '{{name}}さんの予約をキャンセルしますか？',
-      message: '本人に通知され、キャンセル待ちの順番が繰り上がります。この操作は取り消せません。',
+      message:
+        '本人に通知されます。開始前であれば、キャンセル待ちが繰り上がります。この操作は取り消せません。',
       reason: '学生に伝える理由',
       done: '{{name}}さんの予約をキャンセルしました',
     },

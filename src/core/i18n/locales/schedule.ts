@@ -57,6 +57,7 @@ export const schedule = defineSection({
     },
     addEvent: 'Add to my schedule',
     eventAdded: 'In my schedule',
+    eventRemoved: 'Event removed',
     editor: {
       newPlan: 'New plan',
       newDeadline: 'New deadline',
@@ -146,6 +147,7 @@ export const schedule = defineSection({
     },
     addEvent: 'マイ予定に追加',
     eventAdded: '予定に追加済み',
+    eventRemoved: 'イベント掲載終了',
     editor: {
       newPlan: '予定を追加',
       newDeadline: '締切を追加',

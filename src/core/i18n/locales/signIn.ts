@@ -7,6 +7,7 @@ export const signIn = defineSection({
     email: 'University e-mail',
     emailHint: "We'll send you a sign-in link. No password needed.",
     sendLink: 'Send sign-in link',
+    haveCode: 'I already have a code',
     sessionExpired: {
       title: 'Please sign in again',
       message: 'Changes you made offline are kept, and sync after you do.',
@@ -53,6 +54,7 @@ export const signIn = defineSection({
     email: '大学のメールアドレス',
     emailHint: 'パスワードは不要。ログイン用のリンクを送ります。',
     sendLink: 'ログインリンクを送る',
+    haveCode: '届いたコードを入力する',
     sessionExpired: {
       title: 'もう一度ログインしてください',
       message: 'オフライン中の変更は、ログイン後に送信されます。',
