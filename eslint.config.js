@@ -9,9 +9,14 @@ const layerZones = LAYERS.slice(1).map((target, index) => ({
   from: LAYERS.slice(0, index + 1),
 }));
 
+// Expo's TypeScript rules do not match the scripts' extension.
+const expoConfigWithScripts = expoConfig.map((config) =>
+  config.files?.includes('**/*.ts') ? { ...config, files: [...config.files, '**/*.mts'] } : config,
+);
+
 module.exports = defineConfig([
   { ignores: ['server', '**/dist', '**/.expo', 'src/core/api/generated'] },
-  expoConfig,
+  expoConfigWithScripts,
   {
     settings: { 'import/resolver': { typescript: true } },
     rules: {
@@ -38,7 +43,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-restricted-imports': [

@@ -70,6 +70,10 @@ export function createFakeDevice() {
     },
     notifications: createFakeNotifications(),
     haptics: { playSelection: jest.fn(), playResult: jest.fn() },
+    screenReader: {
+      announce: jest.fn(),
+      getTimeoutMs: jest.fn(async (defaultMs: number) => defaultMs),
+    },
     camera: createFakeCamera(),
     files: {
       pickFile: jest.fn(async (): Promise<PickedFile | null> => null),

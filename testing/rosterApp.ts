@@ -1,35 +1,14 @@
-import { randomUUID } from 'node:crypto';
-
 import type { CampusEvent } from '@/domains/events/types';
 import type { RosterEntry } from '@/domains/roster/entries';
 
-import { buildEvent, getFutureInstant } from './factories';
+import { buildEvent } from './factories';
 import { createTestApp } from './renderApp';
-
-const EVENT_ID = randomUUID();
-
-export function buildRosterEntry(overrides: Partial<RosterEntry> = {}): RosterEntry {
-  return {
-    id: randomUUID(),
-    eventId: EVENT_ID,
-    status: 'confirmed',
-    position: null,
-    checkedInAt: null,
-    createdAt: getFutureInstant(-24),
-    isAccountDeleted: false,
-    displayName: 'Yui Abe',
-    studentNo: '24L20117',
-    faculty: 'Law',
-    contactPhone: null,
-    note: '',
-    ...overrides,
-  };
-}
+import { ROSTER_EVENT_ID } from './rosterFactories';
 
 /** The app of a staff user, whose fake API serves and updates the mutable `entries`. */
 export function createRosterApp(entries: RosterEntry[], eventOverrides: Partial<CampusEvent> = {}) {
   const app = createTestApp({ role: 'staff' });
-  const event = buildEvent({ id: EVENT_ID, ...eventOverrides });
+  const event = buildEvent({ id: ROSTER_EVENT_ID, ...eventOverrides });
   const apiPath = `/events/${event.id}`;
   app.api.mock.onGet(`${apiPath}/reservations`).reply(() => [200, { event, items: entries }]);
   app.api.mock.onPatch(/^\/reservations\//).reply(({ url, data }) => {

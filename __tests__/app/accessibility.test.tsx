@@ -1,13 +1,14 @@
-import { screen } from 'expo-router/testing-library';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { act, screen } from 'expo-router/testing-library';
+import { StyleSheet } from 'react-native';
 
+import { showToast } from '@/core/toast';
 import { size } from '@/tokens';
 import { buildMessage } from '@testing/contentFactories';
 import { buildEvent, buildReservation } from '@testing/factories';
 import { pressButton } from '@testing/interactions';
-import { createTestApp } from '@testing/renderApp';
+import { advanceTime, createTestApp } from '@testing/renderApp';
 import { buildReport } from '@testing/reportFactories';
-import { buildRosterEntry } from '@testing/rosterApp';
+import { buildRosterEntry } from '@testing/rosterFactories';
 import { buildItem } from '@testing/scheduleFactories';
 
 type Element = typeof screen.root;
@@ -84,11 +85,21 @@ test.each([
 });
 
 test('a field error is announced', async () => {
-  await createTestApp(null).launch();
+  const { device, launch } = createTestApp(null);
+  await launch();
 
   await pressButton('Send sign-in link');
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    'Enter one e-mail address.',
-  );
+  expect(device.screenReader.announce).toHaveBeenCalledWith('Enter one e-mail address.');
+});
+
+test('a toast stays for as long as the user needs to reach it', async () => {
+  const { device, launch } = createTestApp();
+  device.screenReader.getTimeoutMs.mockResolvedValue(20_000);
+  await launch();
+
+  act(() => showToast('Deleted'));
+  await advanceTime(19_000);
+
+  expect(screen.getByText('Deleted')).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { readUserItem, writeUserItem } from '@/core/sync/userStorage';
 import { buildEvent } from '@testing/factories';
-import { pressButton, receiveChangeSignal } from '@testing/interactions';
+import { pressButton, receiveChangeSignal, waitForReconnection } from '@testing/interactions';
 import { advanceTime, createTestApp } from '@testing/renderApp';
 
 const DRAFT_NAME = 'draft.v1';
@@ -52,7 +52,7 @@ test('after a lost response, the next 401 removes the data from the phone', asyn
   await confirmDeletion();
   api.mock.onGet('/me').reply(401, { code: 'unauthorized' });
 
-  await advanceTime(5000);
+  await waitForReconnection();
   await advanceTime();
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);

@@ -1,10 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import type { Feed } from '@/domains/feeds/queries';
 import { buildEvent, buildSession, getFutureInstant } from '@testing/factories';
 import { buildImportResult } from '@testing/feedFactories';
-import { pressButton, typeText } from '@testing/interactions';
+import { pressButton, readStorageText, typeText } from '@testing/interactions';
 import { advanceTime, createTestApp } from '@testing/renderApp';
 
 describe('members', () => {
@@ -49,9 +48,8 @@ describe('members', () => {
   test('members are never written to storage', async () => {
     await launchMembers();
 
-    const storedItems = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-
-    expect(JSON.stringify(storedItems)).not.toContain('Mariko Ueda');
+    expect(screen.getByText('Mariko Ueda')).toBeOnTheScreen();
+    expect(await readStorageText()).not.toContain('Mariko Ueda');
   });
 
   test('demoting the last staff user shows the reason', async () => {
@@ -78,7 +76,7 @@ describe('members', () => {
 });
 
 describe('features', () => {
-  test('disabling a feature sends nothing until it is confirmed', async () => {
+  test('a declined confirmation leaves the feature enabled', async () => {
     const { api, launch } = createTestApp({ role: 'staff' });
     await launch('/console/features');
 

@@ -39,6 +39,7 @@ describe('list', () => {
   test('an event without flyers has no section for them', async () => {
     await openEvent('detail', []);
 
+    expect(screen.getByText('12 places left')).toBeOnTheScreen();
     expect(screen.queryByText('Flyers')).toBeNull();
   });
 
@@ -118,13 +119,13 @@ describe('editor', () => {
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
 
-  test('an upload without a response says to check the list', async () => {
+  test('an upload without a response asks for the file again', async () => {
     const { api } = await openEvent('editor', []);
     api.outage = 'timeout';
 
     await pressButton('Add a flyer');
 
-    expect(screen.getByText(/If the file isn't listed, add it again/)).toBeOnTheScreen();
+    expect(screen.getByText(/Please add the file again/)).toBeOnTheScreen();
   });
 
   test('a sixth flyer cannot be added', async () => {

@@ -3,7 +3,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import type { PermissionStatus } from '@/core/device/types';
 import { pressButton } from '@testing/interactions';
 import { advanceTime } from '@testing/renderApp';
-import { buildRosterEntry, createRosterApp } from '@testing/rosterApp';
+import { createRosterApp } from '@testing/rosterApp';
+import { buildRosterEntry } from '@testing/rosterFactories';
 
 async function openScanner(outcome = 'checked_in', permission: PermissionStatus = 'granted') {
   const entry = buildRosterEntry();

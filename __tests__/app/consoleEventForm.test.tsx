@@ -2,8 +2,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import type { CampusEvent } from '@/domains/events/types';
 import { buildEvent } from '@testing/factories';
-import { pressButton, receiveChangeSignal, typeText } from '@testing/interactions';
-import { advanceTime, createTestApp } from '@testing/renderApp';
+import { pressButton, pressControl, receiveChangeSignal, typeText } from '@testing/interactions';
+import { createTestApp } from '@testing/renderApp';
 
 const SILENT_PREVIEW = { notifiedCount: 0, promotedCount: 0 };
 
@@ -44,11 +44,6 @@ async function pickDate(label: string, instant: string) {
   const [picker] = screen.UNSAFE_getAllByProps({ mode: 'date' }).slice(-1);
   fireEvent(picker, 'change', new Date(instant));
   await pressButton('Done');
-}
-
-async function pressControl(role: 'radio' | 'switch', name: string) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
 }
 
 describe('a new event', () => {
@@ -104,7 +99,7 @@ describe('an edit', () => {
     expect(screen.getByText(/^Default: \w+ 19 Mar, 13:00/)).toBeOnTheScreen();
   });
 
-  test('of the start keeps the duration and leaves a custom deadline', async () => {
+  test('of the start sends only the moved start and end', async () => {
     const { api } = await openEditForm({ hasCustomDeadline: true });
 
     await pickDate('Start', '2099-03-20T04:00:00Z');

@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { screen } from 'expo-router/testing-library';
 
 import { buildEvent, buildReservation, getFutureInstant } from '@testing/factories';
-import { pressButton, receiveChangeSignal } from '@testing/interactions';
+import { pressButton, receiveChangeSignal, waitForReconnection } from '@testing/interactions';
 import { advanceTime, createTestApp } from '@testing/renderApp';
 
 async function launchWithEvent(overrides = {}) {
@@ -14,8 +14,16 @@ async function launchWithEvent(overrides = {}) {
 }
 
 describe('favourites', () => {
-  test('the star fills with a haptic tick before the server answers', async () => {
-    const { api, device } = await launchWithEvent();
+  test('the star gives a haptic tick', async () => {
+    const { device } = await launchWithEvent();
+
+    await pressButton(/^Add Mock interview/);
+
+    expect(device.haptics.playSelection).toHaveBeenCalledTimes(1);
+  });
+
+  test('the star fills before the server answers', async () => {
+    const { api } = await launchWithEvent();
     api.mock
       .onPut(/^\/favorites\//)
       .reply(() => new Promise((resolve) => setTimeout(resolve, 1000, [204])));
@@ -23,28 +31,34 @@ describe('favourites', () => {
     await pressButton(/^Add Mock interview/);
 
     expect(screen.getByRole('button', { name: /^Remove Mock interview/ })).toBeOnTheScreen();
-    expect(device.haptics.playSelection).toHaveBeenCalledTimes(1);
     await advanceTime(1000);
   });
 
-  test('with permission denied, the star works and a banner opens the system settings', async () => {
+  async function pressStarWithoutPermission() {
     const app = createTestApp();
     app.api.events = [buildEvent()];
     app.device.notifications.permission = 'denied';
     await app.launch();
-
     await pressButton(/^Add Mock interview/);
+    return app;
+  }
+
+  test('with permission denied, the star is still saved', async () => {
+    const { api } = await pressStarWithoutPermission();
+
+    expect(api.favoriteIds.size).toBe(1);
+  });
+
+  test('with permission denied, a banner opens the system settings', async () => {
+    const { device } = await pressStarWithoutPermission();
+
     await pressButton('Open settings');
 
-    expect(app.api.favoriteIds.size).toBe(1);
-    expect(app.device.notifications.openSystemSettings).toHaveBeenCalled();
+    expect(device.notifications.openSystemSettings).toHaveBeenCalled();
   });
 
   test('with permission denied, a star says that no reminder is set', async () => {
-    const { device } = await launchWithEvent();
-    device.notifications.permission = 'denied';
-
-    await pressButton(/^Add Mock interview/);
+    await pressStarWithoutPermission();
 
     expect(screen.getByText("Notifications are off, so you won't be reminded")).toBeOnTheScreen();
   });
@@ -57,7 +71,7 @@ describe('favourites', () => {
     expect(screen.getByText('Waiting to sync')).toBeOnTheScreen();
 
     api.outage = null;
-    await advanceTime(5000);
+    await waitForReconnection();
     await advanceTime();
 
     expect([...api.favoriteIds]).toEqual([event.id]);
@@ -110,7 +124,7 @@ describe('offline', () => {
     await receiveChangeSignal('events');
     await pressButton(/^Add Mock interview/);
 
-    await advanceTime(5000);
+    await waitForReconnection();
 
     expect([...api.favoriteIds]).toEqual([event.id]);
   });

@@ -1,9 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from 'expo-router/testing-library';
 
-import { pressButton, typeText } from '@testing/interactions';
+import { pressButton, refetchQueries, typeText } from '@testing/interactions';
 import { advanceTime, createTestApp } from '@testing/renderApp';
-import { refetchQueries } from '@testing/scheduleApp';
 
 describe.each([
   ['/console/messages/new', 'Message'],

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { TAB_ROLE } from '@/components/ui/Touchable';
 import { buildMessage } from '@testing/contentFactories';
-import { pressButton, typeText } from '@testing/interactions';
+import { pressButton, refetchQueries, typeText } from '@testing/interactions';
 import { createTestApp } from '@testing/renderApp';
-import { refetchQueries } from '@testing/scheduleApp';
 
 /** `server.message` is the stored draft; a PATCH that names another version is refused. */
 async function launchEditor() {
@@ -23,7 +23,7 @@ async function launchEditor() {
 
 test('publishing an empty message from the preview shows the errors at the fields', async () => {
   await createTestApp({ role: 'advisor' }).launch('/console/messages/new');
-  fireEvent.press(screen.getByRole('tab', { name: 'Preview' }));
+  fireEvent.press(screen.getByRole(TAB_ROLE, { name: 'Preview' }));
 
   await pressButton('Publish');
 

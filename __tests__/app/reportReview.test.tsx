@@ -1,5 +1,4 @@
 import { screen } from 'expo-router/testing-library';
-import { t } from 'i18next';
 
 import { pressButton, receiveChangeSignal, typeText } from '@testing/interactions';
 import { createTestApp } from '@testing/renderApp';
@@ -31,8 +30,8 @@ test('a decision names the version on screen', async () => {
 
 test('leaving with a typed rejection reason asks first', async () => {
   await openReview();
-  await pressButton(t('reports.review.reject.label'));
-  typeText(t('reports.review.reject.reason'), 'Please remove the company name.');
+  await pressButton('Reject');
+  typeText('Reason', 'Please remove the company name.');
   await pressButton('Cancel');
 
   await pressButton('Back');

@@ -1,11 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import type { OwnReport } from '@/domains/reports/types';
-import { pressButton, receiveChangeSignal, typeText } from '@testing/interactions';
+import { pressButton, receiveChangeSignal, refetchQueries, typeText } from '@testing/interactions';
 import { advanceTime, createTestApp } from '@testing/renderApp';
 import { buildOwnReport, buildStep } from '@testing/reportFactories';
-import { refetchQueries } from '@testing/scheduleApp';
 
 const NEW_REPORT_PATH = '/my-reports/new';
 
@@ -127,13 +126,20 @@ test('a collapsed step shows that its date is out of order', async () => {
   expect(screen.getByText("Date: This can't be before the previous step.")).toBeOnTheScreen();
 });
 
-test('sorting puts the steps in order and clears their errors', async () => {
+test('sorting puts the steps in date order', async () => {
+  await openEditor(buildReportWithSteps('2025-05-01', '2025-04-01'));
+
+  await pressButton('Sort by date');
+
+  expect(listStepActions()).toEqual(['On 2025-04-01', 'On 2025-05-01']);
+});
+
+test('sorting clears the errors about the order', async () => {
   await openEditor(buildReportWithSteps('2025-05-01', '2025-04-01'));
   await pressButton('Preview');
 
   await pressButton('Sort by date');
 
-  expect(listStepActions()).toEqual(['On 2025-04-01', 'On 2025-05-01']);
   expect(screen.queryByText(/before the previous step/)).toBeNull();
 });
 
@@ -161,6 +167,17 @@ test('going back from the preview returns to the form', async () => {
   await pressButton('Back');
 
   expect(getCompanyCategory()).toBe('Web start-up');
+});
+
+test('a double tap on Preview does not submit the report', async () => {
+  const report = buildOwnReport();
+  const { api } = await openEditor(report);
+  await pressButton('Preview');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Submit for review' }));
+  await advanceTime();
+
+  expect(api.mock.history.put.map(({ url }) => url)).not.toContain(`/reports/${report.id}`);
 });
 
 test('a field that the server refuses is shown in the form', async () => {

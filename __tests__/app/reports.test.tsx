@@ -12,6 +12,8 @@ function setFontScale(fontScale: number) {
   Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
 }
 
+beforeEach(() => setFontScale(1));
+
 async function openReports(timeline = buildTimeline()) {
   const app = createTestApp();
   app.api.mock.onGet('/reports').reply(200, { items: [itReport, financeReport], nextCursor: null });
@@ -52,7 +54,6 @@ test('offline, a filter narrows the loaded reports', async () => {
 });
 
 test('the chart has a text alternative', async () => {
-  setFontScale(1);
   await openReports();
 
   await pressButton('Show as text');

@@ -1,9 +1,14 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { DOUBLE_TAP_MS } from '@/components/ui/Footer';
 import { buildEvent, buildReservation } from '@testing/factories';
-import { pressButton, receiveChangeSignal, typeText } from '@testing/interactions';
+import {
+  pressButton,
+  receiveChangeSignal,
+  typeText,
+  waitForReconnection,
+} from '@testing/interactions';
 import { advanceTime, createTestApp } from '@testing/renderApp';
-import { waitForReconnection } from '@testing/scheduleApp';
 
 async function openForm() {
   const { api, launch } = createTestApp();
@@ -27,6 +32,8 @@ test('the form is prefilled from the profile', async () => {
 test('a double tap sends one request', async () => {
   const { api, event, reservationRoute } = await openForm();
   reservationRoute.reply(201, buildReservation(event));
+
+  await advanceTime(DOUBLE_TAP_MS);
 
   const button = screen.getByRole('button', { name: 'Confirm' });
   fireEvent.press(button);

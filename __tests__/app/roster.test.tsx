@@ -1,13 +1,20 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
+import { TAB_ROLE } from '@/components/ui/Touchable';
 import { signOut } from '@/domains/session/lifecycle';
 import { getFutureInstant } from '@testing/factories';
-import { pressButton, receiveChangeSignal, typeText } from '@testing/interactions';
+import {
+  pressButton,
+  pressControl,
+  readStorageText,
+  receiveChangeSignal,
+  typeText,
+  waitForReconnection,
+} from '@testing/interactions';
 import { advanceTime } from '@testing/renderApp';
-import { buildRosterEntry, createRosterApp } from '@testing/rosterApp';
-import { waitForReconnection } from '@testing/scheduleApp';
+import { createRosterApp } from '@testing/rosterApp';
+import { buildRosterEntry } from '@testing/rosterFactories';
 
 const XLSX_MEDIA_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
@@ -127,10 +134,18 @@ describe('a tap that was lost in an outage', () => {
   });
 });
 
-test('a search finds a waitlisted student, who has no attendance control', async () => {
+test('a search finds a student in another group', async () => {
   await openRoster([buildRosterEntry({ status: 'waitlisted', position: 1 })]);
 
   typeText('Name or student number', 'ａｂｅ');
+
+  expect(screen.getByText('Yui Abe')).toBeOnTheScreen();
+});
+
+test('a waitlisted student has no attendance control', async () => {
+  await openRoster([buildRosterEntry({ status: 'waitlisted', position: 1 })]);
+
+  await pressControl(TAB_ROLE, /^Waitlist\s1/);
 
   expect(screen.getByText('Yui Abe')).toBeOnTheScreen();
   expect(screen.queryByRole('checkbox')).toBeNull();
@@ -155,9 +170,8 @@ test('a roster of 2,000 students mounts only the rows near the viewport', async 
 test('the roster is not written to storage', async () => {
   await openRoster([buildRosterEntry()]);
 
-  const storedItems = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-
-  expect(JSON.stringify(storedItems)).not.toContain('Yui Abe');
+  expect(screen.getByText('Yui Abe')).toBeOnTheScreen();
+  expect(await readStorageText()).not.toContain('Yui Abe');
 });
 
 test('the phone number opens the dialler', async () => {

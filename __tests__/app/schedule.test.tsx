@@ -1,16 +1,15 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildEvent, getFutureInstant } from '@testing/factories';
-import { pressButton, receiveChangeSignal, typeText } from '@testing/interactions';
-import { advanceTime, createTestApp } from '@testing/renderApp';
 import {
   countVisibleTexts,
-  createItem,
-  deleteItem,
-  launchSchedule,
+  pressButton,
+  receiveChangeSignal,
   refetchQueries,
-  renameItem,
-} from '@testing/scheduleApp';
+  typeText,
+} from '@testing/interactions';
+import { advanceTime, createTestApp } from '@testing/renderApp';
+import { createItem, deleteItem, launchSchedule, renameItem } from '@testing/scheduleApp';
 import { buildItem } from '@testing/scheduleFactories';
 
 const FAR_START = '2099-01-13T12:20:00+09:00';

@@ -2,17 +2,15 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { startSession } from '@/domains/session/lifecycle';
 import { buildSession } from '@testing/factories';
-import { pressButton, receiveChangeSignal } from '@testing/interactions';
-import { advanceTime, createTestApp } from '@testing/renderApp';
 import {
   countVisibleTexts,
-  createItem,
-  deleteItem,
-  launchSchedule,
+  pressButton,
+  receiveChangeSignal,
   refetchQueries,
-  renameItem,
   waitForReconnection,
-} from '@testing/scheduleApp';
+} from '@testing/interactions';
+import { advanceTime, createTestApp } from '@testing/renderApp';
+import { createItem, deleteItem, launchSchedule, renameItem } from '@testing/scheduleApp';
 import { buildItem } from '@testing/scheduleFactories';
 
 function listServerTitles(api) {
@@ -210,7 +208,8 @@ test('signing out with an unsent change warns that it will be lost', async () =>
 
 describe('the fields that a change writes', () => {
   function readChangedFields(api: ReturnType<typeof createTestApp>['api']) {
-    return JSON.parse(api.mock.history.put.at(-1).data).changedFields;
+    const request = api.mock.history.put.findLast(({ url }) => url.startsWith('/schedule-items/'));
+    return JSON.parse(request.data).changedFields;
   }
 
   test('are the edited ones', async () => {

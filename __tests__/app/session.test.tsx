@@ -2,9 +2,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
+import { TAB_ROLE } from '@/components/ui/Touchable';
 import { signOut } from '@/domains/session/lifecycle';
 import { buildEvent } from '@testing/factories';
-import { pressButton, receiveChangeSignal, typeText } from '@testing/interactions';
+import {
+  pressButton,
+  receiveChangeSignal,
+  typeText,
+  waitForReconnection,
+} from '@testing/interactions';
 import { advanceTime, createTestApp } from '@testing/renderApp';
 
 async function launchWithFavorite() {
@@ -26,7 +32,7 @@ test('an SMTP outage is reported on the sign-in screen', async () => {
   expect(screen.getByText(/We couldn't send the mail/)).toBeOnTheScreen();
 });
 
-test('the device token is registered after sign-in', async () => {
+test('a signed-in start registers the device token', async () => {
   const { api } = await launchWithFavorite();
 
   expect(api.mock.history.put.map(({ url }) => url)).toEqual(['/device-tokens/device-token']);
@@ -83,7 +89,7 @@ test('an offline sign-out ends the session on the server after reconnection', as
   await advanceTime();
 
   api.outage = null;
-  await advanceTime(5000);
+  await waitForReconnection();
 
   expect(api.mock.history.delete).toMatchObject([
     { url: '/auth/session', headers: { Authorization: `Bearer ${session.sessionToken}` } },
@@ -97,7 +103,9 @@ test.each([
 ] as const)('role=%s has %d tabs', async (role, expectedTabCount) => {
   await createTestApp({ role }).launch();
 
-  expect(screen.getAllByRole('tab')).toHaveLength(expectedTabCount);
+  expect(
+    screen.getAllByRole(TAB_ROLE, { name: /^(Events|My schedule|Reports|Advice|Staff)$/ }),
+  ).toHaveLength(expectedTabCount);
 });
 
 test('a request that the role no longer allows removes the Staff tab', async () => {

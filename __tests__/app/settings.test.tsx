@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Clipboard from 'expo-clipboard';
 import * as Linking from 'expo-linking';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
@@ -6,8 +5,8 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { setLanguagePreference } from '@/core/i18n/language';
 import type { User } from '@/domains/session/store';
 import { buildEvent } from '@testing/factories';
-import { pressButton, typeText } from '@testing/interactions';
-import { advanceTime, createTestApp } from '@testing/renderApp';
+import { pressButton, pressControl, readStorageText, typeText } from '@testing/interactions';
+import { createTestApp } from '@testing/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-linking', () => ({
@@ -25,11 +24,6 @@ function createSettingsApp(user: Partial<User> = {}, calendarUrl: string | null 
     return [200, app.session.user];
   });
   return app;
-}
-
-async function pressControl(role: 'switch' | 'radio', name: string) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
 }
 
 /** The fake picker is a view that holds the picker's props. */
@@ -148,9 +142,8 @@ describe('calendar subscription', () => {
   test('the URL is never written to storage', async () => {
     await createSettingsApp({}, CALENDAR_URL).launch('/settings/calendar');
 
-    const storedItems = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-
-    expect(JSON.stringify(storedItems)).not.toContain('secret.ics');
+    expect(screen.getByText('Copy the address')).toBeOnTheScreen();
+    expect(await readStorageText()).not.toContain('secret.ics');
   });
 
   test('an existing subscription stays reachable while the schedule is disabled', async () => {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
+import { TAB_ROLE } from '@/components/ui/Touchable';
 import type { Role } from '@/domains/session/store';
 import type { ConsoleSummary } from '@/domains/staff/summary';
 import { buildEvent } from '@testing/factories';
@@ -62,6 +63,7 @@ test('a disabled feature has neither a tile nor a row', async () => {
 
   await launch('/staff');
 
+  expect(screen.getByText('Draft events')).toBeOnTheScreen();
   expect(screen.queryByText(/Reports waiting|Review queue/)).not.toBeOnTheScreen();
 });
 
@@ -83,12 +85,13 @@ test('a revoked role removes the tab at the next refresh', async () => {
   await receiveChangeSignal('events');
   await advanceTime();
 
-  expect(screen.queryByRole('tab', { name: 'Staff' })).not.toBeOnTheScreen();
+  expect(screen.queryByRole(TAB_ROLE, { name: 'Staff' })).not.toBeOnTheScreen();
 });
 
 test('an advisor has no administration rows', async () => {
   await createConsoleApp('advisor').launch('/staff');
 
+  expect(screen.getByText('Review queue')).toBeOnTheScreen();
   expect(screen.queryByText(/^(Members|Features|Website feeds)$/)).not.toBeOnTheScreen();
 });
 

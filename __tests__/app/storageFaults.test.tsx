@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from 'expo-router/testing-library';
 
 import { buildEvent } from '@testing/factories';
-import { pressButton } from '@testing/interactions';
+import { pressButton, waitForReconnection } from '@testing/interactions';
 import { advanceTime, createTestApp } from '@testing/renderApp';
 
 const writeItems = jest.mocked(AsyncStorage.multiSet).getMockImplementation();
@@ -64,7 +64,7 @@ test('with full storage, a change is still sent on reconnection', async () => {
   await pressButton(/^Add Mock interview/);
 
   api.outage = null;
-  await advanceTime(5000);
+  await waitForReconnection();
   await advanceTime();
 
   expect(api.favoriteIds.size).toBe(1);

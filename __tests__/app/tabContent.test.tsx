@@ -23,12 +23,13 @@ function publishContent(api: ReturnType<typeof createTestApp>['api']) {
 }
 
 test.each(['/schedule', '/reports', '/advice'] as const)(
-  'a return to %s shows new content',
+  'a later return to %s shows new content',
   async (path) => {
     const { api, launch } = createTestApp();
     await launch(path);
     await openTab('/');
     publishContent(api);
+    await advanceTime(60_000);
 
     await openTab(path);
 

@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { DEMO_EMAILS, getFutureInstant } from '../support/api';
+import { getFutureInstant } from '@testing/factories';
+
+import { DEMO_EMAILS } from '../support/api';
 import { getButton, getVisibleText, test } from '../support/fixtures';
 
 // The server allows 20 s for fetching a feed and 40 s for parsing it.
@@ -33,7 +35,7 @@ test('an advisor who opens Members lands on the Staff tab', async ({ page, api, 
   await expect(page.getByRole('searchbox')).toBeHidden();
 });
 
-test('an event that is moved to today shows on Home without a refresh', async ({
+test('an event that is moved to today shows on the Staff tab without a refresh', async ({
   page,
   api,
   openApp,

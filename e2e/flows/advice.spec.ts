@@ -1,6 +1,8 @@
+import { expect } from '@playwright/test';
+
 import { type Account, DEMO_EMAILS } from '../support/api';
-import { expect, getButton, getVisibleText, test } from '../support/fixtures';
-import { deleteMessages, withMessage } from '../support/messages';
+import { getButton, getVisibleText, test } from '../support/fixtures';
+import { deleteMessages, runWithMessage } from '../support/messages';
 
 async function listMessages(account: Account, page = 1): Promise<{ id: string; title: string }[]> {
   return (await account.request('GET', `/advisor-messages?page=${page}`)).items;
@@ -91,7 +93,7 @@ test('an advisor writes, previews, saves and publishes a message', async ({
 
 test('an unpublished message moves to the drafts', async ({ page, api, openApp }) => {
   const advisor = await api.signIn(DEMO_EMAILS.advisor);
-  await withMessage(advisor, { status: 'published' }, async ({ title }) => {
+  await runWithMessage(advisor, { status: 'published' }, async ({ title }) => {
     await openApp(advisor, '/console/messages');
     await getVisibleText(page, title).click();
 
@@ -107,7 +109,7 @@ test('an unpublished message moves to the drafts', async ({ page, api, openApp }
 
 test('deleting an edited draft returns to a list without it', async ({ page, api, openApp }) => {
   const advisor = await api.signIn(DEMO_EMAILS.advisor);
-  await withMessage(advisor, {}, async ({ title }) => {
+  await runWithMessage(advisor, {}, async ({ title }) => {
     await openApp(advisor, '/console/messages?group=drafts');
     await getVisibleText(page, title).click();
     await page.getByLabel('Title').fill('Changed');
@@ -126,7 +128,7 @@ test('the later of two edits gets a conflict and keeps its text', async ({
   openApp,
 }) => {
   const advisor = await api.signIn(DEMO_EMAILS.advisor);
-  await withMessage(advisor, {}, async ({ id }) => {
+  await runWithMessage(advisor, {}, async ({ id }) => {
     await openApp(advisor, `/console/messages/${id}`);
     await page.getByLabel('Message', { exact: true }).fill('My text');
     await advisor.request('PATCH', `/advisor-messages/${id}`, { body: 'Their text' });

@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { DEMO_EMAILS } from '../support/api';
-import { expect, getButton, test } from '../support/fixtures';
-import { withMessage } from '../support/messages';
-import { uploadFile } from '../support/roster';
+import { getButton, test } from '../support/fixtures';
+import { uploadFile } from '../support/interactions';
+import { runWithMessage } from '../support/messages';
 
 const FLYER_NAME = 'チラシ.png';
 const FLYER_WIDTH = 960;
@@ -33,7 +33,7 @@ test("an event's flyer shows to a student", async ({ page, api, openApp }) => {
 
 test("an advisor message's flyer shows to a student", async ({ page, api, openApp }) => {
   const advisor = await api.signIn(DEMO_EMAILS.advisor);
-  await withMessage(advisor, { status: 'published' }, async (message) => {
+  await runWithMessage(advisor, { status: 'published' }, async (message) => {
     await openApp(advisor, `/console/messages/${message.id}`);
     await uploadFlyer(page);
 

@@ -2,8 +2,8 @@ import { expect, type Page } from '@playwright/test';
 
 import { DEMO_EMAILS } from '../support/api';
 import { getButton, getVisibleText, test } from '../support/fixtures';
+import { chooseOption } from '../support/interactions';
 import {
-  chooseOption,
   createCompanyCategory,
   createOfferHolder,
   publishReport,

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getFutureInstant } from '../support/api';
+import { getFutureInstant } from '@testing/factories';
+
 import { getButton, getVisibleText, test } from '../support/fixtures';
 
 async function submitReservation(page: Page) {

@@ -1,7 +1,9 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-import { DEMO_EMAILS, getFutureInstant } from '../support/api';
-import { expect, getButton, getVisibleText, test } from '../support/fixtures';
+import { getFutureInstant } from '@testing/factories';
+
+import { DEMO_EMAILS } from '../support/api';
+import { getButton, getVisibleText, test } from '../support/fixtures';
 import { createScheduleItem, listScheduleTitles } from '../support/schedule';
 
 async function saveTitle(page: Page, title: string) {

@@ -1,75 +1,78 @@
 import { readFile } from 'node:fs/promises';
 
-import { DEMO_EMAILS, getFutureInstant } from '../support/api';
+import { getFutureInstant } from '@testing/factories';
+
+import { DEMO_EMAILS } from '../support/api';
 import { getConsoleEventPath } from '../support/consoleEvents';
 import { getButton } from '../support/fixtures';
-import { createTicketHolder, scanTicket, uploadFile } from '../support/roster';
+import { uploadFile } from '../support/interactions';
+import { createTicketHolder, scanTicket } from '../support/roster';
 import { test } from '../support/screenshots';
 
 const LONG_TITLE = 'Manufacturers and trading companies: a joint briefing for third-year students';
 
-test('roster', async ({ page, api, openApp, setApiReachable, capture }) => {
+test('roster', async ({ page, api, openApp, setApiReachable, captureScreen }) => {
   const staff = await api.signIn(DEMO_EMAILS.staff);
   await openApp(staff, `${await getConsoleEventPath(staff, 'Walk-in')}/roster`);
   const search = page.getByRole('searchbox');
   await search.waitFor();
-  await capture('roster');
+  await captureScreen('roster');
   await page.getByRole('tab').filter({ visible: true }).nth(1).click();
-  await capture('roster-waitlist');
+  await captureScreen('roster-waitlist');
   await search.fill('ａｂｅ');
-  await capture('roster-search');
+  await captureScreen('roster-search');
   await search.fill('zz');
-  await capture('roster-no-match');
+  await captureScreen('roster-no-match');
   await search.clear();
   await page.getByRole('tab').filter({ visible: true }).first().click();
   await setApiReachable(false);
   await page.getByRole('checkbox').first().click();
   await page.mouse.wheel(0, -1_000);
-  await capture('roster-offline');
+  await captureScreen('roster-offline');
   await page.reload();
-  await capture('roster-error');
+  await captureScreen('roster-error');
 });
 
-test('roster of a new event', async ({ page, api, openApp, capture, t }) => {
+test('roster of a new event', async ({ page, api, openApp, captureScreen, t }) => {
   const event = await api.createEvent({ title: LONG_TITLE });
   const staff = await api.signIn(DEMO_EMAILS.staff);
   await openApp(staff, `/console/events/${event.id}/roster`);
   await page.getByText(t('roster.empty.confirmed.title')).waitFor();
-  await capture('roster-empty');
+  await captureScreen('roster-empty');
   await createTicketHolder(api, event.id, 'Alexandria Montgomery-Takahashi de la Fuente', {
     contactPhone: '090-0000-1234',
     note: 'I use a wheelchair, and may be five minutes late after my class in Building 7.',
   });
   await page.getByRole('checkbox').click();
-  await capture('roster-undo');
+  await captureScreen('roster-undo');
   await getButton(page, /^Alexandria/).click();
-  await capture('roster-entry');
+  await captureScreen('roster-entry');
   await getButton(page, t('roster.cancel.action')).click();
-  await capture('roster-cancel');
+  await captureScreen('roster-cancel');
   await createTicketHolder(api, event.id, 'Mei Kato');
   await staff.request('PATCH', `/events/${event.id}`, {
     startsAt: getFutureInstant(-1),
     endsAt: getFutureInstant(1),
   });
   await page.reload();
-  await capture('roster-started');
+  await captureScreen('roster-started');
   await getButton(page, t('roster.remaining.action')).click();
-  await capture('roster-remaining');
+  await captureScreen('roster-remaining');
   await page.goto(`/console/events/${event.id}/announce`);
-  await capture('roster-announcement');
+  await captureScreen('roster-announcement');
   await page.route(`${api.url}/events/*/reservations`, () => undefined);
   await page.goto(`/console/events/${event.id}/roster`);
-  await capture('roster-loading');
+  await captureScreen('roster-loading');
   await staff.request('PATCH', `/events/${event.id}`, {
     status: 'cancelled',
     cancelReason: 'Snow',
   });
   await page.unrouteAll();
   await page.reload();
-  await capture('roster-event-cancelled');
+  await captureScreen('roster-event-cancelled');
 });
 
-test('check-in', async ({ page, api, openApp, setApiReachable, capture, t }) => {
+test('check-in', async ({ page, api, openApp, setApiReachable, captureScreen, t }) => {
   const event = await api.createEvent({ title: 'Mock interview day' });
   const otherEvent = await api.createEvent({ title: 'Suit fitting' });
   const cancelled = await createTicketHolder(api, event.id, 'Sora Mori');
@@ -87,23 +90,23 @@ test('check-in', async ({ page, api, openApp, setApiReachable, capture, t }) => 
   };
   await openApp(await api.signIn(DEMO_EMAILS.staff), `/console/events/${event.id}/scan`);
   await page.getByText(t('roster.scan.ready')).waitFor();
-  await capture('scan');
+  await captureScreen('scan');
   for (const [state, ticketText] of Object.entries(ticketTextByState)) {
     await scanTicket(page, ticketText);
-    await capture(`scan-${state}`);
+    await captureScreen(`scan-${state}`);
   }
   await setApiReachable(false);
   await scanTicket(page, attendee.ticketText);
-  await capture('scan-offline');
+  await captureScreen('scan-offline');
   await setApiReachable(true);
   for (const permission of ['undetermined', 'denied']) {
     await page.evaluate((value) => localStorage.setItem('dev.cameraPermission', value), permission);
     await page.reload();
-    await capture(`scan-permission-${permission}`);
+    await captureScreen(`scan-permission-${permission}`);
   }
 });
 
-test('flyers', async ({ page, api, openApp, capture, t }) => {
+test('flyers', async ({ page, api, openApp, captureScreen, t }) => {
   const event = await api.createEvent({ title: 'Entry sheet workshop' });
   await openApp(await api.signIn(DEMO_EMAILS.staff), `/console/events/${event.id}`);
   const contentByName = {
@@ -118,10 +121,10 @@ test('flyers', async ({ page, api, openApp, capture, t }) => {
   await page
     .getByText(t('attachments.errors.attachment_type_unsupported'))
     .scrollIntoViewIfNeeded();
-  await capture('flyers-editor');
+  await captureScreen('flyers-editor');
   await getButton(page, t('attachments.delete.action', { name: 'Flyer.png' })).click();
-  await capture('flyers-delete');
+  await captureScreen('flyers-delete');
   await page.goto(`/events/${event.id}`);
   await getButton(page, /\.pdf/).scrollIntoViewIfNeeded();
-  await capture('flyers');
+  await captureScreen('flyers');
 });

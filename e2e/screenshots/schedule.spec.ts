@@ -1,4 +1,6 @@
-import { DEMO_EMAILS, getFutureInstant } from '../support/api';
+import { getFutureInstant } from '@testing/factories';
+
+import { DEMO_EMAILS, MISSING_ID } from '../support/api';
 import { getButton } from '../support/fixtures';
 import { createScheduleItem } from '../support/schedule';
 import { test } from '../support/screenshots';
@@ -6,32 +8,32 @@ import { test } from '../support/screenshots';
 const LONG_TITLE =
   'Final interview with the executive board and a group exercise on regional logistics';
 
-test('agenda', async ({ page, api, openApp, capture, t }) => {
+test('agenda', async ({ page, api, openApp, captureScreen, t }) => {
   await openApp(await api.signIn(DEMO_EMAILS.student), '/schedule');
   await page.getByText('Send transcript').waitFor();
-  await capture('schedule');
+  await captureScreen('schedule');
   await page.getByRole('radio').nth(3).click();
-  await capture('schedule-overlap');
+  await captureScreen('schedule-overlap');
   await getButton(page, t('schedule.week.previous')).click();
   await page.getByRole('radio').nth(1).click();
-  await capture('schedule-past');
+  await captureScreen('schedule-past');
   await page.getByRole('tab', { name: t('schedule.views.companies') }).click();
-  await capture('schedule-companies');
+  await captureScreen('schedule-companies');
 });
 
-test('agenda without data', async ({ page, api, openApp, setApiReachable, capture, t }) => {
+test('agenda without data', async ({ page, api, openApp, setApiReachable, captureScreen, t }) => {
   const student = await api.createStudent();
   await openApp(student, '/schedule');
   await page.getByText(t('schedule.empty.title')).waitFor();
-  await capture('schedule-empty');
-  await page.goto('/schedule-items/00000000-0000-4000-8000-000000000000');
-  await capture('schedule-item-deleted');
+  await captureScreen('schedule-empty');
+  await page.goto(`/schedule-items/${MISSING_ID}`);
+  await captureScreen('schedule-item-deleted');
   await page.route(`${api.url}/schedule-items`, () => undefined);
   await openApp(student, '/schedule');
-  await capture('schedule-loading');
+  await captureScreen('schedule-loading');
   await setApiReachable(false);
   await page.reload();
-  await capture('schedule-error');
+  await captureScreen('schedule-error');
 });
 
 test('long content and sync states', async ({
@@ -39,7 +41,7 @@ test('long content and sync states', async ({
   api,
   openApp,
   setApiReachable,
-  capture,
+  captureScreen,
   t,
 }) => {
   const student = await api.createStudent();
@@ -53,21 +55,21 @@ test('long content and sync states', async ({
   });
   await openApp(student, '/schedule');
   await page.getByText(LONG_TITLE).first().waitFor();
-  await capture('schedule-long');
+  await captureScreen('schedule-long');
 
   await page.route(`${api.url}/schedule-items/*`, (route) =>
     route.fulfill({ status: 409, json: { code: 'schedule_item_limit_reached' } }),
   );
   await page.getByRole('checkbox').first().click();
-  await capture('schedule-refused');
+  await captureScreen('schedule-refused');
 
   await setApiReachable(false);
   await page.getByRole('checkbox').first().click();
   await page.getByText(t('common.waitingToSync'), { exact: true }).waitFor();
-  await capture('schedule-offline');
+  await captureScreen('schedule-offline');
 });
 
-test('editor', async ({ page, api, openApp, capture, t }) => {
+test('editor', async ({ page, api, openApp, captureScreen, t }) => {
   const student = await api.signIn(DEMO_EMAILS.student);
   const { items } = await student.request('GET', '/schedule-items');
   const plan = items.find((item) => item.company === 'Aoba Bank' && !item.isDone);
@@ -75,18 +77,18 @@ test('editor', async ({ page, api, openApp, capture, t }) => {
 
   await openApp(student, `/schedule-items/${plan.id}`);
   await getButton(page, t('common.save')).waitFor();
-  await capture('schedule-item');
+  await captureScreen('schedule-item');
   await page.getByRole('switch').first().scrollIntoViewIfNeeded();
-  await capture('schedule-item-end');
+  await captureScreen('schedule-item-end');
   await page.goto('/schedule-items/new?isDeadline=true');
   await getButton(page, t('common.save')).click();
-  await capture('schedule-item-invalid');
+  await captureScreen('schedule-item-invalid');
   await page.goto(`/schedule-items/${linkedItem.id}`);
   await page.getByText(t('schedule.editor.followsEvent')).waitFor();
-  await capture('schedule-item-linked');
+  await captureScreen('schedule-item-linked');
 });
 
-test('overlap on event detail', async ({ page, api, openApp, capture, t }) => {
+test('overlap on event detail', async ({ page, api, openApp, captureScreen, t }) => {
   const student = await api.createStudent();
   const { items } = await student.request('GET', '/events');
   const { id, startsAt, endsAt } = items.find(({ title }) =>
@@ -95,5 +97,5 @@ test('overlap on event detail', async ({ page, api, openApp, capture, t }) => {
   await createScheduleItem(student, { startsAt, endsAt, company: 'Aoba Bank' });
   await openApp(student, `/events/${id}`);
   await page.getByText(t('schedule.overlap.title', { count: 1 })).waitFor();
-  await capture('schedule-event-overlap');
+  await captureScreen('schedule-event-overlap');
 });

@@ -1,30 +1,30 @@
 import { getButton, getVisibleText } from '../support/fixtures';
 import { test } from '../support/screenshots';
 
-test('search', async ({ page, api, openApp, setApiReachable, capture, t }) => {
+test('search', async ({ page, api, openApp, setApiReachable, captureScreen, t }) => {
   const input = page.getByRole('searchbox');
   await openApp(await api.createStudent(), '/search');
   await input.waitFor();
-  await capture('search-start');
+  await captureScreen('search-start');
   await getButton(page, t('search.suggestions.interview')).click();
   await getVisibleText(page, t('search.groups.reports')).waitFor();
-  await capture('search-results');
+  await captureScreen('search-results');
   await input.fill('ｓｐｉ 割合');
   await input.press('Enter');
   await getVisibleText(page, '割合').first().waitFor();
-  await capture('search-folded');
+  await captureScreen('search-folded');
   await input.fill('astronaut');
   await getButton(page, t('search.noMatch.action')).waitFor();
-  await capture('search-no-match');
+  await captureScreen('search-no-match');
   await input.fill('interview '.repeat(11));
-  await capture('search-too-long');
+  await captureScreen('search-too-long');
   await input.clear();
-  await capture('search-recent');
+  await captureScreen('search-recent');
   await page.route(`${api.url}/search*`, () => undefined);
   await input.fill('internship');
-  await capture('search-loading');
+  await captureScreen('search-loading');
   await setApiReachable(false);
   await input.fill('manners');
   await getVisibleText(page, t('search.offline.title')).waitFor();
-  await capture('search-offline');
+  await captureScreen('search-offline');
 });

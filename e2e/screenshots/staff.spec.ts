@@ -4,15 +4,15 @@ import { DEMO_EMAILS } from '../support/api';
 import { getButton } from '../support/fixtures';
 import { test } from '../support/screenshots';
 
-test('staff home', async ({ page, api, openApp, capture, t }) => {
+test('staff home', async ({ page, api, openApp, captureScreen, t }) => {
   await openApp(await api.signIn(DEMO_EMAILS.staff), '/staff');
   await page.getByText(t('staff.home.tiles.draftEventCount')).waitFor();
-  await capture('staff-home');
+  await captureScreen('staff-home');
   await page.getByText(t('staff.feeds.hint')).scrollIntoViewIfNeeded();
-  await capture('staff-home-end');
+  await captureScreen('staff-home-end');
 });
 
-test('staff home without data', async ({ page, api, openApp, setApiReachable, capture }) => {
+test('staff home without data', async ({ page, api, openApp, setApiReachable, captureScreen }) => {
   const summaryUrl = `${api.url}/console/summary`;
   const json = {
     todayEvents: [],
@@ -22,58 +22,58 @@ test('staff home without data', async ({ page, api, openApp, setApiReachable, ca
   };
   await page.route(summaryUrl, (route) => route.fulfill({ json }));
   await openApp(await api.signIn(DEMO_EMAILS.advisor), '/staff');
-  await capture('staff-home-empty');
+  await captureScreen('staff-home-empty');
   await page.route(summaryUrl, () => undefined);
   await page.reload();
-  await capture('staff-home-loading');
+  await captureScreen('staff-home-loading');
   await setApiReachable(false);
   await page.reload();
-  await capture('staff-home-error');
+  await captureScreen('staff-home-error');
 });
 
-test('members', async ({ page, api, openApp, setApiReachable, capture, t }) => {
+test('members', async ({ page, api, openApp, setApiReachable, captureScreen, t }) => {
   await openApp(await api.signIn(DEMO_EMAILS.staff), '/console/members');
   await page.getByText(DEMO_EMAILS.staff).waitFor();
-  await capture('staff-members');
+  await captureScreen('staff-members');
   await page.getByText(DEMO_EMAILS.staff).click();
   await page.getByRole('radio', { name: t('profile.roles.advisor') }).click();
-  await capture('staff-members-role');
+  await captureScreen('staff-members-role');
   await getButton(page, t('common.cancel')).click();
   await page.getByRole('searchbox').fill('a');
-  await capture('staff-members-search');
+  await captureScreen('staff-members-search');
   await page.getByRole('searchbox').fill('nobody');
-  await capture('staff-members-no-match');
+  await captureScreen('staff-members-no-match');
   await setApiReachable(false);
   await page.reload();
-  await capture('staff-members-error');
+  await captureScreen('staff-members-error');
 });
 
-test('features', async ({ page, api, openApp, capture, t }) => {
+test('features', async ({ page, api, openApp, captureScreen, t }) => {
   await openApp(await api.signIn(DEMO_EMAILS.staff), '/console/features');
   const reportsSwitch = page.getByRole('switch', { name: t('staff.features.items.reports.title') });
   await reportsSwitch.waitFor();
-  await capture('staff-features');
+  await captureScreen('staff-features');
   await reportsSwitch.click();
-  await capture('staff-features-disable');
+  await captureScreen('staff-features-disable');
 });
 
-test('feeds', async ({ page, api, openApp, capture, t }) => {
+test('feeds', async ({ page, api, openApp, captureScreen, t }) => {
   await openApp(await api.signIn(DEMO_EMAILS.staff), '/console/feeds');
   await getButton(page, t('staff.feeds.keep.action')).waitFor();
-  await capture('staff-feeds');
+  await captureScreen('staff-feeds');
   await getButton(page, t('staff.feeds.keep.action')).click();
-  await capture('staff-feeds-keep');
+  await captureScreen('staff-feeds-keep');
   await getButton(page, t('staff.feeds.decideLater')).click();
   await getButton(page, t('staff.feeds.cancel')).click();
-  await capture('staff-feeds-cancel');
+  await captureScreen('staff-feeds-cancel');
 });
 
-test('feeds that are missing or failing', async ({ page, api, openApp, capture, t }) => {
+test('feeds that are missing or failing', async ({ page, api, openApp, captureScreen, t }) => {
   const staff = await api.signIn(DEMO_EMAILS.staff);
   const [calendarFeed, newsFeed] = (await staff.request('GET', '/feeds')).items;
   await page.route(`${api.url}/feeds{,/*}`, (route) => route.fulfill({ json: { items: [] } }));
   await openApp(staff, '/console/feeds');
-  await capture('staff-feeds-empty');
+  await captureScreen('staff-feeds-empty');
 
   calendarFeed.lastResult = buildImportResult({
     createdCount: 3,
@@ -90,7 +90,7 @@ test('feeds that are missing or failing', async ({ page, api, openApp, capture, 
   const json = { items: [calendarFeed, newsFeed] };
   await page.route(`${api.url}/feeds`, (route) => route.fulfill({ json }));
   await page.reload();
-  await capture('staff-feeds-failed');
+  await captureScreen('staff-feeds-failed');
   await getButton(page, t('staff.feeds.skipped.show')).click();
-  await capture('staff-feeds-skipped');
+  await captureScreen('staff-feeds-skipped');
 });

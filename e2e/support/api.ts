@@ -2,6 +2,8 @@ import { randomInt, randomUUID } from 'node:crypto';
 
 import moment from 'moment';
 
+import { getFutureInstant } from '@testing/factories';
+
 export const DEMO_EMAILS = {
   student: 'hana.sato@example.ac.jp',
   offerHolder: 'kenta.mori@example.ac.jp',
@@ -9,14 +11,11 @@ export const DEMO_EMAILS = {
   advisor: 'mariko.ueda@example.ac.jp',
 };
 
-const HOUR_MS = 3_600_000;
+/** An identifier that names no record. */
+export const MISSING_ID = '00000000-0000-4000-8000-000000000000';
 
 export function createEmail() {
   return `student-${randomUUID()}@example.ac.jp`;
-}
-
-export function getFutureInstant(hours: number) {
-  return new Date(Date.now() + hours * HOUR_MS).toISOString();
 }
 
 /** `time` ("HH:mm") on the campus, `dayCount` days from today. */
@@ -30,7 +29,10 @@ export function createApi(url: string) {
   async function sendRequest(method: string, path: string, body?: object, sessionToken?: string) {
     const response = await fetch(url + path, {
       method,
-      headers: { 'Content-Type': 'application/json', Authorization: `Bearer ${sessionToken}` },
+      headers: {
+        'Content-Type': 'application/json',
+        ...(sessionToken && { Authorization: `Bearer ${sessionToken}` }),
+      },
       body: body && JSON.stringify(body),
     });
     const text = await response.text();

@@ -1,7 +1,7 @@
 import type { Account } from './api';
 
 /** Creates a message, passes it to `run`, and deletes it afterwards if it still exists. */
-export async function withMessage(
+export async function runWithMessage(
   advisor: Account,
   fields: object,
   run: (message: { id: string; title: string }) => Promise<void>,

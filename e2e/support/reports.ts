@@ -1,9 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
-
 import { type Account, type Api, DEMO_EMAILS } from './api';
-import { getButton } from './fixtures';
 
 export const REPORT_MESSAGE =
   'Say the conclusion first, then one example. Start before you feel ready.';
@@ -32,9 +29,4 @@ export async function publishReport(api: Api, writer: Account, overrides: object
   const { id } = await submitReport(writer, overrides);
   const staff = await api.signIn(DEMO_EMAILS.staff);
   return staff.request('POST', `/reports/${id}/approve`);
-}
-
-export async function chooseOption(page: Page, buttonName: string | RegExp, optionName: string) {
-  await getButton(page, buttonName).click();
-  await page.getByRole('radio', { name: optionName, exact: true }).click();
 }

@@ -18,9 +18,3 @@ export async function scanTicket(page: Page, ticketText: string) {
   await page.getByLabel('Ticket text').fill(ticketText);
   await page.getByLabel('Ticket text').press('Enter');
 }
-
-export async function uploadFile(page: Page, buttonName: string, name: string, buffer: Buffer) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: buttonName }).click();
-  await (await fileChooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
-}

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { type Account, getFutureInstant } from './api';
+import { getFutureInstant } from '@testing/factories';
+
+import type { Account } from './api';
 
 /** A one-hour plan three days ahead. */
 export function createScheduleItem(account: Account, overrides: object = {}) {

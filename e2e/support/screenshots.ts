@@ -12,7 +12,7 @@ interface ScreenshotFixtures {
   /** Translates into the language of the current project. */
   t: TFunction;
   /** Writes screenshots/<project>/<name>.png, and checks the screen's controls and text. */
-  capture(name: string): Promise<void>;
+  captureScreen(name: string): Promise<void>;
 }
 
 export const test = baseTest.extend<ScreenshotFixtures>({
@@ -25,7 +25,7 @@ export const test = baseTest.extend<ScreenshotFixtures>({
       }),
     ),
 
-  capture: ({ page }, provide, testInfo) =>
+  captureScreen: ({ page }, provide, testInfo) =>
     provide(async (name) => {
       await page.waitForTimeout(ANIMATION_SETTLE_MS);
       await page.screenshot({ path: `screenshots/${testInfo.project.name}/${name}.png` });

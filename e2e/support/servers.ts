@@ -20,8 +20,8 @@ export async function startPreviewServer() {
 
 /** Starts the server's development entry on a temporary database with the demo data. */
 export async function startApiServer() {
-  const [placeholder, port] = await listenOnFreePort();
-  placeholder.close();
+  const [portProbe, port] = await listenOnFreePort();
+  portProbe.close();
   const child = spawn(
     '.venv/bin/python',
     ['-m', 'dev', '--temporary', '--host', '127.0.0.1', '--port', String(port)],

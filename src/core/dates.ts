@@ -39,3 +39,9 @@ export function formatDaysAhead(instant: MomentInput, now: number): string {
   if (dayCount <= 0) return t('common.today');
   return dayCount === 1 ? t('common.tomorrow') : t('common.inDays', { count: dayCount });
 }
+
+/** The end after its start has moved. One that preceded the start stays, since that is a correction. */
+export function moveEnd(endsAt: string, previousStartsAt: string, startsAt: string): string {
+  const durationMs = moment(endsAt).diff(previousStartsAt);
+  return durationMs < 0 ? endsAt : moment(startsAt).add(durationMs).toISOString();
+}

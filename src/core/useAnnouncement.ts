@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { useDevice } from './dependencies';
 
 /** Has a screen reader speak `message` when it appears. On a phone, `role="alert"` does not. */
 export function useAnnouncement(message: string | undefined): void {
+  const { screenReader } = useDevice();
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (message) screenReader.announce(message);
+  }, [message, screenReader]);
 }

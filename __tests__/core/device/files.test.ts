@@ -82,6 +82,12 @@ test('the share sheet receives the copy in the cache directory', async () => {
   });
 });
 
+test('square brackets, which Android refuses in a URI, are replaced in the copy', async () => {
+  await files.shareFile({ ...SHARED_FILE, name: '[27]map.pdf' });
+
+  expect(shareAsync).toHaveBeenCalledWith('file:///cache/shared/(27)map.pdf', expect.anything());
+});
+
 test('sharing deletes the previously shared file', async () => {
   await files.shareFile(SHARED_FILE);
 

@@ -19,6 +19,8 @@ jest.mock('expo-notifications', () => ({
 }));
 
 const mockedLibrary = jest.mocked(Notifications);
+// The adapter registers it on import.
+const [[foregroundHandler]] = mockedLibrary.setNotificationHandler.mock.calls;
 const REMINDER = {
   id: 'event:1',
   fireAt: 1900000000000,
@@ -107,5 +109,12 @@ describe('the tap that started the app', () => {
     notifications.subscribeToTaps(jest.fn());
 
     expect(mockedLibrary.clearLastNotificationResponse).toHaveBeenCalled();
+  });
+});
+
+test('in the foreground only Android plays a sound, without which it shows no banner', async () => {
+  expect(await foregroundHandler.handleNotification()).toMatchObject({
+    shouldShowBanner: true,
+    shouldPlaySound: Platform.OS === 'android',
   });
 });

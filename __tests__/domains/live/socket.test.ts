@@ -9,13 +9,13 @@ afterEach(() => jest.clearAllTimers());
 
 function connectSocket() {
   const onSessionEnded = jest.fn();
-  connectLiveSocket({
+  const disconnect = connectLiveSocket({
     apiUrl: 'https://shirube.test',
     sessionToken: 'secret',
     onChange: jest.fn(),
     onSessionEnded,
   });
-  return { socket: FakeWebSocket.instances[0], onSessionEnded };
+  return { socket: FakeWebSocket.instances[0], onSessionEnded, disconnect };
 }
 
 test('the token is sent in the first message and not in the URL', () => {
@@ -51,4 +51,15 @@ test('an ended session is not reconnected', () => {
   jest.runAllTimers();
 
   expect(FakeWebSocket.instances).toHaveLength(1);
+});
+
+test('a socket that opens after the disconnection is closed without the token', () => {
+  const { socket, disconnect } = connectSocket();
+  disconnect();
+  socket.close.mockClear();
+
+  socket.onopen();
+
+  expect(socket.close).toHaveBeenCalled();
+  expect(socket.send).not.toHaveBeenCalled();
 });

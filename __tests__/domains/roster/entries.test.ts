@@ -1,5 +1,5 @@
 import { countRecipients, searchEntries } from '@/domains/roster/entries';
-import { buildRosterEntry } from '@testing/rosterApp';
+import { buildRosterEntry } from '@testing/rosterFactories';
 
 const ENTRIES = [
   buildRosterEntry({ displayName: 'Yui Abe', studentNo: '24L20117' }),

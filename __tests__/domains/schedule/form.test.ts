@@ -3,7 +3,6 @@ import {
   createDraftItem,
   getFormValues,
   itemFormSchema,
-  moveEnd,
   switchDefaultTimes,
 } from '@/domains/schedule/form';
 import { buildItem } from '@testing/scheduleFactories';
@@ -34,12 +33,6 @@ test('a plan that becomes a deadline ends at its start', () => {
   const deadline = applyFormValues(item, { ...getFormValues(item), isDeadline: true });
 
   expect(deadline.endsAt).toBe(item.startsAt);
-});
-
-test('moving the start keeps the duration', () => {
-  const endsAt = moveEnd('2030-01-10T11:30Z', '2030-01-10T10:00Z', '2030-01-12T14:00Z');
-
-  expect(endsAt).toBe('2030-01-12T15:30:00.000Z');
 });
 
 test.each([

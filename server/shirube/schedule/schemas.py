@@ -44,6 +44,7 @@ class ScheduleItemWrite(ApiModel):
     changed_fields: list[ItemFieldName] | None = Field(
         None,
         max_length=len(get_args(ItemFieldName)),
+        exclude=True,
         description="If the item exists, only these fields are written. startsAt, endsAt and "
         "isDeadline are written together. Null writes every field.",
     )

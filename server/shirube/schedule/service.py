@@ -76,7 +76,7 @@ def list_written_fields(fields: ScheduleItemWrite) -> set[str]:
 async def save_item(
     session: AsyncSession, user_id: UUID, item_id: UUID, fields: ScheduleItemWrite
 ) -> ScheduleItem:
-    values = fields.model_dump(exclude={"changed_fields"}) | {"ends_at": resolve_end(fields)}
+    values = fields.model_dump() | {"ends_at": resolve_end(fields)}
     await lock_caller(session, user_id)  # Serializes the limit check and concurrent replays.
     values["event_id"] = await resolve_event_id(session, fields.event_id)
     item = await session.get(ScheduleItem, (user_id, item_id), with_for_update=True)

@@ -2,8 +2,9 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DateTimeField } from '@/components/ui/DateTimeField';
+import { moveEnd } from '@/core/dates';
 import { type AgendaEntry, parseTimeRange } from '@/domains/schedule/agenda';
-import { type ItemFormValues, moveEnd } from '@/domains/schedule/form';
+import type { ItemFormValues } from '@/domains/schedule/form';
 import { findEntriesOverlapping } from '@/domains/schedule/overlaps';
 
 import { OverlapBanner } from './OverlapBanner';

@@ -10,7 +10,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { TAB_ROLE, Touchable } from '@/components/ui/Touchable';
 import { createThemedStyles, useIsCompact } from '@/core/theme';
 import { radius, size, spacing } from '@/tokens';
 
@@ -35,7 +35,7 @@ function TabButton(props: TabDefinition & { isSelected: boolean; onPress(): void
   const styles = useStyles();
   const color = isSelected ? 'blue' : 'mutedText';
   return (
-    <Touchable role="tab" aria-selected={isSelected} onPress={onPress} style={styles.tab}>
+    <Touchable role={TAB_ROLE} aria-selected={isSelected} onPress={onPress} style={styles.tab}>
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
         <Icon icon={icon} color={color} />
       </View>

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchField } from '@/components/ui/SwitchField';
+import { moveEnd } from '@/core/dates';
 import type { EventValues } from '@/domains/staffEvents/formValues';
-import { moveEndWithStart } from '@/domains/staffEvents/rules';
 
 export function TimeFields() {
   const { t } = useTranslation();
@@ -16,8 +16,8 @@ export function TimeFields() {
     void trigger(['endsAt', 'reserveDeadline']);
   }
 
-  function moveEnd(startsAt: string, previousStartsAt: string) {
-    const endsAt = moveEndWithStart(getValues('endsAt'), previousStartsAt, startsAt);
+  function moveEndWithStart(startsAt: string, previousStartsAt: string) {
+    const endsAt = moveEnd(getValues('endsAt'), previousStartsAt, startsAt);
     setValue('endsAt', endsAt, { shouldDirty: true });
     validateTimes();
   }
@@ -31,7 +31,7 @@ export function TimeFields() {
         name="startsAt"
         label={t(`staffEvents.form.${isAllDay ? 'firstDay' : 'startsAt'}`)}
         isDateOnly={isAllDay}
-        onChanged={moveEnd}
+        onChanged={moveEndWithStart}
       />
       <DateTimeField
         name="endsAt"

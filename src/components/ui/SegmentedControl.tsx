@@ -5,7 +5,7 @@ import { radius, spacing } from '@/tokens';
 
 import type { Option } from './OptionSheet';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { TAB_ROLE, Touchable } from './Touchable';
 
 // The segments share one row, in which larger text breaks inside words.
 const MAX_FONT_SCALE = 1.4;
@@ -29,7 +29,7 @@ export function SegmentedControl<Value>({
         return (
           <Touchable
             key={String(option.value)}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}

@@ -1,8 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDevice } from '@/core/dependencies';
+import { joinDetails } from '@/core/text';
 import { hideToast, useToastStore } from '@/core/toast';
 import { spacing } from '@/tokens';
 
@@ -14,15 +16,18 @@ const BOTTOM_OFFSET = 96;
 
 /** Announces and times each toast, and shows it above the screens and the keyboard. */
 export function ToastHost() {
+  const { screenReader } = useDevice();
   const insets = useSafeAreaInsets();
   const { toast, modalCount } = useToastStore();
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, VISIBLE_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
+    screenReader.announce(joinDetails(toast.message, toast.action?.label));
+    const pendingTimer = screenReader
+      .getTimeoutMs(VISIBLE_MS)
+      .then((timeoutMs) => setTimeout(hideToast, timeoutMs));
+    return () => void pendingTimer.then(clearTimeout);
+  }, [screenReader, toast]);
 
   if (!toast || modalCount > 0) return null;
   return (

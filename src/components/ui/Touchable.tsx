@@ -1,4 +1,5 @@
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -7,6 +8,9 @@ import {
 } from 'react-native';
 
 import { opacity, size } from '@/tokens';
+
+/** iOS has no trait for a tab, and would read one as plain text. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;

@@ -51,6 +51,13 @@ export interface HapticsAdapter {
   playResult(result: 'success' | 'warning' | 'error'): void;
 }
 
+export interface ScreenReaderAdapter {
+  /** Speaks `message` after any speech in progress. */
+  announce(message: string): void;
+  /** How long this user needs to reach a control that would otherwise show for `defaultMs`. */
+  getTimeoutMs(defaultMs: number): Promise<number>;
+}
+
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
   value: Date;
@@ -112,6 +119,7 @@ export interface DeviceAdapters {
   secureStorage: SecureStorageAdapter;
   notifications: NotificationAdapter;
   haptics: HapticsAdapter;
+  screenReader: ScreenReaderAdapter;
   camera: CameraAdapter;
   files: FileAdapter;
   dateTimePicker: DateTimePickerAdapter;

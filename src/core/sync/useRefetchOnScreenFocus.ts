@@ -4,11 +4,14 @@ import { useCallback } from 'react';
 
 import { queryClient } from './queryClient';
 
-/** For a screen that stays mounted beneath others. `queryKey` must keep its identity. */
+/** Refetches the stale queries of a screen that stays mounted. `queryKey` must keep its identity. */
 export function useRefetchOnScreenFocus(queryKey: QueryKey): void {
   useFocusEffect(
     useCallback(() => {
-      void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+      void queryClient.refetchQueries(
+        { queryKey, type: 'active', stale: true },
+        { cancelRefetch: false },
+      );
     }, [queryKey]),
   );
 }

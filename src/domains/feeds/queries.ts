@@ -33,6 +33,7 @@ export function useFeedOverview(): UseQueryResult<FeedOverview> {
   return useQuery({
     queryKey: FEEDS_QUERY_KEY,
     queryFn: fetchFeedOverview,
+    staleTime: 0,
     refetchInterval: ({ state }) =>
       !state.error && state.data?.feeds.some((feed) => feed.isRefreshing) && POLL_INTERVAL_MS,
   });

@@ -90,9 +90,3 @@ export function applyFormValues(item: ScheduleItem, values: ItemFormValues): Sch
     memo: values.memo || null,
   };
 }
-
-/** Keeps the duration when the start moves. An end that preceded the start is left as entered. */
-export function moveEnd(endsAt: string, previousStartsAt: string, startsAt: string): string {
-  const durationMs = moment(endsAt).diff(previousStartsAt);
-  return durationMs < 0 ? endsAt : moment(startsAt).add(durationMs, 'milliseconds').toISOString();
-}

@@ -17,5 +17,6 @@ export function useConsoleSummary(): UseQueryResult<ConsoleSummary> {
   return useQuery({
     queryKey: [...SUMMARY_QUERY_KEY, useFlags()],
     queryFn: () => fetchData<ConsoleSummary>('/console/summary'),
+    staleTime: 0,
   });
 }

@@ -24,13 +24,3 @@ export function hasRoster(event: CampusEvent): boolean {
 export function canUnpublish(event: CampusEvent): boolean {
   return event.status !== 'draft' && countReservations(event) === 0;
 }
-
-/** Keeps the duration. An end that preceded the start stays, since the start is being corrected. */
-export function moveEndWithStart(
-  endsAt: string,
-  previousStartsAt: string,
-  startsAt: string,
-): string {
-  const durationMs = moment(endsAt).diff(previousStartsAt);
-  return durationMs < 0 ? endsAt : moment(startsAt).add(durationMs).toISOString();
-}

@@ -7,12 +7,14 @@ import { dateTimePicker } from './dateTimePicker';
 import { files } from './files';
 import { haptics } from './haptics';
 import { notifications } from './notifications';
+import { screenReader } from './screenReader';
 import { secureStorage } from './secureStorage';
 
 export const nativeAdapters: DeviceAdapters = {
   secureStorage,
   notifications,
   haptics,
+  screenReader,
   camera,
   files,
   dateTimePicker,
