@@ -28,7 +28,7 @@ const config: ExpoConfig = {
   name: 'Shirube',
   slug: 'shirube',
   scheme: 'shirube',
-  version: '0.1.0',
+  version: '0.2.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
