@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { DEMO_EMAILS } from '../support/api';
 import { getButton, getVisibleText, test } from '../support/fixtures';
+import { listScreenFaults } from '../support/screenAudit';
 
 test('dragging a sheet down closes it', async ({ page, api, openApp }) => {
   await openApp(await api.createStudent());
@@ -37,4 +38,13 @@ test('a form scrolls to an invalid choice that is out of view', async ({ page, a
   await getButton(page, 'Publish').click();
 
   await expect(getVisibleText(page, 'Choose a topic.')).toBeInViewport();
+});
+
+test('the screen audit reports a small control and a raw key', async ({ page }) => {
+  await page.setContent('<div role="button" style="height: 20px">events.badges.full</div>');
+
+  expect(await listScreenFaults(page)).toEqual([
+    expect.stringMatching(/^control=/),
+    'text=events.badges.full',
+  ]);
 });

@@ -8,7 +8,7 @@ test('sign-in', async ({ page, openApp, captureScreen, t }) => {
   await page.getByLabel(t('signIn.email')).fill('hana@example.com');
   await getButton(page, t('signIn.sendLink')).click();
   await captureScreen('sign-in-wrong-domain');
-  await page.getByLabel(t('signIn.email')).fill(`hana.${Date.now() % 1000}@example.ac.jp`);
+  await page.getByLabel(t('signIn.email')).fill('aoi.kimura@example.ac.jp');
   await getButton(page, t('signIn.sendLink')).click();
   await page.getByLabel(t('signIn.code')).fill('12345678');
   await captureScreen('sign-in-code');

@@ -7,11 +7,15 @@ const CONTROL_SELECTOR = ['button', 'checkbox', 'radio', 'switch', 'tab']
   .map((role) => `[role=${role}]:not([aria-hidden=true] *)`)
   .join();
 
-// A translation key, an unfilled placeholder, an enum value or a missing value.
-const RAW_TEXT = new RegExp(
-  `\\b(${Object.keys(resources.en).join('|')})\\.[a-z]\\S*|\\{\\{\\w+|\\b[a-z]+_[a-z_]+\\b|\\b(undefined|NaN|Invalid date)\\b`,
-  'g',
-);
+const RAW_TEXT_PATTERNS = [
+  // A translation key, which unlike a file in an address follows no slash.
+  new RegExp(`(?<![/\\w])(${Object.keys(resources.en).join('|')})\\.[a-z]\\S*`),
+  // An unfilled placeholder.
+  /\{\{\w+/,
+  // An enum value or an error code.
+  /\b[a-z]+_[a-z_]+\b/,
+  /\b(undefined|NaN|Invalid date)\b/,
+];
 
 /** Describes each visible control that is too small or unlabelled, and each raw text. */
 export async function listScreenFaults(page: Page) {
@@ -28,7 +32,8 @@ export async function listScreenFaults(page: Page) {
   const faultyControls = controls.filter(
     ({ label, width, height }) => !label || Math.min(width, height) < size.touchTarget,
   );
-  const rawTexts = (await page.locator('body').innerText()).match(RAW_TEXT) ?? [];
+  const screenText = await page.locator('body').innerText();
+  const rawTexts = RAW_TEXT_PATTERNS.flatMap((pattern) => pattern.exec(screenText)?.[0] ?? []);
   return [
     ...faultyControls.map((control) => `control=${JSON.stringify(control)}`),
     ...rawTexts.map((text) => `text=${text}`),

@@ -36,6 +36,6 @@ export function EmptyState({ icon, tone = 'blue', title, message, action }: Empt
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xxl * 1.5 },
+  container: { paddingVertical: spacing.xxl * 1.5 },
   action: { minWidth: '60%' },
 });

@@ -104,7 +104,7 @@ export const advice = defineSection({
       message: 'キャリアセンターのアドバイザーからのメッセージがここに届きます。',
     },
     noMatch: {
-      title: 'このテーマのアドバイスはまだありません',
+      title: 'このテーマはまだありません',
       message: 'アドバイスは定期的に追加されます。',
       action: 'すべてのテーマを見る',
     },
@@ -144,7 +144,7 @@ export const advice = defineSection({
       needsConnection: '入力は続けられます。保存には通信が必要です。',
     },
     conflict: {
-      title: 'ほかの人が先に保存しました',
+      title: 'ほかの人が保存済みです',
       message: 'もう一度保存すると、変更した項目を上書きします。',
       action: '内容を見る',
       sheetTitle: '保存されている内容',

@@ -142,7 +142,7 @@ export const common = defineSection({
     timeOf: '{{label}}の時刻',
     loadFailed: '読み込めませんでした',
     unavailable: '表示できません',
-    outage: 'Shirubeに接続できません。通信状況を確認して、もう一度お試しください。',
+    outage: '接続できません。通信状況を確認して、もう一度お試しください。',
     reconnected: '通信が途切れましたが、接続は戻りました。もう一度お試しください。',
     unexpectedError: '問題が発生しました。もう一度お試しください。',
     linkFailed: 'リンクを開けませんでした。',

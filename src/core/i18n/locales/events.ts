@@ -99,7 +99,7 @@ export const events = defineSection({
     addFavorite: '{{title}}をお気に入りに追加',
     removeFavorite: '{{title}}をお気に入りから外す',
     empty: {
-      title: '予定されているイベントはありません',
+      title: '開催予定はありません',
       message: '新しいイベントが公開されると、ここに表示されます。',
     },
     noMatch: {
@@ -119,7 +119,7 @@ export const events = defineSection({
       capacity: '定員 {{count}}人',
       reserveBy: '予約締切：{{time}}',
       closedAt: '{{time}}に受付を終了しました',
-      hostHandlesReservation: '申し込みは主催者が受け付けています。',
+      hostHandlesReservation: '申し込みは主催者が受け付けます。',
       cancelled: 'このイベントは中止になりました',
       ended: 'このイベントは終了しました。',
     },

@@ -29,7 +29,7 @@ export const profile = defineSection({
     },
   },
   ja: {
-    setupTitle: 'プロフィールを登録',
+    setupTitle: 'プロフィール登録',
     setupMessage: '予約したイベントの主催者に伝わります。あとから設定で変更できます。',
     displayName: '氏名',
     studentNo: '学籍番号',

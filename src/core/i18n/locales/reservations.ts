@@ -72,7 +72,7 @@ export const reservations = defineSection({
     confirmedTitle: '予約確定',
     confirmedMessage: '席を確保しました。',
     position: 'キャンセル待ち {{position}}番目',
-    waitlistMessage: '空きが出たら自動で予約が確定し、お知らせします。',
+    waitlistMessage: '空きが出たら自動で予約が確定し、通知します。',
     waitlistClosed: 'イベントが始まったため、繰り上げは終了しました。',
     ticket: 'チケット',
     showTicket: 'チケットを表示',

@@ -132,7 +132,7 @@ export const roster = defineSection({
     editEvent: 'イベントを編集',
     searchPlaceholder: '氏名・学籍番号で検索',
     deletedAccount: '退会したユーザー',
-    checkedInAt: '受付 {{time}}',
+    checkedInAt: '受付\u00a0{{time}}',
     position: '{{position}}番',
     attendedToggle: '出席：{{name}}',
     markNoShow: '{{name}}さんを欠席にする',

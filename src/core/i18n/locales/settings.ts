@@ -108,7 +108,7 @@ export const settings = defineSection({
     reminderTime: { title: 'リマインダーの時刻', value: '前日の{{time}}' },
     push: {
       title: 'プッシュ通知',
-      enabled: '予約やイベントのお知らせ',
+      enabled: '予約やイベントの変更',
       disabled: 'リマインダーと大切なメールは届きます',
     },
     language: {

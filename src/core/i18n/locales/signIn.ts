@@ -52,7 +52,7 @@ export const signIn = defineSection({
     headline: '就活の、\n一歩先を照らす',
     tagline: '学内限定のイベント、先輩の体験記、プロのアドバイスをひとつに。',
     email: '大学のメールアドレス',
-    emailHint: 'パスワードは不要。ログイン用のリンクを送ります。',
+    emailHint: 'パスワード不要。メールでログインできます。',
     sendLink: 'ログインリンクを送る',
     haveCode: '届いたコードを入力する',
     sessionExpired: {

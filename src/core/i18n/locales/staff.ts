@@ -140,7 +140,7 @@ export const staff = defineSection({
       },
       today: '今日',
       eventCount_other: '{{count}}件',
-      noEvents: { title: '今日のイベントはありません', message: '当日はここから受付できます。' },
+      noEvents: { title: '今日はイベントなし', message: '当日はここから受付できます。' },
       checkIn: '受付状況',
       checkedIn: '{{occupiedCount}}人中{{attendedCount}}人が受付済み',
       noReservations: '予約者はいません',

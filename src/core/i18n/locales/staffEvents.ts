@@ -212,7 +212,7 @@ export const staffEvents = defineSection({
       duplicateTitle: '開催日を確認してください',
       duplicateMessage:
         '元のイベントと同じ曜日・時刻の日程を仮に入れています。予約とチラシは複製されません。',
-      needsConnection: '保存には通信が必要です。入力した内容はそのまま残ります。',
+      needsConnection: '入力は続けられます。保存には通信が必要です。',
       saveDraft: '下書きを保存',
       saveChanges: '変更を保存',
       saved: '変更を保存しました',
