@@ -3,6 +3,7 @@ import MockAdapter from 'axios-mock-adapter';
 import { httpClient } from '@/core/api/httpClient';
 import type { CampusEvent } from '@/domains/events/types';
 import type { Reservation } from '@/domains/reservations/rules';
+import { getItemFields } from '@/domains/schedule/items';
 import type { ScheduleItem } from '@/domains/schedule/types';
 import type { Session } from '@/domains/session/store';
 
@@ -62,7 +63,7 @@ export function createFakeApi(session: Session) {
   mock.onAny(/^\/schedule-items\//).reply(({ method, url, data }) => {
     const id = getLastPathSegment(url);
     if (api.refusalCodes.has(id)) return [409, { code: api.refusalCodes.get(id) }];
-    if (method === 'put') api.scheduleItems.set(id, { ...JSON.parse(data), id });
+    if (method === 'put') api.scheduleItems.set(id, { ...getItemFields(JSON.parse(data)), id });
     else api.scheduleItems.delete(id);
     if (api.isDroppingResponses) return Promise.reject(new Error('response dropped'));
     return method === 'put' ? [200, api.scheduleItems.get(id)] : [204];

@@ -71,7 +71,7 @@ export function createFakeDevice() {
     notifications: createFakeNotifications(),
     haptics: { playSelection: jest.fn(), playResult: jest.fn() },
     screenReader: {
-      announce: jest.fn(),
+      announceMessage: jest.fn(),
       getTimeoutMs: jest.fn(async (defaultMs: number) => defaultMs),
     },
     camera: createFakeCamera(),

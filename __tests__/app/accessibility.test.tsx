@@ -90,7 +90,7 @@ test('a field error is announced', async () => {
 
   await pressButton('Send sign-in link');
 
-  expect(device.screenReader.announce).toHaveBeenCalledWith('Enter one e-mail address.');
+  expect(device.screenReader.announceMessage).toHaveBeenCalledWith('Enter one e-mail address.');
 });
 
 test('a toast stays for as long as the user needs to reach it', async () => {

@@ -19,7 +19,7 @@ async function openNewForm() {
 
 /** The fake server refuses a stale `version` and stores an accepted PATCH in `server.event`. */
 async function openEditForm(overrides: Partial<CampusEvent> = {}, preview = SILENT_PREVIEW) {
-  const { api, launch } = createTestApp({ role: 'staff' });
+  const { api, launch, restart } = createTestApp({ role: 'staff' });
   const server = { event: buildEvent({ startsAt: '2099-03-10T04:00:00Z', ...overrides }) };
   const path = `/events/${server.event.id}`;
   const conflict: [number, object] = [409, { code: 'version_conflict' }];
@@ -36,7 +36,7 @@ async function openEditForm(overrides: Partial<CampusEvent> = {}, preview = SILE
     return [200, server.event];
   });
   await launch(`/console${path}/edit`);
-  return { api, server, previewRoute, saveChanges };
+  return { api, server, previewRoute, saveChanges, restart };
 }
 
 async function pickDate(label: string, instant: string) {
@@ -225,4 +225,17 @@ describe('an edit conflict', () => {
 
     expect(screen.getByText('Changes saved')).toBeOnTheScreen();
   });
+});
+
+test("a restored edit does not silently replace a colleague's later save", async () => {
+  const { server, saveChanges, restart } = await openEditForm();
+  typeText('Venue', 'My room');
+  saveChanges({ venue: 'Their room' });
+  await receiveChangeSignal('events');
+  await restart(`/console/events/${server.event.id}/edit`);
+
+  await pressButton('Save changes');
+
+  expect(screen.getByText('Someone else changed this event')).toBeOnTheScreen();
+  expect(server.event.venue).toBe('Their room');
 });

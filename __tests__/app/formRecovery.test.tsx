@@ -1,7 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from 'expo-router/testing-library';
 
-import { pressButton, refetchQueries, typeText } from '@testing/interactions';
+import { buildMessage } from '@testing/contentFactories';
+import { buildEvent } from '@testing/factories';
+import { pressButton, pressControl, refetchQueries, typeText } from '@testing/interactions';
 import { advanceTime, createTestApp } from '@testing/renderApp';
 
 describe.each([
@@ -16,19 +17,10 @@ describe.each([
     return app;
   }
 
-  /** A killed process runs no unmount effects, so storage stays as it was before them. */
-  async function killAndLaunch(app: ReturnType<typeof createTestApp>) {
-    const storedItems = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-    screen.unmount();
-    await advanceTime();
-    await AsyncStorage.multiSet([...storedItems]);
-    await app.launch(path);
-  }
-
-  test('survives a killed process', async () => {
+  test('survives a restart', async () => {
     const app = await openFormWithText();
 
-    await killAndLaunch(app);
+    await app.restart(path);
 
     expect(screen.getByLabelText(label)).toHaveDisplayValue('Unsaved text');
   });
@@ -50,8 +42,42 @@ describe.each([
     await pressButton('Close');
     await pressButton('Discard');
 
-    await killAndLaunch(app);
+    await app.restart(path);
 
     expect(screen.getByLabelText(label)).toHaveDisplayValue('');
+  });
+});
+
+describe.each([
+  ['/console/messages/new', '/advisor-messages'],
+  ['/console/events/new', '/events'],
+])('a record created in %s', (path, apiPath) => {
+  async function saveRecord(reply: () => unknown) {
+    const app = createTestApp({ role: 'advisor' });
+    app.api.mock.onPost(apiPath).reply(reply);
+    await app.launch(path);
+    typeText('Title', 'Interview day');
+    if (apiPath === '/advisor-messages') {
+      typeText('Message', 'Arrive early.');
+      await pressControl('radio', 'Manners');
+    }
+    await pressButton('Save draft');
+    await app.restart(path);
+    return app;
+  }
+
+  test('is not restored after its save', async () => {
+    await saveRecord(() => [201, apiPath === '/events' ? buildEvent() : buildMessage()]);
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+  });
+
+  test('keeps its identifier across a lost response and a restart', async () => {
+    const { api } = await saveRecord(() => [503]);
+
+    await pressButton('Save draft');
+
+    const ids = api.mock.history.post.map(({ data }) => JSON.parse(data).id);
+    expect(ids).toEqual([expect.any(String), ids[0]]);
   });
 });

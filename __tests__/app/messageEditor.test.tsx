@@ -119,3 +119,40 @@ test.each([
 
   expect(server.message.body).toBe(expectedBody);
 });
+
+test("restored text does not silently replace another user's later save", async () => {
+  const { server, restart } = await launchEditor();
+  typeText('Message', 'My text');
+  server.message = { ...server.message, body: 'Their text', version: 2 };
+  await refetchQueries();
+  await restart(`/console/messages/${server.message.id}`);
+
+  await pressButton('Save draft');
+
+  expect(screen.getByText('Someone else saved first')).toBeOnTheScreen();
+  expect(server.message.body).toBe('Their text');
+});
+
+test('a version that an untouched form followed is not restored as an edit', async () => {
+  const { server, restart } = await launchEditor();
+  server.message = { ...server.message, title: 'Second title', version: 2 };
+  await refetchQueries();
+  server.message = { ...server.message, title: 'Third title', version: 3 };
+
+  await restart(`/console/messages/${server.message.id}`);
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Third title');
+});
+
+test('an untouched body with full-width markers is no edit in a conflict', async () => {
+  const { server } = await launchEditor();
+  server.message = { ...server.message, body: '１．　自己分析', version: 2 };
+  await refetchQueries();
+  typeText('Title', 'My title');
+  server.message = { ...server.message, body: 'Their text', version: 3 };
+  await pressButton('Save draft');
+
+  await pressButton('Save draft');
+
+  expect(server.message).toMatchObject({ title: 'My title', body: 'Their text' });
+});

@@ -266,3 +266,16 @@ describe('a draft that another device has changed', () => {
     expect(JSON.parse(api.mock.history.post[0].data).companyCategory).toBe('Regional bank');
   });
 });
+
+test("restored typing keeps another device's change to another field", async () => {
+  const report = buildOwnReport();
+  const { api, restart } = await openEditor(report);
+  await typeCompanyCategory('Regional bank');
+  api.mock.onGet('/me/reports').reply(200, { items: [{ ...report, message: 'Newer text' }] });
+  await restart('/my-reports');
+
+  await restart(`/my-reports/${report.id}/edit`);
+
+  expect(screen.getByLabelText('Message to younger students')).toHaveDisplayValue('Newer text');
+  expect(getCompanyCategory()).toBe('Regional bank');
+});

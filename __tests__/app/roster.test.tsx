@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
@@ -9,6 +10,7 @@ import {
   pressControl,
   readStorageText,
   receiveChangeSignal,
+  refetchQueries,
   typeText,
   waitForReconnection,
 } from '@testing/interactions';
@@ -122,6 +124,27 @@ describe('a tap that was lost in an outage', () => {
 
     expect(entries[0].status).toBe('attended');
     expect(screen.queryByText("1 mark wasn't saved")).toBeNull();
+  });
+
+  test("is dropped for good once the student's status has changed otherwise", async () => {
+    const entries = await loseTap();
+    entries[0] = { ...entries[0], status: 'no_show' };
+    await waitForReconnection();
+
+    entries[0] = { ...entries[0], status: 'confirmed' };
+    await refetchQueries();
+
+    expect(screen.queryByText("1 mark wasn't saved")).toBeNull();
+  });
+
+  test('is still reported after leaving the roster and returning', async () => {
+    const [{ eventId }] = await loseTap();
+    await pressButton('Back');
+
+    act(() => router.push(`/console/events/${eventId}/roster`));
+    await advanceTime();
+
+    expect(screen.getByText("1 mark wasn't saved")).toBeOnTheScreen();
   });
 
   test('is no longer reported if it did reach the server', async () => {

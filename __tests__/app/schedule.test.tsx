@@ -257,3 +257,16 @@ test('an item whose event has been unpublished says so', async () => {
 
   expect(screen.getByText('Event removed')).toBeOnTheScreen();
 });
+
+test('a second item linked to a published event is not marked as removed', async () => {
+  const { api, launch } = createTestApp();
+  const event = buildEvent();
+  api.events = [event];
+  for (const item of [buildItem({ eventId: event.id }), buildItem({ eventId: event.id })])
+    api.scheduleItems.set(item.id, item);
+
+  await launch('/schedule');
+
+  expect(screen.getAllByRole('checkbox')).toHaveLength(2);
+  expect(screen.queryByText('Event removed')).toBeNull();
+});

@@ -232,6 +232,18 @@ describe('the fields that a change writes', () => {
     expect(readChangedFields(api)).toEqual(['title', 'isDone']);
   });
 
+  test('are none after an offline deletion was undone', async () => {
+    const { api } = await launchSchedule([buildItem({ title: 'Interview' })]);
+    api.outage = 'network';
+    await deleteItem('Interview');
+    await pressButton('Undo');
+    api.outage = null;
+
+    await waitForReconnection();
+
+    expect(readChangedFields(api)).toEqual([]);
+  });
+
   test('are all of them while the creation is still queued', async () => {
     const { api } = await launchSchedule();
     api.outage = 'network';

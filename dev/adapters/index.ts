@@ -15,7 +15,7 @@ export const browserAdapters: DeviceAdapters = {
   notifications,
   haptics: { playSelection() {}, playResult() {} },
   // A browser announces elements with the alert and status roles by itself.
-  screenReader: { announce() {}, getTimeoutMs: async (defaultMs) => defaultMs },
+  screenReader: { announceMessage() {}, getTimeoutMs: async (defaultMs) => defaultMs },
   camera,
   files,
   dateTimePicker: { presentation: 'inline', Picker: BrowserDateTimePicker },

@@ -153,3 +153,16 @@ test('the news card leads to an article with the link to its original', async ({
 
   await expect(getButton(page, 'Read on the website')).toBeVisible();
 });
+
+test('an unsaved message survives a restart', async ({ page, api, openApp }) => {
+  await openApp(await api.signIn(DEMO_EMAILS.advisor), '/console/messages/new');
+  const body = page.getByLabel('Message', { exact: true });
+  await body.pressSequentially('Arrive early.');
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .toContain('Arrive early.');
+
+  await page.reload();
+
+  await expect(body).toHaveValue('Arrive early.');
+});

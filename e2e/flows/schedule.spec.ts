@@ -128,3 +128,25 @@ test('an agenda of 1,000 items scrolls to its end with a screenful of rows mount
 
   expect(await page.getByText(/^Plan \d+$/).count()).toBeLessThan(100);
 });
+
+test('ticking a plan offline keeps a memo that another phone added', async ({
+  page,
+  api,
+  openApp,
+  setApiReachable,
+}) => {
+  const student = await api.createStudent();
+  const item = await createScheduleItem(student, { title: 'First interview' });
+  await openApp(student, '/schedule');
+  const checkbox = page.getByRole('checkbox', { name: /^Done: First interview/ });
+  await checkbox.waitFor();
+  await setApiReachable(false);
+  await student.request('PUT', `/schedule-items/${item.id}`, { ...item, memo: 'Bring a pen' });
+
+  await checkbox.click();
+  await setApiReachable(true);
+
+  await expect
+    .poll(async () => (await student.request('GET', '/schedule-items')).items)
+    .toMatchObject([{ isDone: true, memo: 'Bring a pen' }]);
+});

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useState } from 'react';
@@ -15,6 +16,7 @@ import { useWebsiteUrl } from '@/domains/campus/queries';
 export default function WebsiteScreen() {
   const { t } = useTranslation();
   const { WebView } = useDevice();
+  const isFocused = useIsFocused();
   const url = useWebsiteUrl();
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
   return (
@@ -44,7 +46,12 @@ export default function WebsiteScreen() {
           />
         </ScrollView>
       ) : (
-        <WebView url={url} onLoad={() => setStatus('loaded')} onError={() => setStatus('failed')} />
+        <WebView
+          url={url}
+          isFocused={isFocused}
+          onLoad={() => setStatus('loaded')}
+          onError={() => setStatus('failed')}
+        />
       )}
     </Screen>
   );

@@ -6,6 +6,6 @@ import { useDevice } from './dependencies';
 export function useAnnouncement(message: string | undefined): void {
   const { screenReader } = useDevice();
   useEffect(() => {
-    if (message) screenReader.announce(message);
+    if (message) screenReader.announceMessage(message);
   }, [message, screenReader]);
 }

@@ -9,7 +9,12 @@ jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
 
 function requestLoad(url: string) {
   render(
-    <SiteWebView url="https://career.example.ac.jp/" onLoad={jest.fn()} onError={jest.fn()} />,
+    <SiteWebView
+      url="https://career.example.ac.jp/"
+      isFocused
+      onLoad={jest.fn()}
+      onError={jest.fn()}
+    />,
   );
   return screen.root.props.onShouldStartLoadWithRequest({ url, isTopFrame: true });
 }

@@ -5,7 +5,7 @@ import { screenReader } from '@/core/device/native/screenReader';
 const mockedInfo = jest.mocked(AccessibilityInfo);
 
 test('an announcement waits for the speech in progress', () => {
-  screenReader.announce('Saved');
+  screenReader.announceMessage('Saved');
 
   expect(mockedInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith('Saved', {
     queue: true,

@@ -27,8 +27,15 @@ export function MessageEditor({ message }: { message?: AdvisorMessage }) {
   const { t } = useTranslation();
   const [mode, setMode] = useState<(typeof MODES)[number]>('write');
   const [isDeleted, setIsDeleted] = useState(false);
-  const { form, submitAs, submittingStatus, hasUnsavedChanges, hasConflict, errorMessage } =
-    useMessageForm(message, leaveEditor);
+  const {
+    form,
+    submitAs,
+    submittingStatus,
+    hasUnsavedChanges,
+    hasConflict,
+    errorMessage,
+    discardEdit,
+  } = useMessageForm(message, leaveEditor);
 
   // Leaves after the render that has lifted the prompt about unsaved changes.
   useEffect(() => {
@@ -42,6 +49,11 @@ export function MessageEditor({ message }: { message?: AdvisorMessage }) {
     else goBack();
   }
 
+  function leaveDeletedDraft() {
+    discardEdit();
+    setIsDeleted(true);
+  }
+
   function submitMessage(status: MessageStatus) {
     if (!messageFormSchema.safeParse(form.getValues()).success) setMode('write');
     return submitAs(status);
@@ -52,10 +64,11 @@ export function MessageEditor({ message }: { message?: AdvisorMessage }) {
       title={message ? t(`advice.editor.titles.${message.status}`) : t('common.create.message')}
       actions={
         message?.status === 'draft' && (
-          <DeleteDraftButton messageId={message.id} onDeleted={() => setIsDeleted(true)} />
+          <DeleteDraftButton messageId={message.id} onDeleted={leaveDeletedDraft} />
         )
       }
       hasUnsavedChanges={hasUnsavedChanges && !isDeleted}
+      onDiscard={discardEdit}
       isSubmitting={submittingStatus !== null}
       errorMessage={hasConflict ? undefined : errorMessage}
       footer={

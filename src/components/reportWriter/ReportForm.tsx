@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { OfflineBanner } from '@/components/shell/OfflineBanner';
 import { Banner } from '@/components/ui/Banner';
@@ -47,7 +47,6 @@ export function ReportForm({ report, localEdit, onDiscardLocalEdit }: ReportForm
   }
 
   function saveDraft() {
-    Keyboard.dismiss();
     form.setValue('status', 'draft');
     void submit(saveReport);
   }

@@ -42,7 +42,7 @@ export function RosterList({ roster }: { roster: Roster }) {
   const isCompact = useIsCompact();
   const { event } = roster;
   const entries = usePendingAttendance(roster.entries);
-  const { markAttendance, unsavedEntries, retryUnsaved } = useAttendance(roster.entries);
+  const { markAttendance, unsavedEntries, retryUnsavedChanges } = useAttendance(roster.entries);
   const listRef = useRef<FlashListRef<SectionItem<RosterGroup, RosterEntry>>>(null);
   const [searchText, setSearchText] = useState('');
   const [group, setGroup] = useState<RosterGroup>('confirmed');
@@ -89,7 +89,7 @@ export function RosterList({ roster }: { roster: Roster }) {
             tone="red"
             title={t('roster.unsaved', { count: unsavedEntries.length })}
             message={joinDetails(...unsavedEntries.map(formatEntryName))}
-            action={{ label: t('common.retry'), onPress: retryUnsaved }}
+            action={{ label: t('common.retry'), onPress: retryUnsavedChanges }}
           />
         </View>
       )}

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsOffline } from '@/core/connectivity';
 import { useColors } from '@/core/theme';
-import { useEvents } from '@/domains/events/queries';
+import { useIsEventRemoved } from '@/domains/events/queries';
 import { useIsFavoriteWaitingToSync } from '@/domains/favorites/queries';
 import { type AgendaEntry, hasItem, isCancelled } from '@/domains/schedule/agenda';
 import { isOverdue } from '@/domains/schedule/deadlines';
@@ -34,11 +34,9 @@ function useStatusBadges(entry: AgendaEntry, now: number): BadgeProps[] {
   const { item, event, reservation } = entry;
   const isOffline = useIsOffline();
   const isFavoriteWaitingToSync = useIsFavoriteWaitingToSync(event?.id ?? '');
-  const eventsQuery = useEvents();
-  const areEventsKnown = eventsQuery.isEnabled && eventsQuery.data !== undefined;
+  const isEventRemoved = useIsEventRemoved(item?.eventId) && entry.endsAt > now;
   const badges: BadgeProps[] = [];
-  if (areEventsKnown && item?.eventId && !event && entry.endsAt > now)
-    badges.push({ label: t('schedule.eventRemoved'), tone: 'red' });
+  if (isEventRemoved) badges.push({ label: t('schedule.eventRemoved'), tone: 'red' });
   if (isCancelled(entry)) badges.push({ label: t('events.badges.cancelled'), tone: 'red' });
   else if (reservation) badges.push(getReservationBadge(reservation));
   if (isOverdue(entry, now)) badges.push({ label: t('schedule.overdue'), tone: 'red' });

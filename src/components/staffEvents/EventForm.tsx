@@ -37,6 +37,7 @@ export function EventForm({ event, initialFields, originalId, onSaved }: EventFo
     <FormScreen
       title={event ? t('staffEvents.form.editTitle') : t('common.create.event')}
       hasUnsavedChanges={editor.hasUnsavedChanges}
+      onDiscard={editor.discardEdit}
       isSubmitting={editor.isSubmitting}
       errorMessage={editor.errorMessage}
       footer={

@@ -5,12 +5,22 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from './ConfirmSheet';
 
+export interface DiscardGuardProps {
+  hasUnsavedChanges: boolean;
+  onDiscard?(): void;
+}
+
 /** Asks before the screen is left by button, gesture or Android's back. */
-export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {
+export function DiscardGuard({ hasUnsavedChanges, onDiscard }: DiscardGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+
+  function discardChanges() {
+    onDiscard?.();
+    if (blockedAction) navigation.dispatch(blockedAction);
+  }
 
   return (
     <ConfirmSheet
@@ -19,7 +29,7 @@ export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean
       confirmLabel={t('common.discard.confirm')}
       cancelLabel={t('common.discard.cancel')}
       isOpen={blockedAction !== null}
-      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      onConfirm={discardChanges}
       onClose={() => setBlockedAction(null)}
     />
   );

@@ -1,8 +1,9 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
+  KeyboardController,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -39,10 +40,10 @@ export function FormLayout({
   const content = useRef<View>(null);
   useAnnouncement(errorMessage);
 
-  function scrollToField(field: View | null) {
+  async function scrollToField(field: View | null) {
+    // While the keyboard hides, the scroll view keeps moving to the field that had the focus.
+    await KeyboardController.dismiss();
     if (!field || !content.current) return;
-    // An open keyboard would scroll its own field back into view.
-    Keyboard.dismiss();
     field.measureLayout(content.current, (_x, y) =>
       scrollView.current?.scrollTo({ y: y - spacing.sm }),
     );

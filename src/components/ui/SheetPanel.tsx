@@ -1,7 +1,7 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardEvents, useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -36,6 +36,14 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps) {
       else offset.set(withTiming(0, { duration: duration.fast }));
     });
 
+  // The keyboard shortens the sheet, and only buttons follow a sheet's field.
+  useEffect(() => {
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () =>
+      scrollView.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
+
   return (
     <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, offsetStyle]}>
       <GestureDetector gesture={drag}>
@@ -48,8 +56,7 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps) {
       </GestureDetector>
       <ScrollView
         ref={scrollView}
-        // The keyboard shortens the sheet, and only buttons follow a sheet's field.
-        onLayout={() => isKeyboardVisible && scrollView.current?.scrollToEnd()}
+
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom }]}
       >

@@ -22,7 +22,7 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!toast) return;
-    screenReader.announce(joinDetails(toast.message, toast.action?.label));
+    screenReader.announceMessage(joinDetails(toast.message, toast.action?.label));
     const pendingTimer = screenReader
       .getTimeoutMs(VISIBLE_MS)
       .then((timeoutMs) => setTimeout(hideToast, timeoutMs));

@@ -53,7 +53,7 @@ export interface HapticsAdapter {
 
 export interface ScreenReaderAdapter {
   /** Speaks `message` after any speech in progress. */
-  announce(message: string): void;
+  announceMessage(message: string): void;
   /** How long this user needs to reach a control that would otherwise show for `defaultMs`. */
   getTimeoutMs(defaultMs: number): Promise<number>;
 }
@@ -74,6 +74,8 @@ export interface DateTimePickerAdapter {
 
 export interface WebViewProps {
   url: string;
+  /** False while another screen covers the view. */
+  isFocused: boolean;
   onLoad(): void;
   onError(): void;
 }

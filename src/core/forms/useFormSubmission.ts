@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type FieldValues, get, type Path, type UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { ApiError, findCodeMessage, getErrorMessage } from '@/core/api/errors';
 import { useErrorMessage } from '@/core/api/useErrorMessage';
@@ -62,7 +63,11 @@ export function useFormSubmission<Input extends FieldValues, Output>(
     isRunning.current = true;
     setIsSaved(false);
     setFormError(undefined);
-    await form.handleSubmit((values) => save(values).then(() => setIsSaved(true), showError))();
+    await form.handleSubmit((values) => {
+      // Text typed during the save would be in no request, and the keyboard could cover its result.
+      Keyboard.dismiss();
+      return save(values).then(() => setIsSaved(true), showError);
+    })();
     isRunning.current = false;
   }
 

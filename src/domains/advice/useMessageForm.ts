@@ -21,6 +21,7 @@ interface MessageForm {
   /** The last submission was refused because another user had saved first. */
   hasConflict: boolean;
   errorMessage: string | undefined;
+  discardEdit(): void;
 }
 
 /** `message` is the latest known state of the edited message, or undefined for a new one. */
@@ -32,13 +33,19 @@ export function useMessageForm(
     resolver: zodResolver(messageFormSchema),
     defaultValues: message ? getMessageValues(message) : { title: '', body: '' },
   });
-  useFormRecovery(form, `message.${message?.id ?? 'new'}`);
-  const [newMessageId] = useState(randomUUID);
+  const [newMessageId, setNewMessageId] = useState(randomUUID);
   const savedMessage = useRef<AdvisorMessage>(null);
   const [requestedStatus, setRequestedStatus] = useState<MessageStatus | null>(null);
   const [hasConflict, setHasConflict] = useState(false);
   const { submit, isSubmitting, hasUnsavedChanges, errorMessage } = useFormSubmission(form, {
     onSaved: () => savedMessage.current && onSaved(savedMessage.current),
+  });
+  const discardEdit = useFormRecovery({
+    form,
+    formName: `message.${message?.id ?? 'new'}`,
+    hasUnsavedChanges,
+    context: newMessageId,
+    onRestored: setNewMessageId,
   });
   const { isDirty } = form.formState;
 
@@ -52,14 +59,17 @@ export function useMessageForm(
   /** Resolves if an earlier attempt saved the same edits, although its response was lost. */
   async function resolveConflict(
     messageId: string,
-    values: MessageValues,
     status: MessageStatus,
     conflictError: unknown,
   ): Promise<AdvisorMessage> {
     const latestMessage = await reloadMessage(messageId);
     const latest = getMessageValues(latestMessage);
-    const rebased = rebaseEdits(values, form.formState.defaultValues ?? {}, latest);
-    if (latestMessage.status === status && !hasChangedFields(latest, rebased)) return latestMessage;
+    const rebased = rebaseEdits(form.getValues(), form.formState.defaultValues ?? {}, latest);
+    const isSaved = !hasChangedFields(
+      messageFormSchema.parse(latest),
+      messageFormSchema.parse(rebased),
+    );
+    if (isSaved && latestMessage.status === status) return latestMessage;
     form.reset(latest);
     form.reset(rebased, { keepDefaultValues: true });
     setHasConflict(true);
@@ -75,7 +85,7 @@ export function useMessageForm(
       return await updateMessage(message.id, values, status);
     } catch (error) {
       if (!hasErrorCode(error, 'version_conflict')) throw error;
-      return resolveConflict(message.id, values, status, error);
+      return resolveConflict(message.id, status, error);
     }
   }
 
@@ -88,5 +98,13 @@ export function useMessageForm(
   }
 
   const submittingStatus = isSubmitting ? requestedStatus : null;
-  return { form, submitAs, submittingStatus, hasUnsavedChanges, hasConflict, errorMessage };
+  return {
+    form,
+    submitAs,
+    submittingStatus,
+    hasUnsavedChanges,
+    hasConflict,
+    errorMessage,
+    discardEdit,
+  };
 }

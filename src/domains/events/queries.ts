@@ -54,3 +54,9 @@ export function useEvent(eventId: string): QueryState<CampusEvent> {
   if (syncedEvent) return { data: syncedEvent, error: null, refetch: eventsQuery.refetch };
   return withoutRefusedData(detailQuery);
 }
+
+/** Whether the synced list lacks the event. That proves nothing for one that has long ended. */
+export function useIsEventRemoved(eventId: string | null | undefined): boolean {
+  const { data: events, isEnabled } = useEvents();
+  return !!eventId && isEnabled && events !== undefined && !events.some(({ id }) => id === eventId);
+}

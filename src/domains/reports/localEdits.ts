@@ -21,6 +21,8 @@ const localEditSchema = z.object({
   /** Stored with the text, so that a POST retried after a restart still makes one report. */
   clientId: z.string(),
   content: contentShapeSchema,
+  /** The server's content that the typing started from. Version 0.1.0 did not store it. */
+  base: contentShapeSchema.optional(),
 });
 
 export type LocalEdit = z.infer<typeof localEditSchema>;

@@ -32,7 +32,7 @@ export function useReportForm(report: OwnReport | null, localEdit: LocalEdit | n
   const reportId = report?.id ?? null;
   const initialContent = report ? getEditableContent(report) : createEmptyContent(gradYear);
   // The server's content that the typing is based on.
-  const baseContent = useRef(initialContent);
+  const baseContent = useRef(localEdit?.base ?? initialContent);
   const [clientId] = useState(() => localEdit?.clientId ?? randomUUID());
   const [isSaved, setIsSaved] = useState(false);
   const [hasStorageFailed, setHasStorageFailed] = useState(false);
@@ -55,7 +55,8 @@ export function useReportForm(report: OwnReport | null, localEdit: LocalEdit | n
     return form.subscribe({
       formState: { values: true },
       callback: ({ values: content }) => {
-        const edit = hasSameContent(content, baseContent.current) ? null : { clientId, content };
+        const base = baseContent.current;
+        const edit = hasSameContent(content, base) ? null : { clientId, content, base };
         writeLocalEdit(userId, reportId, edit).then(
           () => setHasStorageFailed(false),
           () => setHasStorageFailed(true),

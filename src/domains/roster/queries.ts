@@ -29,6 +29,12 @@ export function refreshConsole(): void {
   void queryClient.invalidateQueries({ queryKey: CONSOLE_QUERY_KEY });
 }
 
+/** The cached copy of `entry`, without any change that is being saved. */
+export function getSavedEntry(entry: RosterEntry): RosterEntry {
+  const roster = queryClient.getQueryData<Roster>(getRosterQueryKey(entry.eventId));
+  return roster?.entries.find(({ id }) => id === entry.id) ?? entry;
+}
+
 export function storeEntry(entry: RosterEntry): Promise<void> {
   return updateQueryData<Roster>(getRosterQueryKey(entry.eventId), (roster) => ({
     ...roster,

@@ -6,7 +6,12 @@ import { showToast } from '@/core/toast';
 import type { CampusEvent } from '@/domains/events/types';
 
 import { DEFAULT_FIELDS, getLinkedFields } from './items';
-import { deleteScheduleItem, saveScheduleItem } from './queries';
+import {
+  deleteScheduleItem,
+  editScheduleItem,
+  listQueuedFields,
+  saveScheduleItem,
+} from './queries';
 import type { ScheduleItem } from './types';
 
 function offerUndo(message: string, undoChange: () => Promise<void>): void {
@@ -25,18 +30,19 @@ export function addLinkedItem(event: CampusEvent): Promise<void> {
 }
 
 export function updateItem(item: ScheduleItem, previousItem: ScheduleItem): Promise<void> {
-  offerUndo(t('schedule.toasts.saved'), () => saveScheduleItem(previousItem, item));
-  return saveScheduleItem(item, previousItem);
+  offerUndo(t('schedule.toasts.saved'), () => editScheduleItem(previousItem, item));
+  return editScheduleItem(item, previousItem);
 }
 
 export function toggleItemDone(item: ScheduleItem): Promise<void> {
   const message = t(item.isDone ? 'schedule.toasts.notDone' : 'schedule.toasts.done');
   const toggledItem = { ...item, isDone: !item.isDone };
-  offerUndo(message, () => saveScheduleItem(item, toggledItem));
-  return saveScheduleItem(toggledItem, item);
+  offerUndo(message, () => editScheduleItem(item, toggledItem));
+  return editScheduleItem(toggledItem, item);
 }
 
 export function removeItem(item: ScheduleItem): Promise<void> {
-  offerUndo(t('schedule.toasts.deleted'), () => saveScheduleItem(item));
+  const unsentFields = listQueuedFields(item.id);
+  offerUndo(t('schedule.toasts.deleted'), () => saveScheduleItem(item, unsentFields));
   return deleteScheduleItem(item.id);
 }

@@ -16,7 +16,7 @@ import { useFlags } from '@/domains/campus/queries';
 import type { CampusEvent } from '@/domains/events/types';
 
 import { applyQueuedChanges, getItemFields } from './items';
-import type { ItemFields, ScheduleItem } from './types';
+import type { ScheduleItem } from './types';
 
 /** The prefix of the schedule's queries. */
 export const SCHEDULE_QUERY_KEY = ['schedule'];
@@ -62,34 +62,33 @@ export function usePastEvents(): CampusEvent[] | undefined {
 }
 
 /** The fields that the item's queued change writes; null if it writes them all or deletes the item. */
-function listQueuedFields(itemId: string): string[] | null {
+export function listQueuedFields(itemId: string): string[] | null {
   const change = findQueuedChange('schedule-items', itemId);
   if (!change) return [];
   return (change.body as Schemas['ScheduleItemWrite'] | undefined)?.changedFields ?? null;
 }
 
 /**
- * Creates `item`, or writes its differences from `previousItem`, so that another device's changes to
- * other fields stay. Resolves once the change is stored on the phone.
+ * Creates `item` if the server lacks it, and otherwise writes `changedFields`, or every field for
+ * null. Resolves once the change is stored on the phone.
  */
-export function saveScheduleItem(item: ScheduleItem, previousItem?: ScheduleItem): Promise<void> {
-  const fields = getItemFields(item);
-  const queuedFields = listQueuedFields(item.id);
-  const changedFields =
-    previousItem && queuedFields
-      ? [
-          ...new Set([
-            ...queuedFields,
-            ...Object.keys(getChangedFields<ItemFields>(previousItem, fields)),
-          ]),
-        ]
-      : undefined;
+export function saveScheduleItem(
+  item: ScheduleItem,
+  changedFields: string[] | null = null,
+): Promise<void> {
   return enqueueChange({
     collection: 'schedule-items',
     resourceId: item.id,
     method: 'PUT',
-    body: { ...fields, changedFields },
+    body: { ...getItemFields(item), changedFields: changedFields ?? undefined },
   });
+}
+
+/** Writes only the differences from `previousItem`, so that another device's other edits stay. */
+export function editScheduleItem(item: ScheduleItem, previousItem: ScheduleItem): Promise<void> {
+  const queuedFields = listQueuedFields(item.id);
+  const editedFields = Object.keys(getChangedFields(previousItem, getItemFields(item)));
+  return saveScheduleItem(item, queuedFields && [...new Set([...queuedFields, ...editedFields])]);
 }
 
 export function deleteScheduleItem(itemId: string): Promise<void> {

@@ -1,49 +1,71 @@
 import { t } from 'i18next';
-import { useEffect } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { type FieldValues, type UseFormReturn, useWatch } from 'react-hook-form';
 
-import { getChangedFields } from '@/core/edits';
 import { deleteUserItem, readUserItem, writeUserItem } from '@/core/sync/userStorage';
 import { showToast } from '@/core/toast';
 
-import { useSessionStore, useUser } from './store';
+import { useUser } from './store';
+
+interface StoredEdit<Values, Context> {
+  /** The values that the edit started from, so that a save still detects a newer version. */
+  defaultValues: Values;
+  values: Values;
+  context: Context;
+}
+
+interface RecoveryOptions<Values extends FieldValues, Context> {
+  form: UseFormReturn<Values>;
+  /** Identifies the form and the record that it edits. */
+  formName: string;
+  hasUnsavedChanges: boolean;
+  /** Other state that a save needs, such as a new record's identifier. It must be JSON. */
+  context: Context;
+  onRestored(context: Context): void;
+}
 
 function logStorageError(error: unknown): void {
   console.warn('form edit storage failed:', error);
 }
 
 /**
- * Keeps a form's changed fields on the phone while it is open, and restores them after a killed
- * process or an expired session. `formName` identifies the form and the record that it edits.
+ * Keeps a form's unsaved changes on the phone, and restores them after a killed process or an
+ * expired session. Returns the function to call when the user discards them.
  */
-export function useFormRecovery<Values extends FieldValues>(
-  form: UseFormReturn<Values>,
-  formName: string,
-): void {
+export function useFormRecovery<Values extends FieldValues, Context>(
+  options: RecoveryOptions<Values, Context>,
+): () => void {
+  const { form, formName, hasUnsavedChanges, context, onRestored } = options;
   const userId = useUser().id;
+  const storageName = `formEdit.${formName}.v1`;
+  const values = useWatch({ control: form.control });
+  const { defaultValues } = form.formState;
+  const [phase, setPhase] = useState<'reading' | 'storing' | 'discarded'>('reading');
+
+  const restoreEdit = useEffectEvent((edit: StoredEdit<Values, Context>) => {
+    form.reset(edit.defaultValues);
+    form.reset(edit.values, { keepDefaultValues: true });
+    onRestored(edit.context);
+    showToast(t('common.restored'));
+  });
 
   useEffect(() => {
-    const storageName = `formEdit.${formName}.v1`;
+    readUserItem(userId, storageName)
+      .then((edit) => edit && restoreEdit(edit as StoredEdit<Values, Context>))
+      .catch(logStorageError)
+      .finally(() => setPhase('storing'));
+  }, [storageName, userId]);
 
-    async function restoreChanges(): Promise<void> {
-      const changes = (await readUserItem(userId, storageName)) as Partial<Values> | null;
-      if (!changes || Object.keys(changes).length === 0) return;
-      form.reset({ ...form.getValues(), ...changes }, { keepDefaultValues: true });
-      showToast(t('common.restored'));
-    }
+  useEffect(() => {
+    if (phase !== 'storing') return;
+    const write = hasUnsavedChanges
+      ? writeUserItem(userId, storageName, { defaultValues, values, context })
+      : deleteUserItem(userId, storageName);
+    write.catch(logStorageError);
+  }, [context, defaultValues, hasUnsavedChanges, phase, storageName, userId, values]);
 
-    function storeChanges({ values }: { values: Values }): void {
-      const changes = getChangedFields(form.formState.defaultValues as Partial<Values>, values);
-      writeUserItem(userId, storageName, changes).catch(logStorageError);
-    }
-
-    restoreChanges().catch(logStorageError);
-    const unsubscribe = form.subscribe({ formState: { values: true }, callback: storeChanges });
-    return () => {
-      unsubscribe();
-      // With a session, the user has left the form, by saving or discarding it.
-      if (useSessionStore.getState().session)
-        deleteUserItem(userId, storageName).catch(logStorageError);
-    };
-  }, [form, formName, userId]);
+  return function discardEdit() {
+    setPhase('discarded');
+    deleteUserItem(userId, storageName).catch(logStorageError);
+  };
 }

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { hasErrorCode } from '@/core/api/errors';
@@ -48,6 +48,7 @@ interface EventEditor {
   mergeAndSave(conflict: EditConflict): void;
   dismissPreview(): void;
   dismissConflict(): void;
+  discardEdit(): void;
 }
 
 export function useEventEditor(
@@ -56,7 +57,7 @@ export function useEventEditor(
   onSaved: (eventId: string) => void,
 ): EventEditor {
   const timeZone = useCampusConfig()?.timeZone;
-  const [eventId] = useState(() => initialBase.event?.id ?? randomUUID());
+  const [eventId, setEventId] = useState(() => initialBase.event?.id ?? randomUUID());
   const [currentBase, setCurrentBase] = useState(initialBase);
   const [preview, setPreview] = useState<ChangePreview | null>(null);
   const [conflict, setConflict] = useState<EditConflict | null>(null);
@@ -66,13 +67,23 @@ export function useEventEditor(
     resolver: zodResolver(createEventFormSchema(timeZone)),
     defaultValues: convertFieldsToValues(initialBase.fields, timeZone),
   });
-  useFormRecovery(form, formName);
+
   const { submit, isSubmitting, errorMessage } = useFormSubmission(form, {
     onSaved: () => isStored && onSaved(eventId),
     fieldByErrorCode: { capacity_below_occupied: 'capacity' },
   });
 
-  const { isDirty } = form.formState;
+  const hasUnsavedChanges = form.formState.isDirty && !isStored;
+  const discardEdit = useFormRecovery({
+    form,
+    formName,
+    hasUnsavedChanges,
+    context: useMemo(() => ({ eventId, base: currentBase }), [currentBase, eventId]),
+    onRestored(context) {
+      setEventId(context.eventId);
+      setCurrentBase(context.base);
+    },
+  });
 
   async function sendFields(base: EditBase, fields: EventFields, isConfirmed: boolean) {
     if (!base.event) {
@@ -121,7 +132,7 @@ export function useEventEditor(
   return {
     form,
     isSubmitting,
-    hasUnsavedChanges: isDirty && !isStored,
+    hasUnsavedChanges,
     errorMessage,
     preview,
     conflict,
@@ -131,5 +142,6 @@ export function useEventEditor(
     mergeAndSave: (edits) => submitForm(mergeConflict(edits)),
     dismissPreview: () => setPreview(null),
     dismissConflict: () => setConflict(null),
+    discardEdit,
   };
 }

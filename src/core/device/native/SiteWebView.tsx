@@ -12,19 +12,19 @@ function getSiteHost(url: string): string {
 }
 
 /** Shows the site of `url` only; links to other sites open in the system browser. */
-export function SiteWebView({ url, onLoad, onError }: WebViewProps) {
+export function SiteWebView({ url, isFocused, onLoad, onError }: WebViewProps) {
   const webView = useRef<WebView>(null);
   const [canGoBack, setCanGoBack] = useState(false);
 
   // Android's back button steps through the site's history before it leaves the screen.
   useEffect(() => {
-    if (!canGoBack) return;
+    if (!canGoBack || !isFocused) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       webView.current?.goBack();
       return true;
     });
     return () => subscription.remove();
-  }, [canGoBack]);
+  }, [canGoBack, isFocused]);
 
   function shouldLoad(request: ShouldStartLoadRequest): boolean {
     // originWhitelist matches by prefix, so the host is compared here.

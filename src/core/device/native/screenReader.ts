@@ -5,7 +5,7 @@ import type { ScreenReaderAdapter } from '@/core/device/types';
 const MIN_SCREEN_READER_TIMEOUT_MS = 20_000;
 
 export const screenReader: ScreenReaderAdapter = {
-  announce: (message) =>
+  announceMessage: (message) =>
     AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
 
   async getTimeoutMs(defaultMs) {
