@@ -7,7 +7,8 @@ export const typography = {
   display: {
     fontFamily: SANS,
     fontSize: 32,
-    lineHeight: 38,
+    // At 38, a single line clips its descenders.
+    lineHeight: 40,
     fontWeight: '800',
     letterSpacing: -0.8,
   },

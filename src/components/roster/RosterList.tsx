@@ -4,16 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { OfflineBanner } from '@/components/shell/OfflineBanner';
-import { Banner } from '@/components/ui/Banner';
 import { Box } from '@/components/ui/Box';
-import { screenStyles } from '@/components/ui/Screen';
 import { SearchInput } from '@/components/ui/SearchInput';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SectionList } from '@/components/ui/SectionList';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useNow } from '@/core/clock';
 import { groupIntoSections, type SectionHeader, type SectionItem } from '@/core/sections';
-import { joinDetails } from '@/core/text';
 import { useIsCompact } from '@/core/theme';
 import { useAttendance, usePendingAttendance } from '@/domains/roster/attendance';
 import {
@@ -26,7 +23,6 @@ import {
   type RosterGroup,
   searchEntries,
 } from '@/domains/roster/entries';
-import { formatEntryName } from '@/domains/roster/format';
 import { spacing } from '@/tokens';
 
 import { EntrySheet } from './EntrySheet';
@@ -34,6 +30,7 @@ import { NoEntries } from './NoEntries';
 import { RemainingNoShowButton } from './RemainingNoShowButton';
 import { RosterRow } from './RosterRow';
 import { RosterSummary } from './RosterSummary';
+import { UnsavedMarksBanner } from './UnsavedMarksBanner';
 
 /** Shows one group, or the matches of a search in every group, directly under the search field. */
 export function RosterList({ roster }: { roster: Roster }) {
@@ -83,16 +80,7 @@ export function RosterList({ roster }: { roster: Roster }) {
 
   return (
     <>
-      {unsavedEntries.length > 0 && (
-        <View style={[screenStyles.gutter, styles.unsavedBanner]}>
-          <Banner
-            tone="red"
-            title={t('roster.unsaved', { count: unsavedEntries.length })}
-            message={joinDetails(...unsavedEntries.map(formatEntryName))}
-            action={{ label: t('common.retry'), onPress: retryUnsavedChanges }}
-          />
-        </View>
-      )}
+      <UnsavedMarksBanner entries={unsavedEntries} onRetry={retryUnsavedChanges} />
       <SectionList
         listRef={listRef}
         data={groupIntoSections(rows, getGroup)}
@@ -143,6 +131,6 @@ export function RosterList({ roster }: { roster: Roster }) {
 
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.xs },
-  unsavedBanner: { paddingBottom: spacing.sm },
+
   spacer: { height: spacing.md },
 });
