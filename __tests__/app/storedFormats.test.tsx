@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from 'expo-router/testing-library';
+
 import { createTestApp } from '@testing/renderApp';
 
 // The values are as version 0.1.0 wrote them.
